@@ -1,0 +1,1 @@
+export const STABLE_DURATION_MS = 800;

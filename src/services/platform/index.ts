@@ -1,0 +1,6 @@
+export * from './billing';
+export * from './camera';
+export * from './device';
+export * from './PlatformContext';
+export * from './PlatformServices';
+export * from './storage';
