@@ -1,0 +1,68 @@
+"""The declarative base, and sessions for routes, jobs and commands."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from functools import cache
+from typing import Annotated, Any, ClassVar
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import DateTime, MetaData, Text, create_engine, func, select
+from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+
+from waxfolio.settings import Settings
+
+SessionFactory = sessionmaker[Session]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+@cache
+def get_session_factory(database_url: str) -> SessionFactory:
+    """Return the process's session factory for `database_url`."""
+    # pool_pre_ping replaces the connections that a PostgreSQL restart closed.
+    # hide_parameters keeps email addresses and code hashes out of logged exceptions.
+    engine = create_engine(database_url, pool_pre_ping=True, hide_parameters=True)
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def open_session() -> Iterator[Session]:
+    """Open a session on DATABASE_URL for a job or command, and commit unless the block raises."""
+    with get_session_factory(Settings().database_url)() as session:
+        yield session
+        session.commit()
+
+
+def lock_key(session: Session, key: str) -> None:
+    """Wait for an exclusive lock on `key`, which is held until the transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+async def get_app_session_factory(connection: HTTPConnection) -> SessionFactory:
+    return get_session_factory(connection.app.state.settings.database_url)
+
+
+AppSessionFactory = Annotated[SessionFactory, Depends(get_app_session_factory)]
+
+
+def open_request_session(session_factory: AppSessionFactory) -> Iterator[Session]:
+    with session_factory() as session:
+        yield session
+        session.commit()
+
+
+# The function scope commits before the response is sent, so an acknowledged write is durable.
+DatabaseSession = Annotated[Session, Depends(open_request_session, scope="function")]
