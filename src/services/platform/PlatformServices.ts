@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { AdBannerProps, Billing } from './billing';
 import type { CameraProps, Gallery, Permissions } from './camera';
 import type { Connectivity, Device, Haptics } from './device';
+import type { Network } from './network';
 import type {
   Documents,
   Keychain,
@@ -13,6 +14,7 @@ import type {
 export interface PlatformServices {
   /** The API's address, without a trailing slash. */
   apiUrl: string;
+  network: Network;
   Camera: ComponentType<CameraProps>;
   gallery: Gallery;
   permissions: Permissions;

@@ -14,6 +14,8 @@ export interface Device {
   getId(): Promise<string>;
   /** BCP 47 tags in the user's order of preference, such as `de-AT`. */
   getLanguageTags(): string[];
+  /** ISO 4217 codes of the user's region, in order of preference. */
+  getCurrencyCodes(): string[];
   /** An IANA name, such as `Europe/Vienna`. */
   getTimeZone(): string;
   getAppVersion(): string;

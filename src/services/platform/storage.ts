@@ -24,8 +24,8 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
  * directory on every update.
  */
 export interface PhotoFiles {
-  /** Moves a temporary photo from the camera or gallery into durable storage. */
-  save(fileName: string, temporaryUri: string): Promise<void>;
+  /** Copies a photo from the camera, the gallery or `getUri` into durable storage. */
+  save(fileName: string, sourceUri: string): Promise<void>;
   /** Rejects on a network error or a status other than 200, and then leaves no file. */
   download(
     fileName: string,
