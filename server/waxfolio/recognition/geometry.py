@@ -1,0 +1,50 @@
+"""Quadrilaterals and perspective warps."""
+
+from typing import Any
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+# A BGR or greyscale image with 8 bits per channel.
+Image = NDArray[Any]
+# Four (x, y) corners in pixels, clockwise from the top left.
+Quad = NDArray[np.float32]
+
+
+def make_rectangle(left: float, top: float, right: float, bottom: float) -> Quad:
+    return np.array([[left, top], [right, top], [right, bottom], [left, bottom]], np.float32)
+
+
+def get_image_quad(image: Image) -> Quad:
+    return make_rectangle(0, 0, image.shape[1], image.shape[0])
+
+
+def measure_quad(quad: Quad) -> tuple[float, float]:
+    """Return the mean width and height of `quad`."""
+    top, right, bottom, left = np.linalg.norm(quad - np.roll(quad, -1, axis=0), axis=1)
+    return float(top + bottom) / 2, float(left + right) / 2
+
+
+def rotate_corners(quad: Quad, quarter_turns: int) -> Quad:
+    """Reorder `quad` so that content turned clockwise by `quarter_turns` warps upright."""
+    return np.roll(quad, -quarter_turns, axis=0)
+
+
+def transform_points(points: Quad, matrix: NDArray[Any]) -> Quad:
+    return np.asarray(cv2.perspectiveTransform(points[np.newaxis], matrix)[0], np.float32)
+
+
+def warp_quad(image: Image, quad: Quad, width: int, height: int) -> Image:
+    # Quads address pixel edges, while OpenCV addresses pixel centres.
+    target = make_rectangle(0, 0, width, height)
+    matrix = cv2.getPerspectiveTransform(quad - 0.5, target - 0.5)
+    return cv2.warpPerspective(
+        image, matrix, (width, height), flags=cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE
+    )
+
+
+def resize_long_side(image: Image, long_side: int) -> Image:
+    scale = long_side / max(image.shape[:2])
+    size = (max(1, round(image.shape[1] * scale)), max(1, round(image.shape[0] * scale)))
+    return cv2.resize(image, size, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)

@@ -1,0 +1,68 @@
+"""The PP-OCR models that ship in the rapidocr wheel, one stage at a time."""
+
+import math
+from typing import Any, NamedTuple
+
+import cv2
+import numpy as np
+from rapidocr import RapidOCR
+
+from waxfolio.recognition.geometry import Image, Quad
+
+LINE_HEIGHT = 48
+DETECTOR_STRIDE = 32
+SINGLE_THREAD_PARAMS = {
+    "Global.log_level": "error",
+    "EngineConfig.onnxruntime.intra_op_num_threads": 1,
+    "EngineConfig.onnxruntime.inter_op_num_threads": 1,
+}
+
+
+class RecognizedText(NamedTuple):
+    text: str
+    confidence: float
+
+
+def _create_stage(stage: str, params: dict[str, Any]) -> Any:
+    # RapidOCR stores per-call options on the instance, so only an instance with fixed
+    # options can be shared between threads.
+    enabled_stages = {f"Global.use_{name}": name == stage for name in ("det", "cls", "rec")}
+    resizing = {"Global.use_preprocess_img": False, "Global.use_vertical_padding": False}
+    return RapidOCR(params=SINGLE_THREAD_PARAMS | enabled_stages | resizing | params)
+
+
+class OcrEngine:
+    def __init__(self) -> None:
+        self._detector = _create_stage(
+            "det", {"Det.limit_type": "max", "Det.limit_side_len": 4096, "Det.box_thresh": 0.4}
+        )
+        self._classifier = _create_stage("cls", {})
+        # The default pads every line to 320 px, which triples the cost of a short line.
+        self._recognizer = _create_stage("rec", {"Rec.rec_img_shape": [3, LINE_HEIGHT, 64]})
+
+        # RapidOCR loads a model on first use; the first scan should not wait for that.
+        blank_line = np.zeros((LINE_HEIGHT, LINE_HEIGHT, 3), np.uint8)
+        for stage in (self._detector, self._classifier, self._recognizer):
+            stage(blank_line)
+
+    def detect_lines(self, image: Image, pixel_count: int) -> list[Quad]:
+        """Find text lines in `image`, resized to about `pixel_count` pixels."""
+        size = np.array([image.shape[1], image.shape[0]], np.float32)
+        scale = math.sqrt(pixel_count / size.prod())
+        width, height = (
+            max(1, round(side * scale / DETECTOR_STRIDE)) * DETECTOR_STRIDE for side in size
+        )
+        interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
+        result = self._detector(cv2.resize(image, (width, height), interpolation=interpolation))
+        if result.boxes is None:
+            return []
+        return [(box * size / (width, height)).astype(np.float32) for box in result.boxes]
+
+    def estimate_inversion(self, line_image: Image) -> float:
+        """Return the probability that `line_image` is upside down."""
+        label, score = self._classifier(line_image).cls_res[0]
+        return float(score if label == "180" else 1 - score)
+
+    def recognize_line(self, line_image: Image) -> RecognizedText:
+        result = self._recognizer(line_image)
+        return RecognizedText(result.txts[0].strip(), float(result.scores[0]))
