@@ -1,0 +1,73 @@
+"""The sales behind a value, and the value that they gave on earlier days."""
+
+import math
+from collections.abc import Sequence
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from waxfolio.pricing.conditions import Condition
+from waxfolio.pricing.estimator import Observation, estimate_value
+from waxfolio.pricing.exchange import convert_amount, get_exchange_rates, round_amount
+from waxfolio.pricing.models import CardValue, Sale
+from waxfolio.pricing.schemas import SalesHistory, SaleSummary, ValuePoint
+from waxfolio.pricing.valuation import NEWEST_FIRST, list_observations
+from waxfolio.schemas import Currency
+
+MAX_LISTED_SALE_COUNT = 200
+MAX_HISTORY_SALE_COUNT = 1000
+MAX_POINT_COUNT = 60
+
+
+def compute_value_history(observations: Sequence[Observation]) -> list[ValuePoint]:
+    """Return the value at the end of evenly sampled sale days. `observations` are newest first."""
+    day_start_indexes = [
+        index
+        for index, sale in enumerate(observations)
+        if index == 0 or sale.sold_at != observations[index - 1].sold_at
+    ]
+    step = math.ceil(len(day_start_indexes) / MAX_POINT_COUNT)
+    return [
+        ValuePoint(
+            date=observations[index].sold_at,
+            value=round_amount(estimate_value(observations[index:]).mid),
+        )
+        for index in reversed(day_start_indexes[::step])
+    ]
+
+
+def get_sales_history(
+    session: Session, *, card_ref_id: str, condition: Condition, currency: Currency
+) -> SalesHistory:
+    value = session.get(CardValue, {"card_ref_id": card_ref_id, "condition": condition})
+    if value is None:
+        return SalesHistory(currency=currency, sale_count=0, is_sample=False, sales=[], history=[])
+
+    sales = session.scalars(
+        select(Sale)
+        .filter_by(card_ref_id=card_ref_id, condition=condition, is_sample=value.is_sample)
+        .order_by(*NEWEST_FIRST)
+        .limit(MAX_HISTORY_SALE_COUNT)
+    ).all()
+    rates = get_exchange_rates(session)
+    _, history_currency = convert_amount(
+        value.mid, source=value.currency, target=currency, rates=rates
+    )
+
+    history = compute_value_history(list_observations(sales, currency=value.currency, rates=rates))
+    for point in history:
+        point.value, _ = convert_amount(
+            point.value, source=value.currency, target=history_currency, rates=rates
+        )
+    summaries = [SaleSummary.model_validate(sale) for sale in sales[:MAX_LISTED_SALE_COUNT]]
+    for summary in summaries:
+        summary.price, summary.currency = convert_amount(
+            summary.price, source=summary.currency, target=history_currency, rates=rates
+        )
+    return SalesHistory(
+        currency=history_currency,
+        sale_count=value.sale_count,
+        is_sample=value.is_sample,
+        sales=summaries,
+        history=history,
+    )

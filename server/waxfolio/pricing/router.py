@@ -1,0 +1,80 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Path
+from sqlalchemy.orm import Session
+
+from waxfolio.accounts.viewer import CurrentViewer, Viewer
+from waxfolio.database import DatabaseSession
+from waxfolio.errors import ApiError, ErrorCode
+from waxfolio.pricing import exchange, history, quotes
+from waxfolio.pricing.conditions import RAW, Condition
+from waxfolio.pricing.schemas import ExchangeRates, PriceQuote, SalesHistory
+from waxfolio.schemas import Currency, Grade, Grader, SafeText
+from waxfolio.vault.access import can_view_graded_value
+
+router = APIRouter(tags=["pricing"])
+
+
+def require_card_id(id: Annotated[SafeText, Path()]) -> str:
+    return id
+
+
+def get_requested_condition(grader: Grader | None = None, grade: Grade | None = None) -> Condition:
+    if (grader is None) != (grade is None):
+        raise ApiError(ErrorCode.INVALID_REQUEST, "grader and grade must be given together.")
+    return Condition(grader, grade)
+
+
+KnownCardId = Annotated[str, Depends(require_card_id)]
+RequestedCondition = Annotated[Condition, Depends(get_requested_condition)]
+
+
+def can_view_condition(
+    session: Session, *, viewer: Viewer, card_ref_id: str, condition: Condition
+) -> bool:
+    grader, grade = condition
+    if grader is None or grade is None or viewer.is_pro:
+        return True
+    return can_view_graded_value(
+        session, viewer=viewer, card_ref_id=card_ref_id, grader=grader, grade=grade
+    )
+
+
+@router.get("/cards/{id}/price")
+def get_price_quote(
+    session: DatabaseSession,
+    viewer: CurrentViewer,
+    card_ref_id: KnownCardId,
+    condition: RequestedCondition,
+    currency: Currency = Currency.USD,
+) -> PriceQuote:
+    has_visible_slab = condition != RAW and can_view_condition(
+        session, viewer=viewer, card_ref_id=card_ref_id, condition=condition
+    )
+    return quotes.get_price_quote(
+        session,
+        card_ref_id=card_ref_id,
+        currency=currency,
+        include_graded=viewer.is_pro,
+        slab=condition if has_visible_slab else None,
+    )
+
+
+@router.get("/cards/{id}/sales")
+def get_sales_history(
+    session: DatabaseSession,
+    viewer: CurrentViewer,
+    card_ref_id: KnownCardId,
+    condition: RequestedCondition,
+    currency: Currency = Currency.USD,
+) -> SalesHistory:
+    if not can_view_condition(session, viewer=viewer, card_ref_id=card_ref_id, condition=condition):
+        raise ApiError(ErrorCode.PRO_REQUIRED, "Sales in this grader and grade require Pro.")
+    return history.get_sales_history(
+        session, card_ref_id=card_ref_id, condition=condition, currency=currency
+    )
+
+
+@router.get("/exchange-rates")
+def get_exchange_rates(session: DatabaseSession) -> ExchangeRates:
+    return exchange.get_exchange_rates(session)

@@ -1,0 +1,93 @@
+"""Keeps `card_values` in step with `sales`."""
+
+from collections import Counter
+from collections.abc import Collection, Sequence
+from datetime import date
+from decimal import Decimal
+from itertools import groupby
+from typing import Protocol
+
+from sqlalchemy import ARRAY, Text, any_, cast, delete, func, insert, select
+from sqlalchemy.orm import Session
+
+from waxfolio.pricing.estimator import MAX_SALE_COUNT, Observation, estimate_value
+from waxfolio.pricing.exchange import convert_amount, get_exchange_rates, round_amount
+from waxfolio.pricing.models import CardValue, Sale
+from waxfolio.pricing.schemas import ExchangeRates
+from waxfolio.schemas import Currency
+
+NEWEST_FIRST = (Sale.sold_at.desc(), Sale.id.desc())
+
+
+class PricedSale(Protocol):
+    @property
+    def sold_at(self) -> date: ...
+    @property
+    def price(self) -> Decimal: ...
+    @property
+    def currency(self) -> Currency: ...
+    @property
+    def is_best_offer(self) -> bool: ...
+
+
+def list_observations(
+    sales: Sequence[PricedSale], *, currency: Currency, rates: ExchangeRates
+) -> list[Observation]:
+    """Express `sales` in `currency`, without those that no exchange rate converts."""
+    observations = []
+    for sale in sales:
+        price, price_currency = convert_amount(
+            sale.price, source=sale.currency, target=currency, rates=rates
+        )
+        if price_currency == currency:
+            observations.append(Observation(sale.sold_at, float(price), sale.is_best_offer))
+    return observations
+
+
+def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
+    """Recompute every condition of these cards. One real sale hides a card's sample sales."""
+    any_id = any_(cast(list(card_ref_ids), ARRAY(Text)))
+    series = (Sale.card_ref_id, Sale.condition, Sale.is_sample)
+    ranked = (
+        select(
+            *series,
+            Sale.era,
+            Sale.sold_at,
+            Sale.price,
+            Sale.currency,
+            Sale.is_best_offer,
+            func.row_number().over(partition_by=series, order_by=NEWEST_FIRST).label("rank"),
+            func.count().over(partition_by=series).label("sale_count"),
+            func.bool_and(Sale.is_sample).over(partition_by=Sale.card_ref_id).label("only_samples"),
+        )
+        .where(Sale.card_ref_id == any_id)
+        .subquery()
+    )
+    rows = session.execute(
+        select(ranked)
+        .where(ranked.c.rank <= MAX_SALE_COUNT, ranked.c.is_sample == ranked.c.only_samples)
+        .order_by(ranked.c.card_ref_id, ranked.c.condition, ranked.c.rank)
+    )
+    rates = get_exchange_rates(session)
+    values = []
+    for (card_ref_id, condition), group in groupby(rows, lambda r: (r.card_ref_id, r.condition)):
+        sales = list(group)
+        [(currency, _)] = Counter(sale.currency for sale in sales).most_common(1)
+        observations = list_observations(sales, currency=currency, rates=rates)
+        estimate = estimate_value(observations)
+        values.append(
+            {
+                "card_ref_id": card_ref_id,
+                "condition": condition,
+                "era": sales[0].era,
+                "mid": round_amount(estimate.mid),
+                "currency": currency,
+                "log_spread": estimate.log_spread,
+                "sale_count": sales[0].sale_count,
+                "last_sold_at": observations[0].sold_at,
+                "is_sample": sales[0].is_sample,
+            }
+        )
+    session.execute(delete(CardValue).where(CardValue.card_ref_id == any_id))
+    if values:
+        session.execute(insert(CardValue), values)
