@@ -1,11 +1,13 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // The virtual environment has tens of thousands of files, and none is part of the app.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /[/\\]server[/\\]\.(venv|data)[/\\]/,
+    ].flat(),
+  },
+});

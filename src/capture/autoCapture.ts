@@ -1,1 +1,140 @@
+import type { OutlineState } from '../services/platform';
+import { getAppearance, getSimilarity, type Appearance } from './appearance';
+import type { FrameAnalysis, Outline } from './outlineDetector';
+
 export const STABLE_DURATION_MS = 800;
+/** How long a captured card must be out of view before the next capture. */
+const REARM_DURATION_MS = 500;
+/** Glare or a focus sweep can hide the outline of a still card for a few frames. */
+const MAX_DROPOUT_MS = 250;
+/** A longer gap between frames means that the camera was stopped. */
+const MAX_FRAME_GAP_MS = 400;
+/** In grid cells: about 2% of the frame, which allows for a hand's tremor. */
+const MAX_DRIFT = 2.5;
+const MIN_SIMILARITY = 0.6;
+
+interface CapturedCard {
+  outline: Outline;
+  appearance: Appearance;
+}
+
+export type AutoCaptureState =
+  | { phase: Extract<OutlineState, 'searching'> }
+  | {
+      phase: Extract<OutlineState, 'steadying'>;
+      anchor: Outline;
+      stableMs: number;
+      missingMs: number;
+    }
+  | {
+      phase: Extract<OutlineState, 'captured'>;
+      /** Null after a manual capture of a card whose outline has not been found yet. */
+      card: CapturedCard | null;
+      missingMs: number;
+    };
+
+type StateOf<Phase> = Extract<AutoCaptureState, { phase: Phase }>;
+
+export const SEARCHING: AutoCaptureState = { phase: 'searching' };
+
+const getDrift = (first: Outline, second: Outline): number =>
+  Math.max(
+    Math.abs(first.left - second.left),
+    Math.abs(first.right - second.right),
+    Math.abs(first.top - second.top),
+    Math.abs(first.bottom - second.bottom),
+  );
+
+const describeCard = (
+  { grid }: FrameAnalysis,
+  outline: Outline,
+): CapturedCard => ({ outline, appearance: getAppearance(grid, outline) });
+
+/** The state after a photo of the frame that `analysis` describes. */
+export const createCapturedState = (
+  analysis: FrameAnalysis | null,
+): AutoCaptureState => ({
+  phase: 'captured',
+  card: analysis?.outlines.length
+    ? describeCard(analysis, analysis.outlines[0])
+    : null,
+  missingMs: 0,
+});
+
+const startSteadying = ({ outlines }: FrameAnalysis): AutoCaptureState =>
+  outlines.length === 0
+    ? SEARCHING
+    : { phase: 'steadying', anchor: outlines[0], stableMs: 0, missingMs: 0 };
+
+const advanceSteadying = (
+  state: StateOf<'steadying'>,
+  analysis: FrameAnalysis,
+  elapsedMs: number,
+): AutoCaptureState => {
+  const stableMs = state.stableMs + elapsedMs;
+  const isStill = analysis.outlines.some(
+    outline => getDrift(outline, state.anchor) <= MAX_DRIFT,
+  );
+  if (isStill) {
+    return stableMs >= STABLE_DURATION_MS
+      ? createCapturedState(analysis)
+      : { ...state, stableMs, missingMs: 0 };
+  }
+  const missingMs = state.missingMs + elapsedMs;
+  return missingMs > MAX_DROPOUT_MS
+    ? SEARCHING
+    : { ...state, stableMs, missingMs };
+};
+
+/** Follows the captured card by its appearance, at a detected outline or where it was last seen. */
+const findCapturedCard = (
+  card: CapturedCard | null,
+  analysis: FrameAnalysis,
+): CapturedCard | undefined => {
+  const candidates = analysis.outlines
+    .slice(0, 4)
+    .map(outline => describeCard(analysis, outline));
+  if (card === null) {
+    return candidates[0];
+  }
+  const isSameCard = ({ appearance }: CapturedCard) =>
+    getSimilarity(appearance, card.appearance) >= MIN_SIMILARITY;
+  return (
+    candidates.find(isSameCard) ??
+    (isSameCard(describeCard(analysis, card.outline)) ? card : undefined)
+  );
+};
+
+const advanceCaptured = (
+  state: StateOf<'captured'>,
+  analysis: FrameAnalysis,
+  elapsedMs: number,
+): AutoCaptureState => {
+  const card = findCapturedCard(state.card, analysis);
+  if (card !== undefined) {
+    return { phase: 'captured', card, missingMs: 0 };
+  }
+  const missingMs = state.missingMs + elapsedMs;
+  return missingMs >= REARM_DURATION_MS ? SEARCHING : { ...state, missingMs };
+};
+
+/** Applies one frame. A change from `steadying` to `captured` is the moment to take the photo. */
+export const advanceAutoCapture = (
+  state: AutoCaptureState,
+  analysis: FrameAnalysis,
+  elapsedMs: number,
+): AutoCaptureState => {
+  const wasStopped = elapsedMs > MAX_FRAME_GAP_MS;
+  switch (state.phase) {
+    case 'searching':
+      return startSteadying(analysis);
+    case 'steadying':
+      return wasStopped
+        ? SEARCHING
+        : advanceSteadying(state, analysis, elapsedMs);
+    case 'captured':
+      return wasStopped
+        ? { ...state, missingMs: 0 }
+        : advanceCaptured(state, analysis, elapsedMs);
+  }
+};

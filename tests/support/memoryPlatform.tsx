@@ -3,14 +3,11 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import uuid from 'react-native-uuid';
 import { createFakeBilling } from '../../dev/standIns/fakeBilling';
-import {
-  createFakePermissions,
-  type CameraPermissionState,
-} from '../../dev/standIns/fakePermissions';
 import { PlaceholderAdBanner } from '../../dev/standIns/PlaceholderAdBanner';
 import type {
   CameraProps,
   Network,
+  PermissionStatus,
   PlatformServices,
 } from '../../src/services/platform';
 import {
@@ -49,10 +46,7 @@ export const createMemoryPlatform = (
   const controls = {
     /** The URI, and so the content, of the next photo from the camera or gallery. */
     photoUri: 'memory://camera/base',
-    cameraPermission: {
-      status: 'granted',
-      promptAnswer: 'granted',
-    } as CameraPermissionState,
+    cameraPermission: 'granted' as PermissionStatus,
     sharedFiles: new Map<string, string>(),
     configurePurchases: billing.configurePurchases,
     setOnline: (nextIsOnline: boolean) => {
@@ -73,10 +67,11 @@ export const createMemoryPlatform = (
     network: unreachableNetwork,
     Camera,
     gallery: { pickPhoto: takePhoto },
-    permissions: createFakePermissions(
-      controls.cameraPermission,
-      async () => {},
-    ),
+    permissions: {
+      checkCamera: async () => controls.cameraPermission,
+      requestCamera: async () => controls.cameraPermission,
+      openSettings: async () => {},
+    },
     keychain: createMemoryKeychain(),
     storage: createMemoryStorage(),
     photoFiles: createMemoryPhotoFiles(),

@@ -7,6 +7,21 @@ export interface Photo {
 }
 
 export const MAX_PHOTO_EDGE_PIXELS = 1600;
+export const PHOTO_JPEG_QUALITY = 0.9;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** Scales `size` down, never up, to the limit of a `Photo`. */
+export const fitPhotoSize = ({ width, height }: Size): Size => {
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PIXELS / Math.max(width, height));
+  return {
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
+};
 
 /**
  * - `searching`: no card is in view, or it is moving.

@@ -1,0 +1,77 @@
+import { useEffect, useImperativeHandle } from 'react';
+import { createPortal } from 'react-dom';
+import { Image, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAutoCapture } from '../../src/capture/useAutoCapture';
+import type { CameraProps } from '../../src/services/platform';
+import { deviceState, EMPTY_TABLE_IMAGE } from './deviceState';
+import { finishSwap, getCurrentAnalysis, SAMPLE_URLS } from './samples';
+
+const FRAME_INTERVAL_MS = 100;
+
+const SamplePicker = ({ value }: { value: string }) =>
+  createPortal(
+    <select
+      className="sample-picker"
+      aria-label="Sample under the camera"
+      value={value}
+      onChange={event =>
+        deviceState.setState({ cameraImage: event.target.value })
+      }
+    >
+      {Object.keys(SAMPLE_URLS).map(fileName => (
+        <option key={fileName} value={fileName}>
+          {fileName === EMPTY_TABLE_IMAGE
+            ? 'Choose a sample card…'
+            : fileName.replace('.jpg', '')}
+        </option>
+      ))}
+    </select>,
+    document.body,
+  );
+
+/** Shows an image from dev/samples, and feeds it to the same auto capture as on the phone. */
+export const SampleCamera = (props: CameraProps) => {
+  const { ref, style, isActive } = props;
+  const fileName = useStore(deviceState, state => state.cameraImage);
+  const { handleAnalysis, markCaptured } = useAutoCapture(props);
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    const interval = setInterval(
+      async () => handleAnalysis(await getCurrentAnalysis()),
+      FRAME_INTERVAL_MS,
+    );
+    return () => clearInterval(interval);
+  }, [isActive, handleAnalysis]);
+
+  useImperativeHandle(ref, () => ({
+    capturePhoto: async () => {
+      finishSwap();
+      markCaptured(await getCurrentAnalysis());
+      return { uri: SAMPLE_URLS[deviceState.getState().cameraImage] };
+    },
+  }));
+
+  return (
+    <View testID="camera" style={[styles.camera, style]}>
+      <Image
+        source={{ uri: SAMPLE_URLS[fileName] }}
+        blurRadius={24}
+        style={StyleSheet.absoluteFill}
+      />
+      <Image
+        source={{ uri: SAMPLE_URLS[fileName] }}
+        resizeMode="contain"
+        style={StyleSheet.absoluteFill}
+      />
+      {isActive && <SamplePicker value={fileName} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  camera: { overflow: 'hidden' },
+});

@@ -1,0 +1,27 @@
+import { clear as clearPhotoFiles } from 'idb-keyval';
+import type { PurchaseSettings } from '../standIns/fakeBilling';
+import { deviceState, type DeviceState } from './deviceState';
+import { appStorage, billing, keychain } from './previewPlatform';
+
+/** `window.preview`: what a user does outside the app, for the console and end-to-end tests. */
+export const previewControls = {
+  setDeviceState: (state: Partial<DeviceState>) => {
+    deviceState.setState(state);
+  },
+  configurePurchases: (settings: PurchaseSettings) =>
+    billing.configurePurchases(settings),
+  /** Reload afterwards. The device id and the store account remain, as on a phone. */
+  uninstall: async () => {
+    await Promise.all([
+      appStorage.clear(),
+      keychain.clearToken(),
+      clearPhotoFiles(),
+    ]);
+  },
+};
+
+declare global {
+  interface Window {
+    preview: typeof previewControls;
+  }
+}

@@ -1,0 +1,11 @@
+import { createRoot } from 'react-dom/client';
+import { AppRoot } from '../../src/AppRoot';
+import { previewControls } from './controls';
+import { createPreviewPlatform } from './previewPlatform';
+
+window.preview = previewControls;
+
+const platform = await createPreviewPlatform();
+createRoot(document.getElementById('root')!).render(
+  <AppRoot platform={platform} />,
+);

@@ -1,0 +1,37 @@
+import type { LumaGrid } from './lumaGrid';
+import type { Outline } from './outlineDetector';
+
+/** The coarse brightness pattern inside an outline, with mean 0 and length 1. */
+export type Appearance = number[];
+
+const CELLS_PER_SIDE = 6;
+const SAMPLES_PER_CELL_SIDE = 3;
+const SAMPLES_PER_SIDE = CELLS_PER_SIDE * SAMPLES_PER_CELL_SIDE;
+
+const sum = (values: number[]): number =>
+  values.reduce((total, value) => total + value, 0);
+
+/** The position of one sample between `start` and `end`. */
+const locateSample = (start: number, end: number, index: number): number =>
+  Math.round(start + ((end - start) * (index + 1)) / (SAMPLES_PER_SIDE + 1));
+
+export const getAppearance = (grid: LumaGrid, outline: Outline): Appearance => {
+  const cells = new Array<number>(CELLS_PER_SIDE ** 2).fill(0);
+  for (let row = 0; row < SAMPLES_PER_SIDE; row++) {
+    const y = locateSample(outline.top, outline.bottom, row);
+    const firstCell = Math.floor(row / SAMPLES_PER_CELL_SIDE) * CELLS_PER_SIDE;
+    for (let column = 0; column < SAMPLES_PER_SIDE; column++) {
+      const x = locateSample(outline.left, outline.right, column);
+      cells[firstCell + Math.floor(column / SAMPLES_PER_CELL_SIDE)] +=
+        grid.pixels[y * grid.width + x] ?? 0;
+    }
+  }
+  const mean = sum(cells) / cells.length;
+  const deviations = cells.map(cell => cell - mean);
+  const length = Math.hypot(...deviations) || 1;
+  return deviations.map(deviation => deviation / length);
+};
+
+/** The correlation, from -1 to 1. A change of exposure does not affect it. */
+export const getSimilarity = (first: Appearance, second: Appearance): number =>
+  sum(first.map((value, index) => value * second[index]));
