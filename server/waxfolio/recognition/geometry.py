@@ -16,6 +16,9 @@ def make_rectangle(left: float, top: float, right: float, bottom: float) -> Quad
     return np.array([[left, top], [right, top], [right, bottom], [left, bottom]], np.float32)
 
 
+UNIT_SQUARE = make_rectangle(0, 0, 1, 1)
+
+
 def get_image_quad(image: Image) -> Quad:
     return make_rectangle(0, 0, image.shape[1], image.shape[0])
 

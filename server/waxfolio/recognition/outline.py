@@ -1,23 +1,92 @@
 """Locate the card's outer edge in a photo and rectify it."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
-from waxfolio.recognition.geometry import Image, Quad, measure_quad, warp_quad
-from waxfolio.recognition.region import find_detail_region
+import numpy as np
+
+from waxfolio.recognition.edges import find_edge_families
+from waxfolio.recognition.geometry import (
+    Image,
+    Quad,
+    get_image_quad,
+    measure_quad,
+    resize_long_side,
+    warp_quad,
+)
+from waxfolio.recognition.outline_candidates import CARD_ASPECT, Candidates, enumerate_candidates
+from waxfolio.recognition.outline_refinement import refine_corners
+
+WORKING_SIZE = 512
+MIN_AREA_SHARE = 0.05
+MIN_QUALITY = 0.55
+MIN_EDGE_SHARE = 0.6
+CROPPED_ASPECT_TOLERANCE = 0.022
 
 
 @dataclass(frozen=True)
 class CardOutline:
     corners: Quad
-    # False when no edge was seen and `corners` only bound the detailed part of the photo.
+    # False when no card edge was seen; `corners` are then those of the photo.
     is_found: bool
 
 
+class _Match(NamedTuple):
+    corners: Quad
+    quality: float
+    area_share: float
+
+
 def locate_card(image: Image) -> CardOutline:
-    return CardOutline(find_detail_region(image), is_found=False)
+    match = _find_best_match(resize_long_side(image, WORKING_SIZE))
+    if _is_cropped_to_card(image, match):
+        return CardOutline(get_image_quad(image), is_found=True)
+    if match is None:
+        return CardOutline(get_image_quad(image), is_found=False)
+    scale = max(image.shape[:2]) / WORKING_SIZE
+    corners = refine_corners(image, (match.corners + 0.5) * scale, round(2 * scale) + 2)
+    return CardOutline(corners, is_found=True)
 
 
 def rectify_card(image: Image, corners: Quad) -> Image:
     """Warp the card to a rectangle at the resolution that it has in `image`."""
     width, height = measure_quad(corners)
     return warp_quad(image, corners, max(1, round(width)), max(1, round(height)))
+
+
+def _is_cropped_to_card(image: Image, match: _Match | None) -> bool:
+    """A scan has a card's proportions, and any rectangle within it is part of the design."""
+    aspect = min(image.shape[:2]) / max(image.shape[:2])
+    if abs(aspect - CARD_ASPECT) > CROPPED_ASPECT_TOLERANCE:
+        return False
+    return match is None or match.quality < 0.7 or not 0.15 < match.area_share < 0.66
+
+
+def _find_best_match(image: Image) -> _Match | None:
+    families = find_edge_families(image)
+    if families is None:
+        return None
+    candidates = enumerate_candidates(*families)
+    area_shares = candidates.areas / (image.shape[0] * image.shape[1])
+    side_scores = 0.4 * candidates.edge_shares + 0.6 * candidates.step_shares
+    qualities = np.sqrt(side_scores.prod(axis=1)) * (0.4 + 0.6 * candidates.shape_scores)
+    is_plausible = (
+        (area_shares > MIN_AREA_SHARE)
+        & (qualities > MIN_QUALITY * (1.2 - area_shares).clip(0.6, 1))
+        & (candidates.edge_shares.min(axis=1) > MIN_EDGE_SHARE)
+    )
+    if not is_plausible.any():
+        return None
+    # Area favours the card over its printed frame; the penalty favours it over its holder.
+    scores = qualities * np.sqrt(area_shares) * _penalize_holders(candidates, image)
+    best = np.argmax(scores * is_plausible)
+    return _Match(candidates.corners[best], float(qualities[best]), float(area_shares[best]))
+
+
+def _penalize_holders(candidates: Candidates, image: Image) -> np.ndarray:
+    """A holder's edges run on past the corners, and a photo is often cropped to them."""
+    corners = candidates.corners / (image.shape[1], image.shape[0])
+    margins = np.hstack([corners.min(axis=1), 1 - corners.max(axis=1)])
+    closeness_to_frame = np.clip(1 - margins / 0.06, 0, 1).mean(axis=1)
+    overshoot_penalty = (1 - 0.12 * candidates.overshoots).prod(axis=1)
+    return np.asarray(overshoot_penalty * (1 - 0.45 * closeness_to_frame))

@@ -15,7 +15,7 @@ from waxfolio.recognition.geometry import (
 from waxfolio.recognition.ocr_engine import LINE_HEIGHT, OcrEngine, RecognizedText
 from waxfolio.recognition.outline import locate_card, rectify_card
 from waxfolio.recognition.reading import Box, SideReading, TextLine, Verdict
-from waxfolio.recognition.region import find_detail_region
+from waxfolio.recognition.region import find_text_region
 
 
 class CardReader:
@@ -25,9 +25,15 @@ class CardReader:
         self._engine = OcrEngine()
 
     def read_side(self, image: Image) -> SideReading:
-        region = find_detail_region(image)
+        outline = locate_card(image)
+        region = find_text_region(image, outline)
+        region_image = rectify_card(image, region)
+        to_photo = cv2.getPerspectiveTransform(
+            make_rectangle(0, 0, *region_image.shape[1::-1]), region
+        )
         quads = [
-            q + region[0] for q in self._engine.detect_lines(rectify_card(image, region), 500_000)
+            transform_points(quad, to_photo)
+            for quad in self._engine.detect_lines(region_image, 500_000)
         ]
         results = []
         votes = np.zeros(4)
@@ -63,7 +69,6 @@ class CardReader:
                 )
             )
         lines.sort(key=lambda line: (line.box.top, line.box.left))
-        outline = locate_card(image)
         return SideReading(
             verdict=Verdict.READABLE if lines else Verdict.NO_CARD,
             lines=lines,

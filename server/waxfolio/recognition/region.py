@@ -1,31 +1,53 @@
-"""The part of a photo that holds detail, so that text detection skips a plain background."""
+"""The part of a photo to read: the card, and a slab label if there may be one."""
 
 import cv2
 import numpy as np
 
 from waxfolio.recognition.geometry import (
+    UNIT_SQUARE,
     Image,
     Quad,
     get_image_quad,
     make_rectangle,
+    measure_quad,
     resize_long_side,
+    transform_points,
 )
+from waxfolio.recognition.outline import CardOutline
 
 WORKING_SIZE = 400
+MIN_CORNER_RESPONSE = 0.0008
+MIN_DETAIL_POINT_COUNT = 50
+# In fractions of the card: how far a slab label lies beyond its long and its short sides.
+LABEL_REACH = (0.14, 0.55)
 MARGIN = 0.02
 
 
-def find_detail_region(image: Image) -> Quad:
-    small = resize_long_side(image, WORKING_SIZE)
-    grey = cv2.cvtColor(small, cv2.COLOR_BGR2GRAY)
-    corner_response = cv2.cornerMinEigenVal(grey, 3)
-    rows, columns = np.nonzero(corner_response > 0.0008)
-    if len(rows) < 50:
-        return get_image_quad(image)
-    scale = image.shape[1] / small.shape[1]
-    margin = MARGIN * WORKING_SIZE
-    left, right = (np.percentile(columns, [0.1, 99.9]) + (-margin, margin)) * scale
-    top, bottom = (np.percentile(rows, [0.1, 99.9]) + (-margin, margin)) * scale
-    return make_rectangle(
-        max(left, 0), max(top, 0), min(right, image.shape[1]), min(bottom, image.shape[0])
-    )
+def find_text_region(image: Image, outline: CardOutline) -> Quad:
+    """Return a quadrilateral in the card's own perspective, without the plain background."""
+    to_card = cv2.getPerspectiveTransform(outline.corners, UNIT_SQUARE)
+    detail_points = _find_detail_points(image)
+    if len(detail_points) < MIN_DETAIL_POINT_COUNT:
+        return outline.corners
+
+    width, height = measure_quad(outline.corners)
+    reach = np.array(LABEL_REACH if width < height else LABEL_REACH[::-1])
+    points = transform_points(detail_points, to_card)
+    points = points[((points > -reach) & (points < 1 + reach)).all(axis=1)]
+    if len(points) < MIN_DETAIL_POINT_COUNT:
+        return outline.corners
+
+    low, high = np.percentile(points, [0.2, 99.8], axis=0) + np.array([[-MARGIN], [MARGIN]])
+    if outline.is_found:
+        low, high = np.minimum(low, 0), np.maximum(high, 1)
+    photo = transform_points(get_image_quad(image), to_card)
+    low, high = np.maximum(low, photo.min(axis=0)), np.minimum(high, photo.max(axis=0))
+    return transform_points(make_rectangle(*low, *high), np.linalg.inv(to_card))
+
+
+def _find_detail_points(image: Image) -> Quad:
+    """Print has corners, while a holder's edge and wood grain run in one direction."""
+    grey = cv2.cvtColor(resize_long_side(image, WORKING_SIZE), cv2.COLOR_BGR2GRAY)
+    rows, columns = np.nonzero(cv2.cornerMinEigenVal(grey, 3) > MIN_CORNER_RESPONSE)
+    scale = max(image.shape[:2]) / WORKING_SIZE
+    return (np.column_stack([columns, rows]) * scale).astype(np.float32)

@@ -1,0 +1,111 @@
+"""Score every quadrilateral that two pairs of edges enclose."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from waxfolio.recognition.edges import EdgeFamily, FloatArray
+
+CARD_ASPECT = 2.5 / 3.5
+MIN_SIDE = 50
+MAX_PERSPECTIVE = 0.35
+OVERSHOOT_LENGTH = 12
+
+
+@dataclass(frozen=True)
+class Candidates:
+    """One row per quadrilateral."""
+
+    corners: FloatArray
+    areas: FloatArray
+    # The share of each of the four sides that runs along an edge, and along a colour step.
+    edge_shares: FloatArray
+    step_shares: FloatArray
+    # The share of each side's continuation past its corners that is still on an edge.
+    overshoots: FloatArray
+    # 1 for a card's proportions, falling towards 0.
+    shape_scores: FloatArray
+
+
+def enumerate_candidates(vertical: EdgeFamily, horizontal: EdgeFamily) -> Candidates:
+    crossings = _intersect_families(vertical, horizontal)
+    lefts, rights = _pair_edges(vertical)
+    tops, bottoms = _pair_edges(horizontal)
+    left, right = np.repeat(lefts, len(tops)), np.repeat(rights, len(tops))
+    top, bottom = np.tile(tops, len(lefts)), np.tile(bottoms, len(lefts))
+    corners = crossings[
+        np.column_stack([left, right, right, left]), np.column_stack([top, top, bottom, bottom])
+    ]
+
+    sides = np.roll(corners, -1, axis=1) - corners
+    lengths = np.maximum(np.hypot(sides[..., 0], sides[..., 1]), 1)
+    widths, heights = (lengths[:, 0] + lengths[:, 2]) / 2, (lengths[:, 1] + lengths[:, 3]) / 2
+    aspects = np.minimum(widths, heights) / np.maximum(widths, heights)
+    # Perspective, seen as unequal opposite sides, also distorts the proportions.
+    perspective = abs(np.log(lengths[:, :2] / lengths[:, 2:])).sum(axis=1)
+    tolerance = 0.025 + 0.4 * np.minimum(perspective, 0.15)
+    shape_scores = np.exp(-0.5 * (np.log(aspects / CARD_ASPECT) / tolerance) ** 2)
+    keep = (
+        (perspective < MAX_PERSPECTIVE)
+        & (lengths.min(axis=1) > MIN_SIDE)
+        & (aspects > 0.6)
+        & (aspects < 0.84)
+    )
+
+    corners = corners[keep]
+    side_edges = [(horizontal, top), (vertical, right), (horizontal, bottom), (vertical, left)]
+    shares = np.array(
+        [
+            _measure_side(family, indexes[keep], corners[:, side], corners[:, (side + 1) % 4])
+            for side, (family, indexes) in enumerate(side_edges)
+        ]
+    )
+    return Candidates(
+        corners,
+        (widths * heights)[keep],
+        shares[:, 0].T,
+        shares[:, 1].T,
+        shares[:, 2].T,
+        shape_scores[keep],
+    )
+
+
+def _pair_edges(family: EdgeFamily) -> tuple[np.ndarray, np.ndarray]:
+    first, second = np.triu_indices(len(family.distances), 1)
+    is_apart = abs(family.distances[second] - family.distances[first]) > MIN_SIDE
+    return first[is_apart], second[is_apart]
+
+
+def _intersect_families(vertical: EdgeFamily, horizontal: EdgeFamily) -> FloatArray:
+    normals = np.broadcast_arrays(vertical.normals[:, None], horizontal.normals[None])
+    distances = np.broadcast_arrays(vertical.distances[:, None], horizontal.distances[None])
+    solved = np.linalg.solve(np.stack(normals, axis=2), np.stack(distances, axis=2)[..., None])
+    return np.asarray(solved[..., 0], np.float32)
+
+
+def _measure_side(
+    family: EdgeFamily, indexes: np.ndarray, starts: FloatArray, ends: FloatArray
+) -> list[FloatArray]:
+    directions = family.directions[indexes]
+    first, last = (
+        np.clip(
+            np.einsum("nc,nc->n", points, directions) + family.origin, 0, 2 * family.origin
+        ).astype(int)
+        for points in (starts, ends)
+    )
+    length = np.maximum(abs(last - first), 1)
+    first, last = np.minimum(first, last), np.maximum(first, last)
+
+    def sum_between(sums: FloatArray, start: np.ndarray, end: np.ndarray) -> FloatArray:
+        limit = 2 * family.origin
+        return sums[indexes, end.clip(0, limit)] - sums[indexes, start.clip(0, limit)]
+
+    overshoot = np.maximum(
+        sum_between(family.gradient_sums, first - 3 - OVERSHOOT_LENGTH, first - 3),
+        sum_between(family.gradient_sums, last + 3, last + 3 + OVERSHOOT_LENGTH),
+    )
+    return [
+        sum_between(family.gradient_sums, first, last) / length,
+        sum_between(family.step_sums, first, last) / length,
+        overshoot / OVERSHOOT_LENGTH,
+    ]
