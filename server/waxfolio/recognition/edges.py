@@ -15,6 +15,7 @@ EDGE_COUNT = 24
 ANGLE_OFFSETS = np.radians(np.arange(-12, 12.1, 0.5))
 GRADIENT_ANGLE_TOLERANCE = np.radians(12)
 MIN_GRADIENT = 12
+FULL_GRADIENT = 160
 STEP_DISTANCE = 4
 FULL_STEP = 40
 
@@ -44,10 +45,13 @@ def find_edge_families(image: Image) -> tuple[EdgeFamily, EdgeFamily] | None:
     angles = np.arctan2(gradient_y[rows, columns], gradient_x[rows, columns])
     gradient = np.dstack([gradient_x, gradient_y]).astype(np.float32)
 
-    tilt = _estimate_tilt(angles)
+    # Without weights, faint wood grain outvotes the card.
+    weights = np.minimum(np.hypot(*gradient[rows, columns].T) / FULL_GRADIENT, 1)
+
+    tilt = _estimate_tilt(angles, weights**2)
     families = []
     for family_angle in (tilt, tilt + np.pi / 2):
-        normals, distances = _vote_for_lines(points, angles, family_angle, image)
+        normals, distances = _vote_for_lines(points, angles, np.sqrt(weights), family_angle, image)
         if len(distances) < 2:
             return None
         families.append(_sample_lines(smooth, gradient, normals, distances))
@@ -69,22 +73,22 @@ def _compute_color_gradient(image: Image) -> tuple[Image, Image]:
     return best_x, best_y
 
 
-def _estimate_tilt(angles: FloatArray) -> float:
+def _estimate_tilt(angles: FloatArray, weights: FloatArray) -> float:
     """Return the dominant edge direction, in radians within 45 degrees of upright."""
-    counts = np.bincount(np.round(np.degrees(angles) + 45).astype(int) % 90, minlength=90)
+    counts = np.bincount(np.round(np.degrees(angles) + 45).astype(int) % 90, weights, minlength=90)
     smoothed = sum(np.roll(counts, shift) * (5 - abs(shift)) for shift in range(-4, 5))
     return float(np.radians(np.argmax(smoothed) - 45))
 
 
 def _vote_for_lines(
-    points: FloatArray, angles: FloatArray, family_angle: float, image: Image
+    points: FloatArray, angles: FloatArray, weights: FloatArray, family_angle: float, image: Image
 ) -> tuple[FloatArray, FloatArray]:
     """A Hough transform in which a point votes only for lines along its own edge."""
     centre = np.array([image.shape[1], image.shape[0]], np.float32) / 2
     radius = int(np.hypot(*centre)) + 2
     offsets = (angles - family_angle + np.pi / 2) % np.pi - np.pi / 2
     in_family = abs(offsets) < ANGLE_OFFSETS[-1] + GRADIENT_ANGLE_TOLERANCE
-    points, offsets = points[in_family] - centre, offsets[in_family]
+    points, offsets, weights = points[in_family] - centre, offsets[in_family], weights[in_family]
 
     line_angles = family_angle + ANGLE_OFFSETS
     normals = np.column_stack([np.cos(line_angles), np.sin(line_angles)]).astype(np.float32)
@@ -92,10 +96,10 @@ def _vote_for_lines(
     for index, (normal, offset) in enumerate(zip(normals, ANGLE_OFFSETS, strict=True)):
         bins = (points @ normal + radius + 0.5).astype(int)
         is_aligned = abs(offsets - offset) < GRADIENT_ANGLE_TOLERANCE
-        votes[index] = np.bincount(bins, is_aligned, minlength=2 * radius)
+        votes[index] = np.bincount(bins, weights * is_aligned, minlength=2 * radius)
 
     votes = cv2.sepFilter2D(votes, -1, np.array([0.5, 1, 0.5]), np.ones(1))
-    is_peak = (votes == cv2.dilate(votes, np.ones((13, 5)))) & (votes > 0.1 * radius)
+    is_peak = (votes == cv2.dilate(votes, np.ones((13, 5)))) & (votes > 0.05 * radius)
     angle_indexes, distance_bins = np.nonzero(is_peak)
     strongest = np.argsort(-votes[is_peak])[:EDGE_COUNT]
     selected = strongest[np.argsort(distance_bins[strongest])]

@@ -88,5 +88,5 @@ def _penalize_holders(candidates: Candidates, image: Image) -> np.ndarray:
     corners = candidates.corners / (image.shape[1], image.shape[0])
     margins = np.hstack([corners.min(axis=1), 1 - corners.max(axis=1)])
     closeness_to_frame = np.clip(1 - margins / 0.06, 0, 1).mean(axis=1)
-    overshoot_penalty = (1 - 0.12 * candidates.overshoots).prod(axis=1)
-    return np.asarray(overshoot_penalty * (1 - 0.45 * closeness_to_frame))
+    corner_score = (0.8 + 0.2 * candidates.corner_scores).prod(axis=1)
+    return np.asarray(corner_score * (1 - 0.45 * closeness_to_frame))

@@ -9,7 +9,7 @@ from waxfolio.recognition.edges import EdgeFamily, FloatArray
 CARD_ASPECT = 2.5 / 3.5
 MIN_SIDE = 50
 MAX_PERSPECTIVE = 0.35
-OVERSHOOT_LENGTH = 12
+CORNER_RANGE = (2, 8)
 
 
 @dataclass(frozen=True)
@@ -21,8 +21,8 @@ class Candidates:
     # The share of each of the four sides that runs along an edge, and along a colour step.
     edge_shares: FloatArray
     step_shares: FloatArray
-    # The share of each side's continuation past its corners that is still on an edge.
-    overshoots: FloatArray
+    # For each side, 1 when its edge reaches both corners and stops there.
+    corner_scores: FloatArray
     # 1 for a card's proportions, falling towards 0.
     shape_scores: FloatArray
 
@@ -43,8 +43,10 @@ def enumerate_candidates(vertical: EdgeFamily, horizontal: EdgeFamily) -> Candid
     aspects = np.minimum(widths, heights) / np.maximum(widths, heights)
     # Perspective, seen as unequal opposite sides, also distorts the proportions.
     perspective = abs(np.log(lengths[:, :2] / lengths[:, 2:])).sum(axis=1)
-    tolerance = 0.025 + 0.4 * np.minimum(perspective, 0.15)
-    shape_scores = np.exp(-0.5 * (np.log(aspects / CARD_ASPECT) / tolerance) ** 2)
+    tolerance = 0.025 + 0.8 * np.minimum(perspective, 0.1)
+    shape_scores = (1 - 2 * perspective) * np.exp(
+        -0.5 * (np.log(aspects / CARD_ASPECT) / tolerance) ** 2
+    )
     keep = (
         (perspective < MAX_PERSPECTIVE)
         & (lengths.min(axis=1) > MIN_SIDE)
@@ -100,12 +102,14 @@ def _measure_side(
         limit = 2 * family.origin
         return sums[indexes, end.clip(0, limit)] - sums[indexes, start.clip(0, limit)]
 
-    overshoot = np.maximum(
-        sum_between(family.gradient_sums, first - 3 - OVERSHOOT_LENGTH, first - 3),
-        sum_between(family.gradient_sums, last + 3, last + 3 + OVERSHOOT_LENGTH),
-    )
+    def measure_corner(corner: np.ndarray, outward: int) -> FloatArray:
+        near, far = (outward * distance for distance in CORNER_RANGE)
+        inside = abs(sum_between(family.step_sums, corner - near, corner - far))
+        outside = abs(sum_between(family.step_sums, corner + near, corner + far))
+        return np.clip((inside - outside) / abs(far - near), 0, 1)
+
     return [
         sum_between(family.gradient_sums, first, last) / length,
         sum_between(family.step_sums, first, last) / length,
-        overshoot / OVERSHOOT_LENGTH,
+        (measure_corner(first, -1) + measure_corner(last, 1)) / 2,
     ]
