@@ -1,0 +1,126 @@
+"""Catalog reads by id, player and release."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Any
+
+from sqlalchemy import ColumnElement, Integer, Select, Text, any_, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import QueryableAttribute, Session
+
+from waxfolio.catalog.listed_card import ListedCard, ListedParallel
+from waxfolio.catalog.models import Card, CardPlayer, Parallel, Release, Subset
+
+CARD_COLUMNS: list[Any] = [
+    Card.id,
+    Subset.release_id,
+    Release.sport,
+    Release.year,
+    Release.season,
+    Release.set_name,
+    Release.set_key,
+    Release.manufacturer,
+    Card.subset_id,
+    Subset.key,
+    func.coalesce(Subset.name, Card.section),
+    Subset.is_insert,
+    *(getattr(Card, field) for field in ListedCard._fields[12:]),
+]
+
+
+def is_any_of(column: QueryableAttribute[str], values: Collection[str]) -> ColumnElement[bool]:
+    """Compare with one array parameter, since IN takes a limited number of parameters."""
+    return column == any_(literal(list(values), ARRAY(Text)))
+
+
+def select_cards() -> Select[Any]:
+    return select(*CARD_COLUMNS).select_from(Card).join(Subset).join(Release)
+
+
+def load_cards(session: Session, statement: Select[Any]) -> list[ListedCard]:
+    return [ListedCard._make(row) for row in session.connection().execute(statement).all()]
+
+
+def get_cards(session: Session, *, card_ids: Collection[str]) -> dict[str, ListedCard]:
+    cards = load_cards(session, select_cards().where(is_any_of(Card.id, card_ids)))
+    return {card.id: card for card in cards}
+
+
+def get_player_cards(
+    session: Session,
+    *,
+    player_keys: Collection[str],
+    years: Collection[int] | None = None,
+    release_ids: Collection[str] | None = None,
+    number_keys: Collection[str] | None = None,
+) -> list[ListedCard]:
+    """Return the cards that show any of `player_keys`. A filter of None is not applied."""
+    card_ids = select(CardPlayer.card_id).where(is_any_of(CardPlayer.player_key, player_keys))
+    if years is not None:
+        card_ids = card_ids.where(CardPlayer.year.in_(years))
+    if release_ids is not None:
+        card_ids = card_ids.where(is_any_of(CardPlayer.release_id, release_ids))
+    statement = select_cards().where(Card.id.in_(card_ids))
+    if number_keys is not None:
+        statement = statement.where(is_any_of(Card.number_key, number_keys))
+    return load_cards(session, statement)
+
+
+def get_release_cards(
+    session: Session, *, release_ids: Collection[str], number_keys: Collection[str]
+) -> list[ListedCard]:
+    conditions = is_any_of(Subset.release_id, release_ids), is_any_of(Card.number_key, number_keys)
+    return load_cards(session, select_cards().where(*conditions))
+
+
+def get_cards_by_player_and_release(
+    session: Session, *, keys: Collection[tuple[str, int, str]]
+) -> dict[tuple[str, int, str], list[ListedCard]]:
+    """Return the cards of each (player key, year, release id) in `keys`, in one query."""
+    cards_by_key: dict[tuple[str, int, str], list[ListedCard]] = defaultdict(list)
+    if not keys:
+        return cards_by_key
+    player_keys, years, release_ids = map(list, zip(*keys, strict=True))
+    requested = (
+        func.unnest(
+            literal(player_keys, ARRAY(Text)),
+            literal(years, ARRAY(Integer)),
+            literal(release_ids, ARRAY(Text)),
+        )
+        .table_valued("player_key", "year", "release_id")
+        .render_derived()
+    )
+    statement = (
+        select_cards()
+        .add_columns(CardPlayer.player_key)
+        .join(CardPlayer, CardPlayer.card_id == Card.id)
+        .join(
+            requested,
+            (CardPlayer.player_key == requested.c.player_key)
+            & (CardPlayer.year == requested.c.year)
+            & (CardPlayer.release_id == requested.c.release_id),
+        )
+    )
+    for *values, player_key in session.connection().execute(statement).all():
+        card = ListedCard._make(values)
+        cards_by_key[player_key, card.year, card.release_id].append(card)
+    return cards_by_key
+
+
+def get_parallels(
+    session: Session, *, card_ids: Collection[str]
+) -> dict[str, list[ListedParallel]]:
+    """Return each card's parallels and variations, the most common first; [] if it has none."""
+    statement = (
+        select(Card.id, *(getattr(Parallel, field) for field in ListedParallel._fields))
+        .join(Parallel, Parallel.subset_id == Card.subset_id)
+        .where(is_any_of(Card.id, card_ids), Card.number_key == any_(Parallel.number_keys))
+        .order_by(Parallel.print_run.desc().nulls_first(), Parallel.key)
+    )
+    parallels: dict[str, dict[str, ListedParallel]] = {card_id: {} for card_id in card_ids}
+    for card_id, *values in session.connection().execute(statement).all():
+        # When two sources list one parallel, the row that has a print run comes last and wins.
+        parallel = ListedParallel._make(values)
+        parallels[card_id].pop(parallel.key, None)
+        parallels[card_id][parallel.key] = parallel
+    return {card_id: list(by_key.values()) for card_id, by_key in parallels.items()}
