@@ -1,0 +1,71 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createStyles, radius, shadows, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  success: { icon: 'check-circle', color: 'positive' },
+  error: { icon: 'alert-circle', color: 'negative' },
+  info: { icon: 'information', color: 'accent' },
+} as const;
+
+type ToastKind = keyof typeof KINDS;
+
+export const showToast = (
+  message: string,
+  kind: ToastKind = 'success',
+): void => {
+  Toast.show({
+    type: kind,
+    text1: message,
+    visibilityTime: kind === 'success' ? 2500 : 4500,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+};
+
+const ToastMessage = ({
+  kind,
+  message,
+}: {
+  kind: ToastKind;
+  message?: string;
+}) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.toast}>
+      <Icon name={KINDS[kind].icon} color={KINDS[kind].color} />
+      <Text variant="bodyStrong" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+};
+
+const config: ToastConfig = {
+  success: ({ text1 }) => <ToastMessage kind="success" message={text1} />,
+  error: ({ text1 }) => <ToastMessage kind="error" message={text1} />,
+  info: ({ text1 }) => <ToastMessage kind="info" message={text1} />,
+};
+
+export const ToastHost = () => (
+  <Toast config={config} topOffset={useSafeAreaInsets().top + sizes.control} />
+);
+
+const useStyles = createStyles(({ colors }) => ({
+  toast: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type ImageURISource,
+  type PressableProps,
+} from 'react-native';
+import type { CardRef, Sport } from '../../services/api/types';
+import { spacing, useHasLargeText } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { AttributeChips } from './AttributeChips';
+import { CardImage } from './CardImage';
+import { describeCard } from './describeCard';
+
+const IMAGE_WIDTH = 46;
+
+interface PhotoRowProps extends Omit<PressableProps, 'style' | 'children'> {
+  title: string;
+  subtitle: string;
+  sport?: Sport;
+  imageSource?: ImageURISource | null;
+  /** Usually the value. It moves under the text when the font is large. */
+  trailing?: ReactNode;
+  /** A control of its own at the row's end, outside the row's touch area. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export const PhotoRow = ({
+  title,
+  subtitle,
+  sport,
+  imageSource,
+  trailing,
+  action,
+  children,
+  ...pressableProps
+}: PhotoRowProps) => {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View style={styles.row}>
+      <Touchable
+        style={[styles.target, action ? styles.beforeAction : null]}
+        {...pressableProps}
+      >
+        <CardImage sport={sport} source={imageSource} width={IMAGE_WIDTH} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={hasLargeText ? 4 : 2}
+          >
+            {subtitle}
+          </Text>
+          {children}
+          {hasLargeText && trailing}
+        </View>
+        {!hasLargeText && trailing ? (
+          <View style={styles.trailing}>{trailing}</View>
+        ) : null}
+      </Touchable>
+      {action}
+    </View>
+  );
+};
+
+interface CardRowProps extends Omit<
+  PhotoRowProps,
+  'title' | 'subtitle' | 'sport' | 'children'
+> {
+  card: CardRef;
+  /** Further chips. */
+  chips?: ReactNode;
+}
+
+export const CardRow = ({ card, chips, ...rowProps }: CardRowProps) => (
+  <PhotoRow
+    title={card.player}
+    subtitle={describeCard(card)}
+    sport={card.sport}
+    {...rowProps}
+  >
+    <AttributeChips card={card}>{chips}</AttributeChips>
+  </PhotoRow>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  beforeAction: { paddingRight: 0 },
+  texts: { flex: 1, gap: spacing.xxs },
+  trailing: { maxWidth: '38%', alignItems: 'flex-end' },
+});
