@@ -1,45 +1,18 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { useMemo } from 'react';
+import { AppRoot } from './src/AppRoot';
+import { ProBanner } from './src/components/ProBanner';
+import { nativeServices, type LaunchProps } from './src/native/nativeServices';
+import { unavailableBilling } from './src/native/unavailableBilling';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+export const App = ({ apiUrl }: LaunchProps) => {
+  const platform = useMemo(
+    () => ({
+      ...nativeServices,
+      apiUrl,
+      billing: unavailableBilling,
+      AdBanner: ProBanner,
+    }),
+    [apiUrl],
   );
-}
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+  return <AppRoot platform={platform} />;
+};

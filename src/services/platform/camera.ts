@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** A JPEG in temporary storage: upright, and at most `MAX_PHOTO_EDGE_PIXELS` on its long edge. */
+/** An image in temporary storage, at most `MAX_PHOTO_EDGE_PIXELS` on its long edge, and never HEIC. */
 export interface Photo {
   uri: string;
 }
@@ -45,7 +45,7 @@ export interface CameraProps {
   onOutlineStateChange(state: OutlineState): void;
   /** Called once per card when its outline is stable; the caller then calls `capturePhoto`. */
   onAutoCapture(): void;
-  /** The device has no camera, or the camera session failed. */
+  /** The camera session failed. */
   onError(error: Error): void;
 }
 
