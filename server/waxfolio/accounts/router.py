@@ -1,0 +1,74 @@
+from http import HTTPStatus
+
+from anyio import from_thread
+from fastapi import APIRouter
+
+from waxfolio.accounts import service
+from waxfolio.accounts.codes import redeem_code
+from waxfolio.accounts.mail import build_code_message
+from waxfolio.accounts.schemas import Account, AccountUpdate, CodeRequest, CodeVerification, SignIn
+from waxfolio.accounts.tokens import revoke_token
+from waxfolio.accounts.users import get_user
+from waxfolio.accounts.viewer import CurrentUser, CurrentViewer
+from waxfolio.database import DatabaseSession
+from waxfolio.errors import ApiError, ErrorCode
+from waxfolio.http.dependencies import AppSettings, ClientAddress
+from waxfolio.live.events import EventType, publish_event
+from waxfolio.services import AppServices
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.post("/auth/request-code", status_code=HTTPStatus.NO_CONTENT)
+def request_code(
+    body: CodeRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    services: AppServices,
+    client_address: ClientAddress,
+) -> None:
+    code = service.start_sign_in(
+        session, email=body.email, client_address=client_address, settings=settings
+    )
+    # The code must be stored before it can arrive, and a slow SMTP server must hold no lock.
+    session.commit()
+    message = build_code_message(
+        sender=settings.mail_sender, recipient=body.email, code=code, language=body.language
+    )
+    from_thread.run(services.mailer.send_message, message)
+
+
+@router.post("/auth/verify")
+def verify_code(
+    body: CodeVerification, session: DatabaseSession, settings: AppSettings, viewer: CurrentViewer
+) -> SignIn:
+    if not redeem_code(session, email=body.email, code=body.code):
+        session.commit()  # The failed attempt must count, although the request fails.
+        raise ApiError(ErrorCode.CODE_INCORRECT, "The code does not match.")
+    return service.complete_sign_in(
+        session,
+        verification=body,
+        device_key=viewer.device_key,
+        signing_secret=settings.signing_secret.get_secret_value(),
+    )
+
+
+@router.post("/auth/signout", status_code=HTTPStatus.NO_CONTENT)
+def sign_out(session: DatabaseSession, viewer: CurrentUser) -> None:
+    revoke_token(session, token_id=viewer.token_id)
+    publish_event(session, EventType.ACCOUNT, user_id=viewer.user_id)
+
+
+@router.get("/account")
+def get_account(session: DatabaseSession, viewer: CurrentUser) -> Account:
+    return Account.model_validate(get_user(session, user_id=viewer.user_id))
+
+
+@router.patch("/account")
+def update_account(body: AccountUpdate, session: DatabaseSession, viewer: CurrentUser) -> Account:
+    return service.update_account(session, user_id=viewer.user_id, update=body)
+
+
+@router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
+def delete_account(session: DatabaseSession, services: AppServices, viewer: CurrentUser) -> None:
+    service.delete_account(session, user_id=viewer.user_id, media_store=services.media_store)

@@ -1,0 +1,75 @@
+"""Signing in and deleting an account, which span the other packages' data."""
+
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from waxfolio.accounts.codes import create_code
+from waxfolio.accounts.models import SignInCode
+from waxfolio.accounts.schemas import Account, AccountUpdate, CodeVerification, SignIn
+from waxfolio.accounts.tokens import issue_token
+from waxfolio.accounts.users import get_or_create_user, get_user
+from waxfolio.accounts.viewer import format_user_key
+from waxfolio.catalog.unlisted import delete_unlisted_cards, transfer_unlisted_cards
+from waxfolio.live.events import EventType, publish_event
+from waxfolio.media.service import delete_owner_images, transfer_images
+from waxfolio.media.stores import MediaStore
+from waxfolio.quota.service import transfer_charges
+from waxfolio.rate_limits.service import count_request
+from waxfolio.scans.records import delete_owner_scans, transfer_scans
+from waxfolio.settings import ApiSettings
+
+
+def start_sign_in(
+    session: Session, *, email: str, client_address: str, settings: ApiSettings
+) -> str:
+    """Return the code to mail. The work is the same whether or not the account exists."""
+    count_request(
+        session,
+        key=f"code-address:{client_address}",
+        hourly_limit=settings.code_requests_per_address_per_hour,
+    )
+    count_request(
+        session, key=f"code-email:{email}", hourly_limit=settings.code_requests_per_email_per_hour
+    )
+    return create_code(session, email=email)
+
+
+def complete_sign_in(
+    session: Session, *, verification: CodeVerification, device_key: str, signing_secret: str
+) -> SignIn:
+    """Issue a token, and move what the device scanned while signed out to the account."""
+    user = get_or_create_user(
+        session,
+        email=verification.email,
+        language=verification.language,
+        currency=verification.currency,
+    )
+    user_key = format_user_key(user.id)
+    transfer_scans(session, from_owner_key=device_key, to_owner_key=user_key)
+    transfer_images(session, from_owner_key=device_key, to_owner_key=user_key)
+    transfer_unlisted_cards(session, from_owner_key=device_key, to_owner_key=user_key)
+    transfer_charges(session, device_key=device_key, user_id=user.id)
+    token = issue_token(session, user_id=user.id, signing_secret=signing_secret)
+    return SignIn(token=token, account=Account.model_validate(user))
+
+
+def update_account(session: Session, *, user_id: UUID, update: AccountUpdate) -> Account:
+    user = get_user(session, user_id=user_id)
+    user.language = update.language or user.language
+    user.currency = update.currency or user.currency
+    publish_event(session, EventType.ACCOUNT, user_id=user_id)
+    return Account.model_validate(user)
+
+
+def delete_account(session: Session, *, user_id: UUID, media_store: MediaStore) -> None:
+    """Delete every row and image of the user. Tables with a `user_id` column cascade."""
+    user = get_user(session, user_id=user_id, lock=True)
+    user_key = format_user_key(user_id)
+    session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    session.delete(user)
+    delete_owner_scans(session, owner_key=user_key)
+    delete_unlisted_cards(session, owner_key=user_key)
+    delete_owner_images(session, media_store, owner_key=user_key)
+    publish_event(session, EventType.ACCOUNT, user_id=user_id)

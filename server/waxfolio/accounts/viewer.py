@@ -1,0 +1,79 @@
+"""Who makes a request: always a device, and a user when a bearer token is sent."""
+
+import hashlib
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import ZoneInfo, available_timezones
+
+from fastapi import Depends, Header
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from waxfolio.accounts.tokens import decode_token_id, get_token_user
+from waxfolio.database import AppSessionFactory
+from waxfolio.errors import ApiError, ErrorCode
+from waxfolio.http.dependencies import AppSettings
+
+TIME_ZONE_NAMES = available_timezones()
+
+
+def format_user_key(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+@dataclass(frozen=True)
+class Viewer:
+    device_key: str
+    time_zone: ZoneInfo
+    user_id: UUID | None
+    is_pro: bool
+
+    @property
+    def owner_key(self) -> str:
+        """The owner of the scans, images and unlisted cards that this viewer creates and sees."""
+        return format_user_key(self.user_id) if self.user_id else self.device_key
+
+    @property
+    def local_date(self) -> date:
+        return datetime.now(self.time_zone).date()
+
+
+@dataclass(frozen=True)
+class SignedInViewer(Viewer):
+    user_id: UUID
+    token_id: UUID
+
+
+def get_viewer(
+    session_factory: AppSessionFactory,
+    settings: AppSettings,
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+    x_device_id: Annotated[str, Header(min_length=8, max_length=200)],
+    x_time_zone: Annotated[str, Header()],
+) -> Viewer:
+    device_key = f"device:{hashlib.sha256(x_device_id.encode()).hexdigest()}"
+    # A phone can report a zone that is newer than the server's time zone database.
+    time_zone = ZoneInfo(x_time_zone if x_time_zone in TIME_ZONE_NAMES else "UTC")
+    if credentials is None:
+        return Viewer(device_key, time_zone, user_id=None, is_pro=False)
+    signing_secret = settings.signing_secret.get_secret_value()
+    token_id = decode_token_id(credentials.credentials, signing_secret=signing_secret)
+    # A session of its own returns the connection before a scan waits for a worker.
+    with session_factory() as session:
+        user = get_token_user(session, token_id=token_id)
+    return SignedInViewer(device_key, time_zone, user.id, user.is_pro, token_id)
+
+
+CurrentViewer = Annotated[Viewer, Depends(get_viewer)]
+
+
+async def require_sign_in(viewer: CurrentViewer) -> SignedInViewer:
+    if not isinstance(viewer, SignedInViewer):
+        raise ApiError(ErrorCode.UNAUTHORIZED, "This route requires a bearer token.")
+    return viewer
+
+
+CurrentUser = Annotated[SignedInViewer, Depends(require_sign_in)]

@@ -1,0 +1,61 @@
+"""Assembles the API from settings and the services that an entry point hands in."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from waxfolio.http.body_limit import BodyLimitMiddleware
+from waxfolio.http.error_handlers import register_error_handlers
+from waxfolio.http.request_log import RequestLogMiddleware
+from waxfolio.live.hub import EventHub
+from waxfolio.recognition.reader import CardReader
+from waxfolio.routes import include_routes
+from waxfolio.scans.scheduler import ScanScheduler
+from waxfolio.services import Services
+from waxfolio.settings import ApiSettings
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    settings: ApiSettings = app.state.settings
+    app.state.card_reader = CardReader()
+    app.state.scan_scheduler = ScanScheduler(
+        worker_count=settings.scan_worker_count, queue_length=settings.scan_queue_length
+    )
+    app.state.event_hub = event_hub = EventHub()
+    relay_task = asyncio.create_task(event_hub.relay_notifications(settings.database_url))
+    yield
+    relay_task.cancel()
+
+
+def create_routed_app() -> FastAPI:
+    # The interactive documentation pages would load their scripts from a third party's host.
+    app = FastAPI(
+        title="Waxfolio",
+        version=version("waxfolio"),
+        lifespan=run_lifespan,
+        docs_url=None,
+        redoc_url=None,
+    )
+    include_routes(app)
+    return app
+
+
+def create_app(settings: ApiSettings, services: Services) -> FastAPI:
+    app = create_routed_app()
+    app.state.settings = settings
+    app.state.services = services
+    register_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def build_openapi_document() -> dict[str, Any]:
+    return create_routed_app().openapi()

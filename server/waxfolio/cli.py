@@ -1,0 +1,18 @@
+"""The `waxfolio` command."""
+
+import json
+from pathlib import Path
+
+import typer
+
+from waxfolio.app import build_openapi_document
+from waxfolio.billing.commands import commands as billing_commands
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_show_locals=False)
+cli.add_typer(billing_commands)
+
+
+@cli.command()
+def export_openapi(output_path: Path) -> None:
+    """Write the API's OpenAPI description, from which the app's types are generated."""
+    output_path.write_text(json.dumps(build_openapi_document(), indent=2) + "\n", "utf-8")

@@ -1,0 +1,85 @@
+"""Where image files live: a directory, or an S3-compatible bucket."""
+
+import asyncio
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Protocol
+
+import aiofiles
+import boto3
+from botocore.exceptions import BotoCoreError, ClientError
+
+from waxfolio.settings import Settings
+
+
+class MediaStore(Protocol):
+    """Methods block and raise OSError. Deleting a missing file is not an error."""
+
+    def save_file(self, name: str, content: bytes) -> None: ...
+
+    def load_file(self, name: str) -> bytes: ...
+
+    def delete_file(self, name: str) -> None: ...
+
+
+@dataclass(frozen=True)
+class DiskMediaStore:
+    directory: Path
+
+    def save_file(self, name: str, content: bytes) -> None:
+        path = self.get_path(name)
+        path.parent.mkdir(parents=True, exist_ok=True)
+        asyncio.run(write_file_durably(path, content))
+
+    def load_file(self, name: str) -> bytes:
+        return self.get_path(name).read_bytes()
+
+    def delete_file(self, name: str) -> None:
+        self.get_path(name).unlink(missing_ok=True)
+
+    def get_path(self, name: str) -> Path:
+        return self.directory / name[:2] / name
+
+
+async def write_file_durably(path: Path, content: bytes) -> None:
+    async with aiofiles.open(path, "wb") as file:
+        await file.write(content)
+        await file.flush()
+        os.fsync(file.fileno())
+
+
+@contextmanager
+def convert_s3_errors() -> Iterator[None]:
+    try:
+        yield
+    except (BotoCoreError, ClientError) as error:
+        raise OSError(f"The S3 request failed: {error}") from error
+
+
+class S3MediaStore:
+    """Credentials come from boto3's usual sources, such as AWS_ACCESS_KEY_ID."""
+
+    def __init__(self, *, bucket: str, endpoint_url: str | None) -> None:
+        self.bucket = bucket
+        self.client = boto3.client("s3", endpoint_url=endpoint_url)
+
+    def save_file(self, name: str, content: bytes) -> None:
+        with convert_s3_errors():
+            self.client.put_object(Bucket=self.bucket, Key=name, Body=content)
+
+    def load_file(self, name: str) -> bytes:
+        with convert_s3_errors():
+            return self.client.get_object(Bucket=self.bucket, Key=name)["Body"].read()
+
+    def delete_file(self, name: str) -> None:
+        with convert_s3_errors():
+            self.client.delete_object(Bucket=self.bucket, Key=name)
+
+
+def create_media_store(settings: Settings) -> MediaStore:
+    if settings.s3_bucket:
+        return S3MediaStore(bucket=settings.s3_bucket, endpoint_url=settings.s3_endpoint_url)
+    return DiskMediaStore(settings.media_directory)

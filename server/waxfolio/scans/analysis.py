@@ -1,0 +1,70 @@
+"""The processor-heavy part of a scan: photos in, identification and condition estimate out."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from io import BytesIO
+
+import numpy as np
+from PIL.Image import Image
+from sqlalchemy.orm import Session
+
+from waxfolio.grading.schemas import ConditionEstimate
+from waxfolio.grading.service import estimate_condition
+from waxfolio.identification.schemas import Identification, IdentificationStatus
+from waxfolio.identification.service import identify_scan
+from waxfolio.media.images import convert_to_bgr_array, decode_photo
+from waxfolio.media.service import ImageVariant, format_file_name
+from waxfolio.media.stores import MediaStore
+from waxfolio.recognition.outline import rectify_card
+from waxfolio.recognition.reader import CardReader
+from waxfolio.recognition.reading import SideReading
+from waxfolio.scans.models import ScanRecord
+
+
+@dataclass(frozen=True)
+class ScanAnalysis:
+    """`readings` is in upload order; `front_index` names the one that shows the card's front."""
+
+    identification: Identification
+    condition_estimate: ConditionEstimate | None
+    readings: list[SideReading]
+    front_index: int
+
+
+def analyze_sides(
+    session: Session,
+    reader: CardReader,
+    *,
+    sides: Sequence[Image | SideReading],
+    owner_key: str,
+    release_id: str | None,
+) -> ScanAnalysis:
+    inputs = [convert_to_bgr_array(side) if isinstance(side, Image) else side for side in sides]
+    outcome = identify_scan(
+        session,
+        reader=reader,
+        front=inputs[0],
+        back=inputs[1] if len(inputs) > 1 else None,
+        owner_key=owner_key,
+        release_id=release_id,
+    )
+    identification = outcome.identification
+    front = outcome.readings[outcome.front_index]
+    condition_estimate = None
+    is_raw_card = identification.status != IdentificationStatus.FAILED and not identification.slab
+    if is_raw_card:
+        condition_estimate = estimate_condition(
+            front.card_image if front.is_outline_found else None
+        )
+    return ScanAnalysis(identification, condition_estimate, outcome.readings, outcome.front_index)
+
+
+def restore_front_reading(record: ScanRecord, store: MediaStore) -> SideReading:
+    """Return the stored reading with its card image, which is cut from the stored photo again."""
+    reading = record.front_reading
+    if not reading.card_corners:
+        return reading
+    content = store.load_file(format_file_name(record.front_image_id, ImageVariant.FULL))
+    photo = convert_to_bgr_array(decode_photo(BytesIO(content)))
+    card_image = rectify_card(photo, np.array(reading.card_corners, np.float32))
+    return reading.model_copy(update={"card_image": card_image})

@@ -1,0 +1,83 @@
+"""The fields of a Vault item that its owner edits. Sync replaces each field as a whole."""
+
+import datetime
+from enum import StrEnum
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+
+from waxfolio.schemas import ApiModel, Grade, Grader, Money, SafeText
+
+MAX_QUANTITY = 999
+MAX_LABEL_LENGTH = 60
+MAX_TAG_COUNT = 20
+MAX_NOTES_LENGTH = 2000
+MAX_SERIAL = 999_999
+
+
+def check_timestamp_range(timestamp: datetime.datetime) -> datetime.datetime:
+    """Keep years 1 and 9999 out: in another time zone they overflow Python's datetime."""
+    if not 1880 <= timestamp.year <= 2999:
+        raise ValueError(f"year must be between 1880 and 2999, got {timestamp.year}")
+    return timestamp
+
+
+Label = Annotated[SafeText, Field(min_length=1, max_length=MAX_LABEL_LENGTH)]
+Serial = Annotated[int, Field(ge=1, le=MAX_SERIAL)]
+
+
+class Condition(StrEnum):
+    RAW = "raw"
+    GRADED = "graded"
+
+
+class CopyAttributes(ApiModel):
+    """What is known of the owned copy, which takes precedence over the catalog."""
+
+    rookie: bool
+    autograph: bool
+    memorabilia: bool
+    insert: bool
+    short_print: bool
+    serial_number: Serial | None
+    serial_total: Serial | None
+
+    @model_validator(mode="after")
+    def check_serial(self) -> Self:
+        if self.serial_number and self.serial_total and self.serial_number > self.serial_total:
+            raise ValueError("serialNumber must not exceed serialTotal")
+        return self
+
+
+class OwnValue(Money):
+    """A unit value that counts until the card has sales. `source` is null if the owner typed it."""
+
+    source: Label | None
+    date: datetime.date
+
+
+class ItemSale(Money):
+    """The unit price for which the owner sold the item."""
+
+    date: datetime.date
+
+
+class ItemFields(ApiModel):
+    card_ref_id: Annotated[SafeText, Field(max_length=300)] = ""
+    scan_id: UUID | None = None
+    attributes: CopyAttributes | None = None
+    quantity: int = Field(default=1, ge=1, le=MAX_QUANTITY)
+    purchase_price: Money | None = None
+    condition: Condition = Condition.RAW
+    grader: Grader | None = None
+    grade: Grade | None = None
+    cert_number: Label | None = None
+    folder: Label | None = None
+    tags: list[Label] = Field(default_factory=list, max_length=MAX_TAG_COUNT)
+    notes: Annotated[SafeText, Field(max_length=MAX_NOTES_LENGTH)] = ""
+    own_value: OwnValue | None = None
+    sale: ItemSale | None = None
+    added_at: Annotated[AwareDatetime, AfterValidator(check_timestamp_range)] = Field(
+        default_factory=lambda: datetime.datetime.now(datetime.UTC)
+    )

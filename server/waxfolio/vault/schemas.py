@@ -1,0 +1,88 @@
+import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, SkipValidation
+
+from waxfolio.catalog.schemas import CardRef
+from waxfolio.errors import ErrorCode
+from waxfolio.pricing.schemas import UnitValue
+from waxfolio.schemas import Amount, ApiModel, Currency
+from waxfolio.vault.fields import ItemFields
+
+MAX_CHANGE_COUNT = 500
+MAX_PAGE_SIZE = 2000
+
+
+class PeriodStartAmounts(ApiModel):
+    """The unit value at the start of each period, or when it was first priced if that is later."""
+
+    days30: Amount
+    days90: Amount
+    days365: Amount
+
+
+class Valuation(UnitValue):
+    period_start_amounts: PeriodStartAmounts
+
+
+class VaultItem(ItemFields):
+    id: UUID
+    card: CardRef
+    image_url: str | None
+    thumbnail_url: str | None
+    valuation: Valuation | None
+    last_priced_at: datetime.datetime
+
+
+class Snapshot(ApiModel):
+    date: datetime.date
+    total_value: Annotated[Amount, Field(ge=0, lt=10**18)]
+    currency: Currency
+    item_count: int = Field(ge=0, lt=2**31)
+
+
+class VaultPage(ApiModel):
+    items: list[VaultItem]
+    deleted_item_ids: list[UUID]
+    snapshots: list[Snapshot]
+    cursor: int
+    has_more: bool
+
+
+class ChangeKind(StrEnum):
+    CREATE = "create"
+    UPDATE = "update"
+    DELETE = "delete"
+
+
+class ItemChange(ApiModel):
+    change_id: UUID
+    item_id: UUID
+    kind: ChangeKind
+    # Validated per change, so that one invalid change cannot block the rest of an outbox.
+    fields: SkipValidation[ItemFields | None] = None
+
+
+class VaultChanges(ApiModel):
+    changes: list[ItemChange] = Field(max_length=MAX_CHANGE_COUNT)
+    snapshots: list[Snapshot] = Field(max_length=MAX_CHANGE_COUNT)
+
+
+class RejectedChange(ApiModel):
+    change_id: UUID
+    code: ErrorCode
+
+
+class ChangeResult(ApiModel):
+    rejected: list[RejectedChange]
+
+
+class PriceRefresh(ApiModel):
+    item_ids: list[UUID] | None = Field(default=None, max_length=MAX_PAGE_SIZE)
+
+
+class PriceRefreshResult(ApiModel):
+    refreshed_count: int
+    has_more: bool

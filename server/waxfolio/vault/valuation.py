@@ -1,0 +1,95 @@
+"""Keeps each item's unit value, and the history behind its change over a period."""
+
+from collections.abc import Sequence
+from datetime import UTC, date, datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from waxfolio.accounts.viewer import format_user_key
+from waxfolio.catalog.service import get_card_refs
+from waxfolio.pricing.schemas import UnitValue, ValuePoint
+from waxfolio.pricing.service import get_unit_values
+from waxfolio.schemas import Grader
+from waxfolio.vault.fields import Condition
+from waxfolio.vault.models import ItemRecord
+from waxfolio.vault.revisions import assign_revision, lock_vault
+from waxfolio.vault.schemas import MAX_PAGE_SIZE, PeriodStartAmounts, PriceRefreshResult, Valuation
+
+FREE_PRICE_LIFETIME = timedelta(hours=24)
+PRO_PRICE_LIFETIME = timedelta(hours=6)
+LONGEST_PERIOD = timedelta(days=365)
+
+
+def get_price_key(item: ItemRecord) -> tuple[str, Grader | None, float | None]:
+    if item.condition == Condition.GRADED and item.grader and item.grade:
+        return item.card_ref_id, Grader(item.grader), item.grade
+    return item.card_ref_id, None, None
+
+
+def price_items(session: Session, items: Sequence[ItemRecord]) -> None:
+    now = datetime.now(UTC)
+    with session.no_autoflush:  # New items are incomplete until they are priced.
+        unit_values = get_unit_values(session, [get_price_key(item) for item in items])
+    for item, unit_value in zip(items, unit_values, strict=True):
+        record_unit_value(item, unit_value, today=now.date())
+        item.last_priced_at = now
+
+
+def record_unit_value(item: ItemRecord, unit_value: UnitValue | None, *, today: date) -> None:
+    if unit_value is None:
+        item.valuation, item.value_history = None, []
+        return
+    is_comparable = item.valuation is not None and item.valuation.currency == unit_value.currency
+    history = list(item.value_history) if is_comparable else []
+    if not history or history[-1].value != unit_value.amount:
+        history.append(ValuePoint(date=today, value=unit_value.amount))
+    item.value_history = history[find_point_index(history, today - LONGEST_PERIOD) :]
+
+    def get_amount_before(day_count: int) -> Decimal:
+        return history[find_point_index(history, today - timedelta(days=day_count))].value
+
+    item.valuation = Valuation(
+        **dict(unit_value),
+        period_start_amounts=PeriodStartAmounts(
+            days30=get_amount_before(30),
+            days90=get_amount_before(90),
+            days365=get_amount_before(365),
+        ),
+    )
+
+
+def find_point_index(history: list[ValuePoint], day: date) -> int:
+    """Return the index of the last point at or before `day`, or 0 if all points are later."""
+    return max((index for index, point in enumerate(history) if point.date <= day), default=0)
+
+
+def link_listed_cards(session: Session, items: Sequence[ItemRecord], *, user_id: UUID) -> None:
+    """Move items of an unlisted card to the catalog's card, if an import has since listed it."""
+    card_ref_ids = [item.card_ref_id for item in items]
+    cards = get_card_refs(session, card_ref_ids=card_ref_ids, owner_key=format_user_key(user_id))
+    for item in items:
+        item.card_ref_id = cards[item.card_ref_id].id
+
+
+def refresh_prices(
+    session: Session, *, user_id: UUID, item_ids: list[UUID] | None
+) -> PriceRefreshResult:
+    """Reprice `item_ids`, or without them one page of the unsold items whose price is stale."""
+    with lock_vault(session, user_id=user_id) as user:
+        query = select(ItemRecord).where(ItemRecord.user_id == user_id)
+        if item_ids is None:
+            lifetime = PRO_PRICE_LIFETIME if user.is_pro else FREE_PRICE_LIFETIME
+            stale_before = datetime.now(UTC) - lifetime
+            query = query.where(ItemRecord.last_priced_at < stale_before, ItemRecord.sale.is_(None))
+        else:
+            query = query.where(ItemRecord.id.in_(item_ids))
+        matches = session.scalars(query.limit(MAX_PAGE_SIZE + 1)).all()
+        items = matches[:MAX_PAGE_SIZE]
+        link_listed_cards(session, items, user_id=user_id)
+        price_items(session, items)
+        for item in items:
+            item.revision = assign_revision(user)
+    return PriceRefreshResult(refreshed_count=len(items), has_more=len(matches) > len(items))
