@@ -35,8 +35,8 @@ def _render_panels(size: tuple[int, int], colors: tuple[str, ...]) -> Image.Imag
     panels = Image.new("RGB", size, colors[0])
     draw = ImageDraw.Draw(panels)
     for index, color in enumerate(colors[1:]):
-        top = width * (0.72 + 0.2 * index)
-        bottom = top - width * 0.25
+        top = width * (0.5 + 0.28 * index)
+        bottom = top - width * 0.14
         draw.polygon([(top, 0), (width, 0), (width, height), (bottom, height)], fill=color)
         for y in range(0, height, 9):
             x = top + (bottom - top) * y / height
