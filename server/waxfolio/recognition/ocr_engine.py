@@ -1,6 +1,8 @@
 """The PP-OCR models that ship in the rapidocr wheel, one stage at a time."""
 
 import math
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Any, NamedTuple
 
 import cv2
@@ -8,6 +10,12 @@ import numpy as np
 from rapidocr import RapidOCR
 
 from waxfolio.recognition.geometry import Image, Quad
+from waxfolio.recognition.ocr_models import (
+    DETECTION_MODEL,
+    RECOGNITION_MODEL,
+    prepare_detection_model,
+    prepare_recognition_model,
+)
 
 LINE_HEIGHT = 48
 DETECTOR_STRIDE = 32
@@ -16,6 +24,9 @@ SINGLE_THREAD_PARAMS = {
     "EngineConfig.onnxruntime.intra_op_num_threads": 1,
     "EngineConfig.onnxruntime.inter_op_num_threads": 1,
 }
+DETECTION_PARAMS = {"Det.limit_type": "max", "Det.limit_side_len": 4096, "Det.box_thresh": 0.4}
+# The default pads every line to 320 px, which triples the cost of a short line.
+RECOGNITION_PARAMS = {"Rec.rec_img_shape": [3, LINE_HEIGHT, 64]}
 
 
 class RecognizedText(NamedTuple):
@@ -23,27 +34,32 @@ class RecognizedText(NamedTuple):
     confidence: float
 
 
-def _create_stage(stage: str, params: dict[str, Any]) -> Any:
+def _load_stage(stage: str, params: dict[str, Any]) -> Any:
     # RapidOCR stores per-call options on the instance, so only an instance with fixed
     # options can be shared between threads.
     enabled_stages = {f"Global.use_{name}": name == stage for name in ("det", "cls", "rec")}
     resizing = {"Global.use_preprocess_img": False, "Global.use_vertical_padding": False}
-    return RapidOCR(params=SINGLE_THREAD_PARAMS | enabled_stages | resizing | params)
+    engine = RapidOCR(params=SINGLE_THREAD_PARAMS | enabled_stages | resizing | params)
+    # RapidOCR loads its model on first use.
+    engine(np.zeros((LINE_HEIGHT, LINE_HEIGHT, 3), np.uint8))
+    return engine
 
 
 class OcrEngine:
     def __init__(self) -> None:
-        self._detector = _create_stage(
-            "det", {"Det.limit_type": "max", "Det.limit_side_len": 4096, "Det.box_thresh": 0.4}
-        )
-        self._classifier = _create_stage("cls", {})
-        # The default pads every line to 320 px, which triples the cost of a short line.
-        self._recognizer = _create_stage("rec", {"Rec.rec_img_shape": [3, LINE_HEIGHT, 64]})
-
-        # RapidOCR loads a model on first use; the first scan should not wait for that.
-        blank_line = np.zeros((LINE_HEIGHT, LINE_HEIGHT, 3), np.uint8)
-        for stage in (self._detector, self._classifier, self._recognizer):
-            stage(blank_line)
+        self._classifier = _load_stage("cls", {})
+        model_directory = Path(self._classifier.cfg.Global.model_root_dir)
+        with TemporaryDirectory() as directory:
+            detection_path = Path(directory, DETECTION_MODEL)
+            prepare_detection_model(model_directory / DETECTION_MODEL, detection_path)
+            self._detector = _load_stage(
+                "det", DETECTION_PARAMS | {"Det.model_path": str(detection_path)}
+            )
+            recognition_path = Path(directory, RECOGNITION_MODEL)
+            prepare_recognition_model(model_directory / RECOGNITION_MODEL, recognition_path)
+            self._recognizer = _load_stage(
+                "rec", RECOGNITION_PARAMS | {"Rec.model_path": str(recognition_path)}
+            )
 
     def detect_lines(self, image: Image, pixel_count: int) -> list[Quad]:
         """Find text lines in `image`, resized to about `pixel_count` pixels."""
