@@ -1,0 +1,121 @@
+import type { SessionStore } from '../stores/sessionStore';
+import type { SettingsStore } from '../stores/settingsStore';
+import type { VaultStore } from '../stores/vaultStore';
+import { getErrorCode, ignoreApiError } from './api/apiError';
+import type { ApiClient } from './api/client';
+import type { Account } from './api/types';
+import { createSerialQueue } from './createSerialQueue';
+
+interface Dependencies {
+  api: ApiClient;
+  session: SessionStore;
+  settings: SettingsStore;
+  vault: VaultStore;
+}
+
+export const createAccountService = ({
+  api,
+  session,
+  settings,
+  vault,
+}: Dependencies) => {
+  // Account responses are applied in request order, so an old one never undoes a purchase.
+  const runExclusively = createSerialQueue();
+
+  const getPreferences = () => {
+    const { language, currency } = settings.getState();
+    return { language, currency };
+  };
+
+  const storeAccount = (account: Account) => {
+    if (account.id !== session.getState().account?.id) {
+      return;
+    }
+    session.setState({ account });
+    const { language, currency, hasUnsentPreferences } = settings.getState();
+    if (
+      !hasUnsentPreferences ||
+      (language === account.language && currency === account.currency)
+    ) {
+      settings.setState({
+        language: account.language,
+        currency: account.currency,
+        hasUnsentPreferences: false,
+      });
+    }
+  };
+
+  /** The receipt stays stored until the server answers, so a lost connection loses no purchase. */
+  const submitReceipt = (receipt: string) => {
+    session.setState({ pendingReceipt: receipt });
+    return runExclusively(async () => {
+      try {
+        storeAccount(
+          await api.post('/billing/receipts', { body: { receipt } }),
+        );
+        session.setState({ pendingReceipt: null });
+      } catch (error) {
+        if (getErrorCode(error) === 'receipt_rejected') {
+          session.setState({ pendingReceipt: null });
+        }
+        throw error;
+      }
+    });
+  };
+
+  const fetchAccount = () =>
+    settings.getState().hasUnsentPreferences
+      ? api.patch('/account', { body: getPreferences() })
+      : api.get('/account');
+
+  const refreshAccount = async () => {
+    const { token, pendingReceipt } = session.getState();
+    if (token === null) {
+      return;
+    }
+    if (pendingReceipt !== null) {
+      await submitReceipt(pendingReceipt).catch(ignoreApiError);
+    }
+    await runExclusively(() =>
+      fetchAccount().then(storeAccount, ignoreApiError),
+    );
+  };
+
+  const clearAccountData = async () => {
+    const { outbox, removeFromOutbox, openVault } = vault.getState();
+    await removeFromOutbox(outbox);
+    await session.getState().endSession();
+    await openVault(null);
+  };
+
+  return {
+    refreshAccount,
+    submitReceipt,
+
+    requestCode: (email: string) =>
+      api.post('/auth/request-code', {
+        body: { email, language: getPreferences().language },
+      }),
+
+    signIn: async (email: string, code: string) => {
+      const { token, account } = await api.post('/auth/verify', {
+        body: { email, code, ...getPreferences() },
+      });
+      await session.getState().startSession(token, account);
+      storeAccount(account);
+      await vault.getState().openVault(account.id);
+    },
+
+    /** Discards unsent changes. Offline, the token is only deleted here and expires on the server. */
+    signOut: async () => {
+      const revocation = api.post('/auth/signout').catch(ignoreApiError);
+      await clearAccountData();
+      await revocation;
+    },
+
+    deleteAccount: async () => {
+      await api.delete('/account');
+      await clearAccountData();
+    },
+  };
+};

@@ -1,0 +1,98 @@
+import uuid from 'react-native-uuid';
+import type { CardRef, ItemFields, Money, Schemas } from '../api/types';
+import type { LocalChange, LocalItem } from './outbox';
+
+export interface NewCard extends Pick<
+  ItemFields,
+  'scanId' | 'quantity' | 'folder' | 'ownValue'
+> {
+  card: CardRef;
+  slab?:
+    | (Pick<Schemas['Slab'], 'grader' | 'grade'> &
+        Pick<ItemFields, 'certNumber'>)
+    | null;
+  imageUrl?: string | null;
+  /** A local file, which the Vault copies. */
+  photoUri?: string | null;
+  /** Shown until the server has priced the item. */
+  unitValue?: Money | null;
+}
+
+const createInsertion = (item: Omit<LocalItem, 'id'>): LocalChange => {
+  const draft = { ...item, id: uuid.v4() };
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- the server derives these fields
+  const {
+    id,
+    card,
+    imageUrl,
+    thumbnailUrl,
+    valuation,
+    lastPricedAt,
+    isValuationStale,
+    ...fields
+  } = draft;
+  return { kind: 'create', itemId: id, fields, draft };
+};
+
+export const getCopyAttributes = (card: CardRef): LocalItem['attributes'] => ({
+  rookie: card.rookie,
+  autograph: card.autograph,
+  memorabilia: card.memorabilia,
+  insert: card.insert,
+  shortPrint: card.shortPrint,
+  serialNumber: card.serialNumber,
+  serialTotal: card.serialTotal,
+});
+
+export const createAddition = ({
+  card,
+  slab,
+  ...details
+}: NewCard): LocalChange => {
+  const now = new Date().toISOString();
+  return createInsertion({
+    card,
+    cardRefId: card.id,
+    attributes: getCopyAttributes(card),
+    scanId: details.scanId ?? null,
+    quantity: details.quantity ?? 1,
+    folder: details.folder ?? null,
+    ownValue: details.ownValue ?? null,
+    condition: slab ? 'graded' : 'raw',
+    grader: slab?.grader ?? null,
+    grade: slab?.grade ?? null,
+    certNumber: slab?.certNumber ?? null,
+    purchasePrice: null,
+    sale: null,
+    tags: [],
+    notes: '',
+    addedAt: now,
+    imageUrl: details.imageUrl ?? null,
+    thumbnailUrl: null,
+    valuation: details.unitValue ?? null,
+    lastPricedAt: now,
+  });
+};
+
+export const createUpdate = (
+  itemId: string,
+  fields: ItemFields,
+): LocalChange => ({ kind: 'update', itemId, fields });
+
+export const createDeletion = (itemId: string): LocalChange => ({
+  kind: 'delete',
+  itemId,
+});
+
+/** Selling some of an item's copies splits them off into an item of their own. */
+export const createSale = (
+  item: LocalItem,
+  sale: LocalItem['sale'],
+  soldQuantity: number,
+): LocalChange[] =>
+  soldQuantity === item.quantity
+    ? [createUpdate(item.id, { sale })]
+    : [
+        createInsertion({ ...item, sale, quantity: soldQuantity }),
+        createUpdate(item.id, { quantity: item.quantity - soldQuantity }),
+      ];

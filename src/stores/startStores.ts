@@ -1,0 +1,29 @@
+import type { Stores } from './createStores';
+import { watchAccount } from './watchers/watchAccount';
+import { watchConnectivity } from './watchers/watchConnectivity';
+import { watchServer } from './watchers/watchServer';
+import { watchVault } from './watchers/watchVault';
+
+const WATCHERS = [watchConnectivity, watchAccount, watchVault, watchServer];
+
+const loadStores = async (stores: Stores) => {
+  const { session, settings, quota, rates, vault, thumbnails } = stores;
+  await Promise.all([
+    ...[session, settings, quota, rates].map(store =>
+      store.persist.rehydrate(),
+    ),
+    thumbnails.getState().loadFileNames(),
+  ]);
+  await session.getState().loadCredentials();
+  await vault.getState().openVault(session.getState().account?.id ?? null);
+};
+
+/** Loads the stored state and starts the background work. Resolves to the function that stops it. */
+export const startStores = async (stores: Stores): Promise<() => void> => {
+  await loadStores(stores);
+  const stopFunctions = WATCHERS.map(watch => watch(stores));
+  return () => {
+    stopFunctions.forEach(stop => stop());
+    stores.queryClient.clear();
+  };
+};

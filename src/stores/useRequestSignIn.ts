@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStores } from './hooks';
+
+/** Returns a function that opens Sign in and, once the user is back, resolves to whether they signed in. */
+export const useRequestSignIn = () => {
+  const navigation = useNavigation();
+  const { session } = useStores();
+  return (reason: 'save' | 'purchase') =>
+    new Promise<boolean>(resolve => {
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        resolve(session.getState().token !== null);
+      });
+      navigation.navigate('SignIn', { reason });
+    });
+};
