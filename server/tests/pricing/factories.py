@@ -36,6 +36,7 @@ def add_sales(
             is_best_offer=False,
             is_sample=is_sample,
             card_ref_id=card_ref_id,
+            is_listed=True,
             era=era,
             condition=Condition(grader, grade),
         )

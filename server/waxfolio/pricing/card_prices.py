@@ -7,9 +7,10 @@ from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import ARRAY, Text, any_, cast, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from waxfolio.catalog.queries import is_any_of
 from waxfolio.pricing.conditions import RAW, Condition
 from waxfolio.pricing.exchange import round_amount
 from waxfolio.pricing.models import CardValue, GradeRatio
@@ -90,7 +91,7 @@ def load_card_prices(session: Session, card_ref_ids: Collection[str]) -> dict[st
             CardValue.sale_count,
             CardValue.last_sold_at,
             CardValue.is_sample,
-        ).where(CardValue.card_ref_id == any_(cast(list(card_ref_ids), ARRAY(Text))))
+        ).where(is_any_of(CardValue.card_ref_id, card_ref_ids))
     )
     prices: dict[str, CardPrices] = {}
     for card_ref_id, era, *value_fields in rows.all():

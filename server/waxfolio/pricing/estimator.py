@@ -13,20 +13,26 @@ from typing import NamedTuple
 MAX_SALE_COUNT = 40
 RANGE_SHARE = 0.8
 
-AGE_SCALE_DAYS = 30
+AGE_SCALE_DAYS = 14
 RANK_HALF_LIFE = 4
-OUTLIER_LOG_DISTANCE = 0.4
+OUTLIER_LOG_DISTANCE = 0.45
 REWEIGHTING_COUNT = 5
+
+BASELINE_RANK_HALF_LIFE = 10
+TREND_SHARE = 0.15
+MAX_LOG_TREND = 0.5
+SKEW_PER_DEVIATION = 0.15
 
 BEST_OFFER_PRICE_FACTOR = 0.9
 BEST_OFFER_WEIGHT = 0.4
 
 PRIOR_DEVIATION = 0.2
-PRIOR_WEIGHT = 3
+PRIOR_WEIGHT = 1
 MAX_DEVIATION = 0.7
-SPREAD_PER_DEVIATION = 1.7
-DRIFT_VARIANCE_PER_DAY = 0.002
-MAX_DRIFT_DAYS = 365
+SPREAD_PER_DEVIATION = 1.85
+SINGLE_SALE_LOG_SPREAD = 0.8
+DRIFT_VARIANCE_PER_DAY = 0.003
+MAX_DRIFT_DAYS = 180
 
 
 class Observation(NamedTuple):
@@ -40,23 +46,33 @@ class Estimate(NamedTuple):
     log_spread: float
 
 
-def estimate_value(observations: Sequence[Observation]) -> Estimate:
-    """Estimate the value on the day of the latest sale. `observations` are newest first."""
-    recent = observations[:MAX_SALE_COUNT]
-    log_prices = [
-        math.log(sale.price * (BEST_OFFER_PRICE_FACTOR if sale.is_best_offer else 1))
-        for sale in recent
-    ]
-    weights = [
-        0.5 ** (rank / RANK_HALF_LIFE)
-        / (1 + (recent[0].sold_at - sale.sold_at).days / AGE_SCALE_DAYS)
-        * (BEST_OFFER_WEIGHT if sale.is_best_offer else 1)
-        for rank, sale in enumerate(recent)
-    ]
+def estimate_value(observations: Sequence[Observation], *, as_of: date) -> Estimate:
+    """Estimate the price of a sale on `as_of`. `observations` are newest first."""
+    log_prices, weights, baseline_weights = [], [], []
+    for rank, sale in enumerate(observations[:MAX_SALE_COUNT]):
+        # An accepted best offer often shows the asking price instead of the price paid.
+        price = sale.price * BEST_OFFER_PRICE_FACTOR if sale.is_best_offer else sale.price
+        reliability = BEST_OFFER_WEIGHT if sale.is_best_offer else 1
+        age_factor = 1 + max((as_of - sale.sold_at).days, 0) / AGE_SCALE_DAYS
+        log_prices.append(math.log(price))
+        weights.append(reliability * 0.5 ** (rank / RANK_HALF_LIFE) / age_factor)
+        baseline_weights.append(reliability * 0.5 ** (rank / BASELINE_RANK_HALF_LIFE))
+
     center = compute_robust_mean(log_prices, weights)
     deviations = [min(abs(log_price - center), MAX_DEVIATION) for log_price in log_prices]
-    deviation = fmean([PRIOR_DEVIATION, *deviations], [PRIOR_WEIGHT, *weights])
-    return Estimate(math.exp(center), SPREAD_PER_DEVIATION * deviation)
+    # An average lags a moving market, so a share of the recent move is carried forward.
+    trend = center - compute_robust_mean(log_prices, baseline_weights)
+    log_mid = center + TREND_SHARE * min(max(trend, -MAX_LOG_TREND), MAX_LOG_TREND)
+    # Among scattered prices, guessing high costs a larger percentage than guessing low.
+    log_mid -= SKEW_PER_DEVIATION * fmean(deviations, weights)
+    log_mid = min(max(log_mid, min(log_prices)), max(log_prices))
+
+    relative_weights = [weight / max(weights) for weight in weights]
+    deviation = fmean([PRIOR_DEVIATION, *deviations], [PRIOR_WEIGHT, *relative_weights])
+    log_spread = math.hypot(
+        SPREAD_PER_DEVIATION * deviation, SINGLE_SALE_LOG_SPREAD / len(log_prices)
+    )
+    return Estimate(math.exp(log_mid), log_spread)
 
 
 def compute_range(mid: float, *, log_spread: float, age_days: int) -> tuple[float, float]:

@@ -9,12 +9,13 @@ from waxfolio.pricing.models import ExchangeRate
 from waxfolio.pricing.schemas import ExchangeRates
 from waxfolio.schemas import CENT, Currency
 
+QUOTED_CURRENCIES = [currency for currency in Currency if currency != Currency.EUR]
+
 
 def get_exchange_rates(session: Session) -> ExchangeRates:
     latest_rates = [
         rate
-        for currency in Currency
-        if currency != Currency.EUR
+        for currency in QUOTED_CURRENCIES
         for rate in session.scalars(
             select(ExchangeRate)
             .where(ExchangeRate.currency == currency)

@@ -1,7 +1,7 @@
 """The sales behind a value, and the value that they gave on earlier days."""
 
-import math
 from collections.abc import Sequence
+from datetime import UTC, datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -26,14 +26,13 @@ def compute_value_history(observations: Sequence[Observation]) -> list[ValuePoin
         for index, sale in enumerate(observations)
         if index == 0 or sale.sold_at != observations[index - 1].sold_at
     ]
-    step = math.ceil(len(day_start_indexes) / MAX_POINT_COUNT)
-    return [
-        ValuePoint(
-            date=observations[index].sold_at,
-            value=round_amount(estimate_value(observations[index:]).mid),
-        )
-        for index in reversed(day_start_indexes[::step])
-    ]
+    step = len(day_start_indexes) // MAX_POINT_COUNT + 1
+    points = []
+    for index in reversed(day_start_indexes[::step]):
+        day = observations[index].sold_at
+        estimate = estimate_value(observations[index:], as_of=day)
+        points.append(ValuePoint(date=day, value=round_amount(estimate.mid)))
+    return points
 
 
 def get_sales_history(
@@ -55,6 +54,9 @@ def get_sales_history(
     )
 
     history = compute_value_history(list_observations(sales, currency=value.currency, rates=rates))
+    today = datetime.now(UTC).date()
+    history = [point for point in history if point.date < today]
+    history.append(ValuePoint(date=today, value=value.mid))
     for point in history:
         point.value, _ = convert_amount(
             point.value, source=value.currency, target=history_currency, rates=rates

@@ -32,6 +32,7 @@ class Sale(Base):
 
     # No foreign key: an id also names a card or parallel that the catalog does not list.
     card_ref_id: Mapped[str | None]
+    is_listed: Mapped[bool]
     era: Mapped[str | None]
     condition: Mapped[Condition | None] = mapped_column(ConditionLabel)
     unassigned_reason: Mapped[str | None]

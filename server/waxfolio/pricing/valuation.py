@@ -2,21 +2,28 @@
 
 from collections import Counter
 from collections.abc import Collection, Sequence
-from datetime import date
+from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from itertools import groupby
 from typing import Protocol
 
-from sqlalchemy import ARRAY, Text, any_, cast, delete, func, insert, select
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.orm import Session
 
+from waxfolio.catalog.queries import is_any_of
+from waxfolio.database import lock_key
+from waxfolio.live.events import EventType, publish_event
 from waxfolio.pricing.estimator import MAX_SALE_COUNT, Observation, estimate_value
 from waxfolio.pricing.exchange import convert_amount, get_exchange_rates, round_amount
+from waxfolio.pricing.grade_ratios import update_grade_ratios
 from waxfolio.pricing.models import CardValue, Sale
 from waxfolio.pricing.schemas import ExchangeRates
 from waxfolio.schemas import Currency
 
 NEWEST_FIRST = (Sale.sold_at.desc(), Sale.id.desc())
+REFRESH_BATCH_SIZE = 1000
+# Once the latest sale is this old, a further day hardly changes the weights.
+REFRESH_PERIOD = timedelta(days=365)
 
 
 class PricedSale(Protocol):
@@ -46,7 +53,6 @@ def list_observations(
 
 def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
     """Recompute every condition of these cards. One real sale hides a card's sample sales."""
-    any_id = any_(cast(list(card_ref_ids), ARRAY(Text)))
     series = (Sale.card_ref_id, Sale.condition, Sale.is_sample)
     ranked = (
         select(
@@ -60,7 +66,7 @@ def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
             func.count().over(partition_by=series).label("sale_count"),
             func.bool_and(Sale.is_sample).over(partition_by=Sale.card_ref_id).label("only_samples"),
         )
-        .where(Sale.card_ref_id == any_id)
+        .where(is_any_of(Sale.card_ref_id, card_ref_ids))
         .subquery()
     )
     rows = session.execute(
@@ -69,12 +75,13 @@ def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
         .order_by(ranked.c.card_ref_id, ranked.c.condition, ranked.c.rank)
     )
     rates = get_exchange_rates(session)
+    today = datetime.now(UTC).date()
     values = []
     for (card_ref_id, condition), group in groupby(rows, lambda r: (r.card_ref_id, r.condition)):
         sales = list(group)
         [(currency, _)] = Counter(sale.currency for sale in sales).most_common(1)
         observations = list_observations(sales, currency=currency, rates=rates)
-        estimate = estimate_value(observations)
+        estimate = estimate_value(observations, as_of=today)
         values.append(
             {
                 "card_ref_id": card_ref_id,
@@ -88,6 +95,33 @@ def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
                 "is_sample": sales[0].is_sample,
             }
         )
-    session.execute(delete(CardValue).where(CardValue.card_ref_id == any_id))
+    session.execute(delete(CardValue).where(is_any_of(CardValue.card_ref_id, card_ref_ids)))
     if values:
         session.execute(insert(CardValue), values)
+
+
+def lock_values(session: Session) -> None:
+    """Serialise writers: two that each miss the other's sales would store a wrong value."""
+    lock_key(session, "card_values")
+
+
+def announce_values(session: Session) -> None:
+    """Finish a series of updates: measure the grade ratios again and notify open apps."""
+    lock_values(session)
+    update_grade_ratios(session)
+    publish_event(session, EventType.PRICES)
+
+
+def refresh_card_values(session: Session) -> None:
+    """The daily job: sales weigh less as they age, and rates move. Commits after each batch."""
+    cutoff = datetime.now(UTC).date() - REFRESH_PERIOD
+    card_ref_ids = session.scalars(
+        select(CardValue.card_ref_id)
+        .where(~CardValue.is_sample, CardValue.sale_count > 1, CardValue.last_sold_at >= cutoff)
+        .distinct()
+    ).all()
+    for start in range(0, len(card_ref_ids), REFRESH_BATCH_SIZE):
+        lock_values(session)
+        update_card_values(session, card_ref_ids[start : start + REFRESH_BATCH_SIZE])
+        session.commit()
+    announce_values(session)
