@@ -55,6 +55,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("currency", "published_on", name=op.f("pk_exchange_rates")),
     )
     op.create_table(
+        "feed_imports",
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
+        sa.Column("modified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "imported_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("path", "byte_count", "modified_at", name=op.f("pk_feed_imports")),
+    )
+    op.create_table(
         "grade_ratios",
         sa.Column("is_sample", sa.Boolean(), nullable=False),
         sa.Column("era", sa.Text(), nullable=False),
@@ -125,6 +138,7 @@ def upgrade() -> None:
         sa.Column("is_best_offer", sa.Boolean(), nullable=False),
         sa.Column("is_sample", sa.Boolean(), nullable=False),
         sa.Column("card_ref_id", sa.Text(), nullable=True),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column("era", sa.Text(), nullable=True),
         sa.Column("condition", waxfolio.pricing.conditions.ConditionLabel(), nullable=True),
         sa.Column("unassigned_reason", sa.Text(), nullable=True),
@@ -426,6 +440,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_images_owner_key"), table_name="images")
     op.drop_table("images")
     op.drop_table("grade_ratios")
+    op.drop_table("feed_imports")
     op.drop_table("exchange_rates")
     op.drop_table("catalog_revisions")
     op.drop_table("card_values")
