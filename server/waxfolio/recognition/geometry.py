@@ -34,6 +34,20 @@ def rotate_corners(quad: Quad, quarter_turns: int) -> Quad:
     return np.roll(quad, -quarter_turns, axis=0)
 
 
+def slice_quad(quad: Quad, start: float, end: float) -> Quad:
+    """Return the part of `quad` between two fractions of its width."""
+    top, bottom = quad[1] - quad[0], quad[2] - quad[3]
+    return np.array(
+        [
+            quad[0] + start * top,
+            quad[0] + end * top,
+            quad[3] + end * bottom,
+            quad[3] + start * bottom,
+        ],
+        np.float32,
+    )
+
+
 def transform_points(points: Quad, matrix: NDArray[Any]) -> Quad:
     return np.asarray(cv2.perspectiveTransform(points[np.newaxis], matrix)[0], np.float32)
 

@@ -24,7 +24,13 @@ SINGLE_THREAD_PARAMS = {
     "EngineConfig.onnxruntime.intra_op_num_threads": 1,
     "EngineConfig.onnxruntime.inter_op_num_threads": 1,
 }
-DETECTION_PARAMS = {"Det.limit_type": "max", "Det.limit_side_len": 4096, "Det.box_thresh": 0.4}
+DETECTION_PARAMS = {
+    "Det.limit_type": "max",
+    "Det.limit_side_len": 4096,
+    "Det.thresh": 0.2,
+    "Det.box_thresh": 0.35,
+    "Det.use_dilation": False,
+}
 # The default pads every line to 320 px, which triples the cost of a short line.
 RECOGNITION_PARAMS = {"Rec.rec_img_shape": [3, LINE_HEIGHT, 64]}
 

@@ -1,21 +1,27 @@
 """Read one side of a card."""
 
-import cv2
+import math
+
 import numpy as np
 
-from waxfolio.recognition.geometry import (
-    Image,
-    Quad,
-    make_rectangle,
-    measure_quad,
-    rotate_corners,
-    transform_points,
-    warp_quad,
-)
-from waxfolio.recognition.ocr_engine import LINE_HEIGHT, OcrEngine, RecognizedText
+from waxfolio.recognition.border_color import measure_border_colors
+from waxfolio.recognition.geometry import Image, Quad, measure_quad, rotate_corners
+from waxfolio.recognition.layout import analyze_layout
+from waxfolio.recognition.line_recognition import Line, LineRecognizer
+from waxfolio.recognition.line_selection import recognize_layout
+from waxfolio.recognition.ocr_engine import OcrEngine
+from waxfolio.recognition.orientation import estimate_orientation
 from waxfolio.recognition.outline import locate_card, rectify_card
-from waxfolio.recognition.reading import Box, SideReading, TextLine, Verdict
+from waxfolio.recognition.page import Page
+from waxfolio.recognition.reading import SideReading, TextLine, Verdict
 from waxfolio.recognition.region import find_text_region
+from waxfolio.recognition.small_print import read_small_print
+
+# Detector pixels per page unit, and the cap for a page that is much larger than its card.
+DETECTION_SCALE = 0.85
+MAX_DETECTION_PIXEL_COUNT = 700_000
+MIN_CONFIDENCE = 0.5
+MIN_BACK_CHARACTER_COUNT = 70
 
 
 class CardReader:
@@ -25,61 +31,57 @@ class CardReader:
         self._engine = OcrEngine()
 
     def read_side(self, image: Image) -> SideReading:
+        """Read a BGR photo of either side of a card, in any rotation."""
         outline = locate_card(image)
-        region = find_text_region(image, outline)
-        region_image = rectify_card(image, region)
-        to_photo = cv2.getPerspectiveTransform(
-            make_rectangle(0, 0, *region_image.shape[1::-1]), region
-        )
-        quads = [
-            transform_points(quad, to_photo)
-            for quad in self._engine.detect_lines(region_image, 500_000)
+        page = Page(image, find_text_region(image, outline), outline.corners)
+        page, lines = self._read_lines(page)
+        card_image = rectify_card(image, page.card_corners)
+        text_lines = [
+            _describe_line(page, line)
+            for line in lines
+            if line.text and line.confidence >= MIN_CONFIDENCE
         ]
-        results = []
-        votes = np.zeros(4)
-        for quad in quads:
-            width, height = measure_quad(quad)
-            turns = 1 if height > 1.5 * width else 0
-            crop = self._crop(image, rotate_corners(quad, turns))
-            if self._engine.estimate_inversion(crop) > (0.5 if turns else 0.9):
-                turns += 2
-            result = self._recognize(image, quad, turns)
-            if result.confidence < 0.85:
-                flipped = self._recognize(image, quad, (turns + 2) % 4)
-                if flipped.confidence > result.confidence + 0.05:
-                    result, turns = flipped, (turns + 2) % 4
-            if result.text and result.confidence > 0.5:
-                results.append((quad, turns, result))
-                votes[turns] += len(result.text) * (1 if turns else 3)
-        page_turns = int(votes.argmax())
-        matrix = cv2.getPerspectiveTransform(
-            rotate_corners(region, page_turns), make_rectangle(0, 0, 1, 1)
-        )
-        lines = []
-        for quad, turns, result in results:
-            points = transform_points(quad, matrix)
-            lines.append(
-                TextLine(
-                    text=result.text,
-                    confidence=result.confidence,
-                    box=Box(*points.min(axis=0), *points.max(axis=0)),
-                    text_height=measure_quad(rotate_corners(quad, turns))[1]
-                    / max(measure_quad(region)),
-                    rotation=(turns - page_turns) % 4 * 90,
-                )
-            )
-        lines.sort(key=lambda line: (line.box.top, line.box.left))
         return SideReading(
-            verdict=Verdict.READABLE if lines else Verdict.NO_CARD,
-            lines=lines,
+            verdict=Verdict.READABLE if text_lines else Verdict.NO_CARD,
+            lines=sorted(text_lines, key=lambda line: (line.box.top, line.box.left)),
             is_outline_found=outline.is_found,
-            card_corners=rotate_corners(outline.corners, page_turns).tolist(),
-            card_image=rectify_card(image, rotate_corners(outline.corners, page_turns)),
+            card_box=page.get_box(page.card_quad),
+            card_corners=page.card_corners.tolist(),
+            border_colors=measure_border_colors(card_image) if outline.is_found else [],
+            card_image=card_image,
         )
 
-    def _crop(self, image: Image, quad: Quad) -> Image:
-        width, height = measure_quad(quad)
-        return warp_quad(image, quad, max(16, round(LINE_HEIGHT * width / height)), LINE_HEIGHT)
+    def _read_lines(self, page: Page) -> tuple[Page, list[Line]]:
+        """Return the upright page and the lines on it."""
+        quads = self._detect_lines(page)
+        page_turns, cross_turns = estimate_orientation(self._engine, page, quads)
+        upright = page.rotate(page_turns)
+        quads = [
+            rotate_corners(upright.map_from_photo(page.map_to_photo(quad)), page_turns)
+            for quad in quads
+        ]
+        recognizer = LineRecognizer(self._engine, upright)
+        layout = analyze_layout(quads, [not upright.is_outside_card(quad) for quad in quads])
+        lines = recognize_layout(recognizer, layout, cross_turns)
+        card_text = "".join(line.text for line in lines if not upright.is_outside_card(line.quad))
+        if len(card_text) >= MIN_BACK_CHARACTER_COUNT:
+            lines = read_small_print(recognizer, lines)
+        return upright, lines
 
-    def _recognize(self, image: Image, quad: Quad, turns: int) -> RecognizedText:
-        return self._engine.recognize_line(self._crop(image, rotate_corners(quad, turns)))
+    def _detect_lines(self, page: Page) -> list[Quad]:
+        page_image = rectify_card(page.photo, page.region_corners)
+        pixel_count = min(math.prod(page.size) * DETECTION_SCALE**2, MAX_DETECTION_PIXEL_COUNT)
+        scale = np.array(page.size, np.float32) / np.array(page_image.shape[1::-1], np.float32)
+        return [quad * scale for quad in self._engine.detect_lines(page_image, round(pixel_count))]
+
+
+def _describe_line(page: Page, line: Line) -> TextLine:
+    direction_x, direction_y = line.quad[1] - line.quad[0]
+    return TextLine(
+        text=line.text,
+        confidence=line.confidence,
+        box=page.get_box(line.quad),
+        text_height=round(measure_quad(line.quad)[1] / max(page.size), 4),
+        rotation=round(math.atan2(direction_y, direction_x) / (math.pi / 2)) % 4 * 90,
+        is_outside_card=page.is_outside_card(line.quad),
+    )

@@ -20,7 +20,9 @@ MIN_CORNER_RESPONSE = 0.0008
 MIN_DETAIL_POINT_COUNT = 50
 # In fractions of the card: how far a slab label lies beyond its long and its short sides.
 LABEL_REACH = (0.14, 0.55)
-MARGIN = 0.02
+STRIP_WIDTH = 0.02
+MIN_DETAIL_DENSITY = 0.08
+MARGIN = 0.03
 
 
 def find_text_region(image: Image, outline: CardOutline) -> Quad:
@@ -37,12 +39,23 @@ def find_text_region(image: Image, outline: CardOutline) -> Quad:
     if len(points) < MIN_DETAIL_POINT_COUNT:
         return outline.corners
 
-    low, high = np.percentile(points, [0.2, 99.8], axis=0) + np.array([[-MARGIN], [MARGIN]])
+    spacing = max(image.shape[:2]) / WORKING_SIZE
+    low, high = np.array(
+        [_find_dense_range(points[:, axis], width * height / spacing**2) for axis in (0, 1)]
+    ).T
     if outline.is_found:
         low, high = np.minimum(low, 0), np.maximum(high, 1)
     photo = transform_points(get_image_quad(image), to_card)
     low, high = np.maximum(low, photo.min(axis=0)), np.minimum(high, photo.max(axis=0))
     return transform_points(make_rectangle(*low, *high), np.linalg.inv(to_card))
+
+
+def _find_dense_range(positions: np.ndarray, card_point_count: float) -> tuple[float, float]:
+    """Return the extent of the strips that are dense with detail, unlike a stand or a sleeve."""
+    strips, counts = np.unique(np.floor(positions / STRIP_WIDTH), return_counts=True)
+    is_dense = counts >= min(MIN_DETAIL_DENSITY * STRIP_WIDTH * card_point_count, np.median(counts))
+    dense = strips[is_dense] * STRIP_WIDTH
+    return dense.min() - MARGIN, dense.max() + STRIP_WIDTH + MARGIN
 
 
 def _find_detail_points(image: Image) -> Quad:

@@ -1,0 +1,82 @@
+"""A second pass for the legal notice, whose copyright year dates most cards.
+
+The text detector ignores soft print a few pixels high, which the recogniser can often still read.
+"""
+
+import re
+
+import cv2
+import numpy as np
+
+from waxfolio.recognition.geometry import Quad, make_rectangle
+from waxfolio.recognition.line_recognition import Line, LineRecognizer
+from waxfolio.recognition.page import Page
+
+# Lengths are in page coordinates.
+BAND_HEIGHT = 260
+LINE_HEIGHT = 15
+MIN_LINE_LENGTH = 150
+MAX_LINE_COUNT = 5
+COPYRIGHT_YEAR = re.compile(
+    r"©\W*(19|20)\d\d|(19|20)\d\d\W*(-\d\d\W*)?(the|topps|panini|upper|udc|leaf|fleer|donruss|wwe)",
+    re.IGNORECASE,
+)
+
+
+def read_small_print(recognizer: LineRecognizer, lines: list[Line]) -> list[Line]:
+    """Return `lines` with the legal notice added or improved."""
+    if any(_has_copyright_year(line) for line in lines):
+        return lines
+    attempt_count = 0
+    for quad in find_small_print(recognizer.page):
+        overlapped = [line for line in lines if _is_on_line(line.quad, quad)]
+        known_length = sum(np.ptp(line.quad[:, 0]) for line in overlapped if line.confidence > 0.93)
+        if known_length > 0.85 * np.ptp(quad[:, 0]):
+            continue
+        line = recognizer.recognize(quad, enhance=True)
+        if len(line.text) * line.confidence**2 > sum(
+            len(old.text) * old.confidence**2 for old in overlapped
+        ):
+            lines = [old for old in lines if all(old is not other for other in overlapped)] + [line]
+        attempt_count += 1
+        if _has_copyright_year(line) or attempt_count == MAX_LINE_COUNT:
+            break
+    return lines
+
+
+def find_small_print(page: Page) -> list[Quad]:
+    """Find thin horizontal bands of dense vertical strokes near the card's bottom edge."""
+    left, _ = page.card_quad.min(axis=0)
+    right, bottom = page.card_quad.max(axis=0)
+    origin = np.array([left, bottom - BAND_HEIGHT], np.float32)
+    band = page.crop(make_rectangle(*origin, right, bottom), round(right - left), BAND_HEIGHT)
+    strokes = np.sqrt(abs(cv2.Sobel(cv2.cvtColor(band, cv2.COLOR_BGR2GRAY), cv2.CV_32F, 1, 0)))
+    density = cv2.GaussianBlur(cv2.blur(strokes, (41, 1)), (1, 0), 0, sigmaY=1.5)
+    # A line is denser than the gaps just above and below it.
+    gaps = cv2.morphologyEx(density, cv2.MORPH_OPEN, np.ones((15, 1)))
+    ridge = density - gaps
+    is_text = (ridge > 0.6) & (ridge > 0.5 * cv2.dilate(ridge, np.ones((9, 1))))
+
+    quads = []
+    contours, _ = cv2.findContours(
+        is_text.astype(np.uint8), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE
+    )
+    for contour in contours:
+        x, _, length, _ = cv2.boundingRect(contour)
+        if length < MIN_LINE_LENGTH or not 3 < cv2.contourArea(contour) / length < 11:
+            continue
+        step_x, step_y, centre_x, centre_y = cv2.fitLine(
+            contour, cv2.DIST_L2, 0, 0.01, 0.01
+        ).ravel()
+        quad = make_rectangle(x - 4, -LINE_HEIGHT / 2, x + length + 4, LINE_HEIGHT / 2)
+        quad[:, 1] += centre_y + 0.5 + (quad[:, 0] - centre_x) * step_y / step_x
+        quads.append(quad + origin)
+    return sorted(quads, key=lambda quad: quad[0, 1])[-MAX_LINE_COUNT - 1 :]
+
+
+def _has_copyright_year(line: Line) -> bool:
+    return line.confidence > 0.8 and COPYRIGHT_YEAR.search(line.text) is not None
+
+
+def _is_on_line(quad: Quad, line_quad: Quad) -> bool:
+    return cv2.pointPolygonTest(line_quad, quad.mean(axis=0).tolist(), False) >= 0
