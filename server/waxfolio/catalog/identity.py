@@ -47,8 +47,9 @@ def get_unlisted_card_ref_id(details: CardDetails) -> str:
     """Return the id of the card that `details` describes, without consulting the catalog."""
     subset = "" if is_base_section(details.subset or "") else details.subset
     if not subset:
-        # An autograph or relic often has the base card's number, and must not get its price.
-        subset = "autograph " * details.autograph + "memorabilia" * details.memorabilia
+        # An autograph, relic or insert can have the base card's number, and must not get its price.
+        subset = "autograph " * details.autograph + "memorabilia " * details.memorabilia
+        subset += "unnamed" * (details.insert and not subset)
     card_id = get_card_id(
         year=details.year,
         set_key=get_set_key(details.set, details.year),

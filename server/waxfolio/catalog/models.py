@@ -1,6 +1,6 @@
 from typing import Annotated, Any
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import ForeignKey, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -107,7 +107,6 @@ class UnlistedCard(Base):
     """An owner's description of a card or parallel that the catalog lacks or lists differently."""
 
     __tablename__ = "unlisted_cards"
-    __table_args__ = (Index(None, "card_ref_id"),)
 
     owner_key: Mapped[str] = mapped_column(primary_key=True)
     card_ref_id: Mapped[Key] = mapped_column(primary_key=True)
@@ -116,3 +115,5 @@ class UnlistedCard(Base):
     is_correction: Mapped[bool]
     # Set when an import lists the card under another id, for example in a named subset.
     listed_card_ref_id: Mapped[str | None]
+    # The card's words, for search. Null unless the owner entered the card by hand.
+    search_text: Mapped[str | None]

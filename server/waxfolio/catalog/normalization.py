@@ -11,6 +11,7 @@ NO_NUMBER_KEYS = frozenset({"nno", "na", "none"})
 SUBSET_STOP_WORDS = frozenset({"base", "set", "card", "insert", "the", "and", "checklist"})
 PARALLEL_STOP_WORDS = frozenset({"base", "set", "parallel", "and", "the"})
 FINISH_WORDS = frozenset({"prizm", "refractor"})
+SEASON_PATTERN = re.compile(r"(?<![\d#/])(18[89]\d|19\d\d|20\d\d)(?:[-/](\d{4}|\d\d))?(?!\d)")
 WORD_ALIASES = {
     "auto": "autograph",
     "autographed": "autograph",
@@ -86,7 +87,7 @@ def get_parallel_key(parallel: str | None) -> str:
 
 def parse_season(text: str) -> tuple[int, str] | None:
     """Return the first year and the label of the first year or season in `text`."""
-    match = re.search(r"(?<![\d#/])(18[89]\d|19\d\d|20\d\d)(?:[-/](\d{4}|\d\d))?(?!\d)", text)
+    match = SEASON_PATTERN.search(text)
     if match is None:
         return None
     year = int(match[1])

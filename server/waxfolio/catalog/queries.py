@@ -53,6 +53,7 @@ def get_player_cards(
     years: Collection[int] | None = None,
     release_ids: Collection[str] | None = None,
     number_keys: Collection[str] | None = None,
+    subset_term: str | None = None,
 ) -> list[ListedCard]:
     """Return the cards that show any of `player_keys`. A filter of None is not applied."""
     card_ids = select(CardPlayer.card_id).where(is_any_of(CardPlayer.player_key, player_keys))
@@ -63,14 +64,29 @@ def get_player_cards(
     statement = select_cards().where(Card.id.in_(card_ids))
     if number_keys is not None:
         statement = statement.where(is_any_of(Card.number_key, number_keys))
+    if subset_term is not None:
+        statement = statement.where(Subset.key.contains(subset_term))
     return load_cards(session, statement)
 
 
+def get_player_release_ids(
+    session: Session, *, player_keys: Collection[str], year: int | None
+) -> list[tuple[str, str]]:
+    """Return the distinct (player key, release id) pairs of `player_keys`."""
+    statement = select(CardPlayer.player_key, CardPlayer.release_id).distinct()
+    statement = statement.where(is_any_of(CardPlayer.player_key, player_keys))
+    if year is not None:
+        statement = statement.where(CardPlayer.year == year)
+    return [(player_key, release_id) for player_key, release_id in session.execute(statement)]
+
+
 def get_release_cards(
-    session: Session, *, release_ids: Collection[str], number_keys: Collection[str]
+    session: Session, *, release_ids: Collection[str], number_keys: Collection[str] | None = None
 ) -> list[ListedCard]:
-    conditions = is_any_of(Subset.release_id, release_ids), is_any_of(Card.number_key, number_keys)
-    return load_cards(session, select_cards().where(*conditions))
+    statement = select_cards().where(is_any_of(Subset.release_id, release_ids))
+    if number_keys is not None:
+        statement = statement.where(is_any_of(Card.number_key, number_keys))
+    return load_cards(session, statement)
 
 
 def get_cards_by_player_and_release(
@@ -108,7 +124,7 @@ def get_cards_by_player_and_release(
 
 
 def get_parallels(
-    session: Session, *, card_ids: Collection[str]
+    session: Session, *, card_ids: Collection[str], keys: Collection[str] | None = None
 ) -> dict[str, list[ListedParallel]]:
     """Return each card's parallels and variations, the most common first; [] if it has none."""
     statement = (
@@ -117,6 +133,8 @@ def get_parallels(
         .where(is_any_of(Card.id, card_ids), Card.number_key == any_(Parallel.number_keys))
         .order_by(Parallel.print_run.desc().nulls_first(), Parallel.key)
     )
+    if keys is not None:
+        statement = statement.where(is_any_of(Parallel.key, keys))
     parallels: dict[str, dict[str, ListedParallel]] = {card_id: {} for card_id in card_ids}
     for card_id, *values in session.connection().execute(statement).all():
         # When two sources list one parallel, the row that has a print run comes last and wins.

@@ -16,6 +16,7 @@ MODIFIER_WORDS = frozenset(split_terms(" ".join(WORDING["modifiers"])))
 PARALLEL_WORDS = COLOR_WORDS | FINISH_WORDS | MODIFIER_WORDS
 AUTOGRAPH_WORDS = frozenset(split_terms(" ".join(WORDING["autograph"])))
 MEMORABILIA_WORDS = frozenset(split_terms(" ".join(WORDING["memorabilia"])))
+GENERAL_WORDS = frozenset(split_terms(" ".join(WORDING["general"])))
 ROOKIE_SECTION_KEYS = frozenset(map(get_subset_key, WORDING["rookie_sections"]))
 SECTION_KEYS = ROOKIE_SECTION_KEYS | frozenset(map(get_subset_key, WORDING["other_sections"]))
 
@@ -37,6 +38,11 @@ def find_sport(text: str) -> Sport | None:
     """Return the sport of the last sport or league that `text` names."""
     sports = [SPORTS_BY_WORD[word] for word in split_words(text) if word in SPORTS_BY_WORD]
     return sports[-1] if sports else None
+
+
+def is_hobby_term(term: str) -> bool:
+    vocabularies = GENERAL_WORDS, PARALLEL_WORDS, AUTOGRAPH_WORDS, MEMORABILIA_WORDS, SPORTS_BY_WORD
+    return any(term in vocabulary for vocabulary in vocabularies)
 
 
 def is_autograph_name(subset: str) -> bool:

@@ -1,0 +1,99 @@
+"""The players and releases of the catalog, held in memory by each process."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from itertools import groupby
+from threading import Lock
+from typing import NamedTuple
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from waxfolio.catalog.models import CatalogRevision, Player, Release
+from waxfolio.catalog.normalization import compact_text, split_terms
+from waxfolio.catalog.players import KnownPlayer, PlayerIndex
+from waxfolio.catalog.vocabulary.phrases import Match, PhraseIndex
+from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_set_key
+from waxfolio.catalog.vocabulary.teams import TEAMS_BY_KEY
+from waxfolio.catalog.vocabulary.wording import is_hobby_term
+from waxfolio.schemas import Sport
+
+
+class KnownRelease(NamedTuple):
+    id: str
+    sport: str
+    year: int
+    season: str
+    set_name: str
+    set_key: str
+    manufacturer: str
+
+
+class CatalogIndex:
+    def __init__(self, players: list[KnownPlayer], releases: list[KnownRelease]) -> None:
+        self.players = PlayerIndex(sorted(players, key=lambda player: -player.card_count))
+        self.releases = {release.id: release for release in releases}
+        self.releases_by_set: dict[tuple[int, str], list[KnownRelease]] = defaultdict(list)
+        listed_products = {}
+        for release in releases:
+            self.releases_by_set[release.year, release.set_key].append(release)
+            product = Product(release.set_name, release.manufacturer)
+            listed_products[compact_text(release.set_name)] = product
+        self.products = PhraseIndex(listed_products | PRODUCTS_BY_KEY)
+        self.products_by_terms = {
+            frozenset(get_set_key(product.name).split()): product
+            for product in self.products.values_by_key.values()
+        }
+
+    def find_products(self, text: str) -> list[Match[Product]]:
+        """Return the product names in `text` that do not overlap, longest first."""
+        return self.products.find(text)
+
+    def get_releases(self, *, year: int, set_key: str) -> list[KnownRelease]:
+        """Return the releases of one set and year: at most one for each sport."""
+        return self.releases_by_set.get((year, set_key), [])
+
+
+def is_person_name(key: str, name: str) -> bool:
+    """Return False for the teams, checklists and titles that checklists list as players."""
+    terms = split_terms(name)
+    if len(key) < 4 or key in TEAMS_BY_KEY or key in PRODUCTS_BY_KEY:
+        return False
+    return not all(map(is_hobby_term, terms)) and not any(map(str.isdigit, terms))
+
+
+def load_players(session: Session) -> Iterator[KnownPlayer]:
+    statement = select(Player.__table__).order_by(Player.key, Player.card_count.desc())
+    for key, group in groupby(session.execute(statement), key=lambda row: row.key):
+        rows = list(group)
+        main_row = rows[0]
+        if is_person_name(key, main_row.name):
+            yield KnownPlayer(
+                key=key,
+                name=main_row.name,
+                sports=tuple(Sport(row.sport) for row in rows),
+                card_count=sum(row.card_count for row in rows),
+                first_year=min(row.first_year for row in rows),
+                last_year=max(row.last_year for row in rows),
+                rookie_year=main_row.rookie_year,
+            )
+
+
+def load_releases(session: Session) -> list[KnownRelease]:
+    columns = (getattr(Release, field) for field in KnownRelease._fields)
+    return [KnownRelease._make(row) for row in session.execute(select(*columns).order_by("id"))]
+
+
+index_lock = Lock()
+index_by_revision: dict[str | None, CatalogIndex] = {}
+
+
+def get_catalog_index(session: Session) -> CatalogIndex:
+    """Return this process's index, reloading it if an import has finished since the last call."""
+    revision = session.scalar(select(CatalogRevision.id))
+    with index_lock:
+        if revision not in index_by_revision:
+            index_by_revision.clear()
+            players = list(load_players(session))
+            index_by_revision[revision] = CatalogIndex(players, load_releases(session))
+        return index_by_revision[revision]

@@ -1,0 +1,102 @@
+"""Cards and parallels that only their owner can see, until an import lists them."""
+
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import delete, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from waxfolio.catalog.models import UnlistedCard
+from waxfolio.catalog.normalization import split_words
+from waxfolio.catalog.queries import is_any_of
+from waxfolio.catalog.resolution import preview_card_details
+from waxfolio.catalog.schemas import CardDetails, CardRef
+
+LINK_BATCH_SIZE = 2000
+
+
+def build_row(card: CardRef, owner_key: str) -> dict[str, object]:
+    # A serial number belongs to one copy, not to the card.
+    details = card.model_copy(update={"serial_number": None}).model_dump(
+        mode="json", by_alias=False
+    )
+    return {
+        "owner_key": owner_key,
+        "card_ref_id": card.id,
+        "details": details,
+        "is_correction": card.is_listed,
+    }
+
+
+def add_unlisted_cards(session: Session, *, cards: Sequence[CardRef], owner_key: str) -> None:
+    """Store `cards` for their owner, keeping the details of those that are already stored."""
+    rows = [build_row(card, owner_key) for card in sorted(cards, key=lambda card: card.id)]
+    if rows:
+        session.execute(insert(UnlistedCard).on_conflict_do_nothing(), rows)
+
+
+def save_edited_card(session: Session, *, card: CardRef, owner_key: str) -> None:
+    """Store the owner's version of `card`, replacing an earlier one."""
+    fields = card.season, card.set, card.subset, card.player, card.team, card.card_number
+    words = split_words(" ".join(filter(None, [*fields, card.parallel])))
+    row = build_row(card, owner_key) | {"search_text": " ".join(words), "listed_card_ref_id": None}
+    statement = insert(UnlistedCard).values(row)
+    key_columns = [UnlistedCard.owner_key, UnlistedCard.card_ref_id]
+    session.execute(statement.on_conflict_do_update(index_elements=key_columns, set_=row))
+
+
+def delete_edited_card(session: Session, *, card_ref_id: str, owner_key: str) -> None:
+    session.execute(delete(UnlistedCard).filter_by(owner_key=owner_key, card_ref_id=card_ref_id))
+
+
+def get_unlisted_cards(
+    session: Session, *, card_ref_ids: Collection[str], owner_key: str
+) -> list[UnlistedCard]:
+    statement = select(UnlistedCard).where(
+        UnlistedCard.owner_key == owner_key, is_any_of(UnlistedCard.card_ref_id, card_ref_ids)
+    )
+    return list(session.scalars(statement.execution_options(populate_existing=True)))
+
+
+def search_unlisted_cards(
+    session: Session, *, words: Sequence[str], owner_key: str, limit: int
+) -> list[CardRef]:
+    """Return the cards that the owner added by hand whose text contains all of `words`."""
+    statement = select(UnlistedCard.details).where(
+        UnlistedCard.owner_key == owner_key,
+        ~UnlistedCard.is_correction,
+        UnlistedCard.listed_card_ref_id.is_(None),
+        *(UnlistedCard.search_text.contains(word) for word in words),
+    )
+    return [CardRef.model_validate(details) for details in session.scalars(statement.limit(limit))]
+
+
+def link_unlisted_cards(session: Session) -> None:
+    """Point each unlisted card that the catalog now lists at its listing."""
+    statement = select(
+        UnlistedCard.owner_key, UnlistedCard.card_ref_id, UnlistedCard.details
+    ).where(~UnlistedCard.is_correction, UnlistedCard.listed_card_ref_id.is_(None))
+    result = session.execute(statement.execution_options(yield_per=LINK_BATCH_SIZE))
+    for rows in result.partitions():
+        # A listed card's subset, number or players can be longer than CardDetails allows.
+        details_list = [CardDetails.model_construct(**row.details) for row in rows]
+        cards = preview_card_details(session, details_list=details_list)
+        links = [
+            {"owner_key": owner_key, "card_ref_id": card_ref_id, "listed_card_ref_id": card.id}
+            for (owner_key, card_ref_id, _), card in zip(rows, cards, strict=True)
+            if card.is_listed
+        ]
+        if links:
+            session.execute(update(UnlistedCard), links)
+
+
+def transfer_unlisted_cards(session: Session, *, from_owner_key: str, to_owner_key: str) -> None:
+    columns = [column for column in UnlistedCard.__table__.columns if column.name != "owner_key"]
+    rows = select(literal(to_owner_key), *columns).where(UnlistedCard.owner_key == from_owner_key)
+    column_names = ["owner_key", *(column.name for column in columns)]
+    session.execute(insert(UnlistedCard).from_select(column_names, rows).on_conflict_do_nothing())
+    delete_unlisted_cards(session, owner_key=from_owner_key)
+
+
+def delete_unlisted_cards(session: Session, *, owner_key: str) -> None:
+    session.execute(delete(UnlistedCard).filter_by(owner_key=owner_key))
