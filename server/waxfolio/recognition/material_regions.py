@@ -46,8 +46,8 @@ def propose_regions(smoothed_lab: Image) -> list[Region]:
     for threshold in GRADIENT_THRESHOLDS:
         is_smooth = (gradient <= threshold).astype(np.uint8)
         # Opening closes the gaps where fabric and print have the same color.
-        is_smooth = cv2.morphologyEx(is_smooth, cv2.MORPH_OPEN, np.ones((3, 3), np.uint8))
-        contours, _ = cv2.findContours(is_smooth, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
+        opened = cv2.morphologyEx(is_smooth, cv2.MORPH_OPEN, np.ones((3, 3), np.uint8))
+        contours, _ = cv2.findContours(opened, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
         for contour in contours:
             if MIN_AREA_SHARE < cv2.contourArea(contour) / gradient.size < MAX_AREA_SHARE:
                 region = _measure_region(contour, cv2.contourArea(contour))

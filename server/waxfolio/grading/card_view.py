@@ -1,0 +1,55 @@
+"""The card at a fixed scale, so that every measurement is in millimetres."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from waxfolio.grading.glare import find_glare
+from waxfolio.grading.schemas import CardPosition
+from waxfolio.recognition.geometry import Image
+
+PIXELS_PER_MM = 10
+PORTRAIT_SIZE = (635, 889)
+PALE_LEVEL = 200
+MIN_OUTLINE_CONTRAST = 8
+
+# In the order in which np.rot90 brings them to the top, and to the top left.
+SIDES = (CardPosition.TOP, CardPosition.RIGHT, CardPosition.BOTTOM, CardPosition.LEFT)
+CORNERS = (
+    CardPosition.TOP_LEFT,
+    CardPosition.TOP_RIGHT,
+    CardPosition.BOTTOM_RIGHT,
+    CardPosition.BOTTOM_LEFT,
+)
+
+
+@dataclass(frozen=True)
+class CardView:
+    image: Image
+    # True where glare hides the card.
+    glare: Image
+
+    def get_strip(self, side: CardPosition, depth: int) -> Image:
+        """Return the band along `side`, turned so that row 0 is the card's edge."""
+        return np.rot90(self.image, SIDES.index(side))[:depth].astype(np.float32)
+
+
+def create_card_view(card_image: Image) -> CardView:
+    height, width = card_image.shape[:2]
+    image = cv2.resize(card_image, PORTRAIT_SIZE if width < height else PORTRAIT_SIZE[::-1])
+    return CardView(image, find_glare(image))
+
+
+def is_pale_on_pale(view: CardView) -> bool:
+    """Wear on a white border shows only as background, so the background has to differ from it."""
+    profiles = np.array([np.median(view.get_strip(side, 6)[:, ::8], axis=1) for side in SIDES])
+    # The outermost row is a blend of the card and its background.
+    outermost, border = profiles[:, 0], profiles[:, -1]
+    contrast = np.median(measure_color_distance(outermost, border))
+    return bool(np.median(border.min(axis=1)) > PALE_LEVEL and contrast < MIN_OUTLINE_CONTRAST)
+
+
+def measure_color_distance(first: Image, second: Image) -> Image:
+    """Return the largest difference among the BGR channels."""
+    return np.asarray(np.abs(first - second).max(axis=-1))

@@ -1,0 +1,30 @@
+import cv2
+import numpy as np
+
+from waxfolio.recognition.geometry import Image
+
+REDUCTION = 5
+CLIPPED_LEVEL = 246
+# Half a millimetre outside a reflection the picture is still this bright; beside print it is not.
+HALO_LEVEL = 205
+MIN_HALO_SHARE = 0.7
+MIN_AREA = 30
+
+
+def find_glare(card_image: Image) -> Image:
+    """Return a mask of clipped highlights that fade out gradually, unlike white print."""
+    blue, green, red = cv2.split(np.ascontiguousarray(card_image[::REDUCTION, ::REDUCTION]))
+    whiteness = cv2.min(cv2.min(blue, green), red)
+    is_clipped = (cv2.medianBlur(whiteness, 3) >= CLIPPED_LEVEL).astype(np.uint8)
+    contours, _ = cv2.findContours(is_clipped, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    glare = np.zeros_like(is_clipped)
+    for contour in contours:
+        if cv2.contourArea(contour) < MIN_AREA:
+            continue
+        highlight = cv2.fillPoly(np.zeros_like(is_clipped), [contour], 1) & is_clipped
+        inner, outer = (cv2.dilate(highlight, np.ones((size, size), np.uint8)) for size in (3, 5))
+        halo = whiteness[outer > inner]
+        if halo.size and np.mean(halo > HALO_LEVEL) > MIN_HALO_SHARE:
+            glare |= outer
+    height, width = card_image.shape[:2]
+    return np.asarray(cv2.resize(glare, (width, height), interpolation=cv2.INTER_NEAREST) > 0)
