@@ -15,7 +15,10 @@ SPORT_PATTERN = re.compile(
     r"|multi(ple)?[- ]sport|trading|cards?))+\s*$",
     re.IGNORECASE,
 )
-SERIES_PATTERN = re.compile(r"\s+series\s+(1|2|one|two|i|ii)\b|(?<=update)\s+series", re.IGNORECASE)
+REDUNDANT_PATTERN = re.compile(
+    r"\s+series\s+(1|2|one|two|i|ii)\b|(?<=update)\s+series|(?<=uefa)\s+club\s+competitions?",
+    re.IGNORECASE,
+)
 SET_STOP_WORDS = frozenset(
     split_terms(
         "the and edition collection series cards baseball basketball football hockey soccer"
@@ -59,7 +62,7 @@ def get_product(name: str, year: int | None = None) -> Product:
 
     The series of a flagship set are one product, since they share one numbering.
     """
-    words = SPORT_PATTERN.sub("", SERIES_PATTERN.sub("", YEAR_PATTERN.sub("", name))).split()
+    words = SPORT_PATTERN.sub("", REDUNDANT_PATTERN.sub("", YEAR_PATTERN.sub("", name))).split()
     for word_count in range(len(words), 0, -1):
         product = PRODUCTS_BY_KEY.get(compact_text("".join(words[:word_count])))
         if product is None:

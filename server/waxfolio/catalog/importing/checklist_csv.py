@@ -1,0 +1,65 @@
+"""Reads checklist CSV files: one row for each card of each subset and parallel."""
+
+import re
+from collections.abc import Iterator
+from functools import lru_cache
+from pathlib import Path
+
+from waxfolio.catalog.importing.checklist import Checklist, Entry, Flags, build_flags, check_entry
+from waxfolio.catalog.normalization import parse_season
+from waxfolio.catalog.schemas import MIN_YEAR, is_valid_year
+from waxfolio.catalog.vocabulary.products import get_set_key
+from waxfolio.catalog.vocabulary.wording import find_sport
+from waxfolio.schemas import Sport
+from waxfolio.tabular.reader import RowError, open_csv, read_table
+from waxfolio.tabular.report import ImportReport
+
+REQUIRED_COLUMNS = ("sport", "year", "product", "subset", "card_number", "player")
+# Past this many rows, the buffered releases are handed on when the next release starts.
+MAX_BUFFERED_ROW_COUNT = 300_000
+
+
+@lru_cache(maxsize=4096)
+def parse_flags(text: str) -> Flags:
+    print_run = re.search(r"/\s*(\d[\d,]{0,20})", text, re.ASCII)
+    codes = tuple(re.findall(r"[A-Za-z]+", text))
+    return build_flags(codes, int(print_run[1].replace(",", "")) if print_run else None)
+
+
+def start_checklist(sport: str, year: str, product: str) -> Checklist:
+    season = parse_season(year)
+    if season is None or not is_valid_year(season[0]):
+        raise RowError(f"year {year!r} is not between {MIN_YEAR} and next year")
+    if not sport:
+        raise RowError("sport is empty")
+    if not get_set_key(product):
+        raise RowError(f"product {product!r} names no set")
+    product_season = parse_season(product)
+    if product_season and product_season[0] == season[0]:
+        season = max(season, product_season)
+    return Checklist(find_sport(sport) or Sport.OTHER, *season, product)
+
+
+def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
+    checklists: dict[tuple[str, str, str], Checklist] = {}
+    buffered_row_count = 0
+    with open_csv(path) as file:
+        for row in read_table(file, required_columns=REQUIRED_COLUMNS).rows:
+            get = row.get
+            release = get("sport"), get("year"), get("product")
+            if release not in checklists and buffered_row_count > MAX_BUFFERED_ROW_COUNT:
+                yield from checklists.values()
+                checklists, buffered_row_count = {}, 0
+            try:
+                row.check_cells()
+                card = get("card_number"), get("player"), get("team"), parse_flags(get("flags"))
+                entry = check_entry(Entry(*card, get("parallel"), get("back_code")))
+                if release not in checklists:
+                    checklists[release] = start_checklist(*release)
+            except RowError as error:
+                report.reject_row(path, row.line_number, error)
+                continue
+            checklists[release].entries_by_subset[get("subset")].append(entry)
+            buffered_row_count += 1
+            report.accepted_count += 1
+    yield from checklists.values()

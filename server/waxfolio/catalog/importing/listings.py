@@ -1,0 +1,80 @@
+"""One subset name of a checklist with its rows, and what the name and the rows show."""
+
+import re
+from collections import Counter
+from itertools import groupby
+
+from waxfolio.catalog.importing.checklist import Entry
+from waxfolio.catalog.normalization import PLAYER_SEPARATOR, get_number_key, split_terms
+from waxfolio.catalog.vocabulary import wording
+
+BASE_PREFIX = re.compile(r"^base(\s+(set|cards?))?(\s+checklist)?\b[\s:-]*", re.IGNORECASE)
+MAX_PLAYERS_PER_CARD = 12
+
+
+def get_term(word: str) -> str:
+    return " ".join(split_terms(word))
+
+
+def is_parallel_word(word: str) -> bool:
+    return all(term in wording.PARALLEL_WORDS for term in split_terms(word))
+
+
+def has_color_or_finish(words: list[str]) -> bool:
+    terms = split_terms(" ".join(words))
+    return any(term in wording.COLOR_WORDS or term in wording.FINISH_WORDS for term in terms)
+
+
+def merge_shared_numbers(entries: list[Entry]) -> list[Entry]:
+    """Merge the adjacent rows that list the several players of one card."""
+    counts = Counter(entry.card_number for entry in entries)
+    if len(counts) == len(entries):
+        return entries
+    is_multi_player_set = 2 * len(counts) <= len(entries) + 1
+    merged = []
+    for (number, *_), group in groupby(entries, lambda e: (e.card_number, e.parallel, e.flags)):
+        rows = list(group)
+        players = dict.fromkeys(row.player for row in rows)
+        # A code made of initials can belong to two different cards by coincidence.
+        is_one_card = is_multi_player_set or any(map(str.isdigit, number))
+        if is_one_card and get_number_key(number) and 1 < len(players) <= MAX_PLAYERS_PER_CARD:
+            teams = dict.fromkeys(row.team for row in rows if row.team)
+            player, team = PLAYER_SEPARATOR.join(players), PLAYER_SEPARATOR.join(teams)
+            merged.append(rows[0]._replace(player=player, team=team))
+        else:
+            merged += rows
+    return merged
+
+
+class Listing:
+    def __init__(self, name: str, entries: list[Entry]) -> None:
+        self.name = " ".join(name.split())
+        self.entries = merge_shared_numbers(entries)
+        self.identities = {entry.identity for entry in self.entries}
+        self.number_keys = {number_key for number_key, _ in self.identities}
+        self.has_base_prefix = not self.name or bool(BASE_PREFIX.match(self.name))
+        # Without the "Base" prefix, which checklists add or omit freely.
+        self.words = BASE_PREFIX.sub("", self.name).split()
+        self.terms = tuple(map(get_term, self.words))
+        self.autograph = wording.is_autograph_name(self.name) or self.has_mostly("autograph")
+        self.memorabilia = wording.is_memorabilia_name(self.name) or self.has_mostly("memorabilia")
+        self.stem_length = len(self.words)
+        while self.stem_length and is_parallel_word(self.words[self.stem_length - 1]):
+            self.stem_length -= 1
+        # "Rookie Stars Gold" and "Rookie Ink Gold" keep their second word.
+        while self.stem_length and get_term("".join(self.tail[:1])) in ("star", "ink", "diamond"):
+            self.stem_length += 1
+        if not has_color_or_finish(self.tail):
+            self.stem_length = len(self.words)
+
+    @property
+    def tail(self) -> list[str]:
+        """The colour and finish words that end the name."""
+        return self.words[self.stem_length :]
+
+    @property
+    def is_hit(self) -> bool:
+        return self.autograph or self.memorabilia
+
+    def has_mostly(self, flag: str) -> bool:
+        return 2 * sum(getattr(entry.flags, flag) for entry in self.entries) > len(self.entries)
