@@ -168,10 +168,8 @@ def upgrade() -> None:
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("is_correction", sa.Boolean(), nullable=False),
         sa.Column("listed_card_ref_id", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("owner_key", "card_ref_id", name=op.f("pk_unlisted_cards")),
-    )
-    op.create_index(
-        op.f("ix_unlisted_cards_card_ref_id"), "unlisted_cards", ["card_ref_id"], unique=False
     )
     op.create_table(
         "users",
@@ -429,7 +427,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
     op.drop_table("access_tokens")
     op.drop_table("users")
-    op.drop_index(op.f("ix_unlisted_cards_card_ref_id"), table_name="unlisted_cards")
     op.drop_table("unlisted_cards")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_sales_card_ref_id_condition_is_sample_sold_at_id"), table_name="sales")
