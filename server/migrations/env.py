@@ -4,19 +4,21 @@ from typing import Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
-from sqlalchemy import NullPool, create_engine
+from sqlalchemy import NullPool, TypeDecorator, create_engine
+from sqlalchemy.dialects.postgresql import JSONB
 
-from waxfolio.columns import PydanticJson
 from waxfolio.models import metadata
 from waxfolio.settings import Settings
 
 
 def render_item(kind: str, item: object, autogen_context: AutogenContext) -> str | Literal[False]:
-    """Write PydanticJson as plain JSONB, so that migrations import no application code."""
-    if isinstance(item, PydanticJson):
+    """Write a custom type as its database type, so that migrations import no application code."""
+    if not isinstance(item, TypeDecorator):
+        return False
+    if isinstance(item.impl, JSONB):
         autogen_context.imports.add("from sqlalchemy.dialects import postgresql")
         return "postgresql.JSONB()"
-    return False
+    return f"sa.{item.impl!r}"
 
 
 database_url = context.config.attributes.get("database_url") or Settings().database_url

@@ -24,7 +24,7 @@ def upgrade() -> None:
     op.create_table(
         "card_values",
         sa.Column("card_ref_id", sa.Text(), nullable=False),
-        sa.Column("condition", waxfolio.pricing.conditions.ConditionLabel(), nullable=False),
+        sa.Column("condition", sa.Text(), nullable=False),
         sa.Column("era", sa.Text(), nullable=False),
         sa.Column("mid", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column(
@@ -71,8 +71,8 @@ def upgrade() -> None:
         "grade_ratios",
         sa.Column("is_sample", sa.Boolean(), nullable=False),
         sa.Column("era", sa.Text(), nullable=False),
-        sa.Column("basis", waxfolio.pricing.conditions.ConditionLabel(), nullable=False),
-        sa.Column("condition", waxfolio.pricing.conditions.ConditionLabel(), nullable=False),
+        sa.Column("basis", sa.Text(), nullable=False),
+        sa.Column("condition", sa.Text(), nullable=False),
         sa.Column("ratio", sa.Double(), nullable=False),
         sa.Column("log_spread", sa.Double(), nullable=False),
         sa.Column("card_count", sa.Integer(), nullable=False),
@@ -140,7 +140,7 @@ def upgrade() -> None:
         sa.Column("card_ref_id", sa.Text(), nullable=True),
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column("era", sa.Text(), nullable=True),
-        sa.Column("condition", waxfolio.pricing.conditions.ConditionLabel(), nullable=True),
+        sa.Column("condition", sa.Text(), nullable=True),
         sa.Column("unassigned_reason", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
         sa.UniqueConstraint(
