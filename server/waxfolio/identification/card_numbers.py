@@ -1,0 +1,93 @@
+"""Find the card number among the jersey numbers, statistics and codes that a card prints."""
+
+import re
+from collections.abc import Iterator, Sequence
+
+from waxfolio.identification.clues import Clue
+from waxfolio.identification.lines import Line, Role, measure_gap
+from waxfolio.identification.slab_labels import SlabLabel
+
+NUMBER = r"[A-Z0-9]{1,7}(?: ?- ?[A-Z0-9]{1,6}){0,2}"
+PREFIXED_PATTERN = re.compile(
+    rf"(?:CARD ?(?:N[O0]\.?|#|NUMBER)|N[O0º°]\.|N[OA] |NO(?=\d))[ :-]*({NUMBER})"
+)
+PREFIX_PATTERN = re.compile(r"(?:CARD ?)?N[O0º°]\.?")
+LABEL_PATTERN = re.compile(r"#\s?([A-Z]{0,6}-?\d+[A-Z]?(?![A-Z])|\d+|[A-Z0-9-]+)")
+HYPHENATED_PATTERN = re.compile(r"(?=.*[A-Z])[A-Z0-9]{1,6} ?- ?[A-Z0-9]{1,4}")
+LETTERED_PATTERN = re.compile(r"[A-Z]{1,4} ?\d{1,3}")
+INSERT_COUNT_PATTERN = re.compile(r"(\d{1,3}) ?OF ?\d{1,3}(?: ?[A-Z]{1,3})?")
+DIGITS_PATTERN = re.compile(r"#?([1-9]\d{0,2})")
+# Positions, measurements and hyphenated words that have the shape of a lettered number.
+NON_NUMBER_PATTERN = re.compile(
+    r"(HT|WT|QB|RB|WR|TE|OF|SS|[123]B|ALL|NM|EX|VG|PSA|TOP)\b.*|(HT|WT)\d+|[A-Z]{4,}-([A-Z]{4}|OF|P|C)"
+)
+UPSIDE_DOWN_DIGITS = str.maketrans("69", "96")
+
+
+def find_label_number_clues(label: SlabLabel) -> Iterator[Clue[str]]:
+    for line in label.lines:
+        if match := LABEL_PATTERN.search(line.text.upper()):
+            yield {match[1]: 0.95}
+
+
+def find_number_clues(
+    lines: Sequence[Line], other_side_lines: Sequence[Line], *, is_back: bool
+) -> Iterator[Clue[str]]:
+    prefixes = [line for line in lines if PREFIX_PATTERN.fullmatch(line.text.upper())]
+    other_side_keys = {line.key for line in other_side_lines}
+    for line in lines:
+        text = line.text.upper()
+        if match := PREFIXED_PATTERN.fullmatch(text):
+            yield _build_clue(match[1], 0.985 if is_back else 0.6)
+        elif not is_back or line.role is not Role.DISPLAY or line in prefixes:
+            continue
+        elif re.fullmatch(NUMBER, text) and any(measure_gap(line, no) < 1 for no in prefixes):
+            yield _build_clue(text, 0.95)
+        elif match := INSERT_COUNT_PATTERN.fullmatch(text):
+            yield {match[1]: 0.9}
+        elif NON_NUMBER_PATTERN.fullmatch(text):
+            continue
+        elif HYPHENATED_PATTERN.fullmatch(text):
+            yield _build_clue(text, 0.5 + 0.48 * _measure_prominence(line, lines))
+        elif LETTERED_PATTERN.fullmatch(text) or re.fullmatch(r"[A-Z]{2}II?", text):
+            yield _build_clue(text, 0.95 * _measure_prominence(line, lines))
+        elif match := DIGITS_PATTERN.fullmatch(text):
+            # A number that both sides show is usually on the player's jersey.
+            probability = 0.95 * _measure_prominence(line, lines)
+            yield _build_digits_clue(
+                match[1], probability * (0.4 if line.key in other_side_keys else 1)
+            )
+
+
+def get_number_prior(number: str) -> float:
+    """Return the rough share of all cards that carry `number`."""
+    return 0.7 / (5 * (int(number) + 10)) / (1 + int(number) / 300) if number.isdecimal() else 2e-4
+
+
+def _measure_prominence(line: Line, lines: Sequence[Line]) -> float:
+    """Return 0 to 1: a card number stands alone at the edge of the text, usually at the top."""
+    top = min(other.box.top for other in lines)
+    bottom = max(other.box.bottom for other in lines)
+    depth = (line.box.top - top) / max(bottom - top, 0.3)
+    prominence = 1.0 if depth < 0.12 else 0.6 if depth < 0.22 else 0.4 if depth > 0.85 else 0.2
+    if line.is_table_cell:
+        prominence *= 0.5 if depth < 0.05 else 0.02
+    if len(line.key) == 1:
+        prominence *= 0.8
+    return prominence * line.confidence**2
+
+
+def _build_clue(text: str, probability: float) -> Clue[str]:
+    number = re.sub(r" ?- ?", "-", text)
+    # A trailing I after letters is the digit 1.
+    if match := re.fullmatch(r"([A-Z]{2})(II?)", number):
+        number = match[1] + "1" * len(match[2])
+    return {number: probability}
+
+
+def _build_digits_clue(digits: str, probability: float) -> Clue[str]:
+    """OCR cannot tell which way up a lone number of the digits 0, 6, 8 and 9 stands."""
+    rotated = digits[::-1].translate(UPSIDE_DOWN_DIGITS)
+    if set(digits) <= set("0689") and rotated != digits and not rotated.startswith("0"):
+        return {digits: 0.8 * probability, rotated: 0.2 * probability}
+    return {digits: probability}

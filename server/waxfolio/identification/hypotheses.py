@@ -1,0 +1,117 @@
+"""Rank the listed cards of the players that were read against the card that the text spells out."""
+
+import math
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+from itertools import product
+
+from waxfolio.catalog.index import CatalogIndex
+from waxfolio.catalog.listed_card import ListedCard
+from waxfolio.catalog.normalization import get_player_keys
+from waxfolio.identification.clues import Estimate, Value
+from waxfolio.identification.evidence import Evidence
+from waxfolio.identification.likelihood import CardLikelihood
+from waxfolio.identification.players import PlayerMention, select_featured_players
+
+# Checklists hold about two thirds of real cards.
+LISTED_SHARE = 0.65
+# The listed share is half of that for a player with this much listed weight, as in a small catalog.
+HALF_COVERAGE_WEIGHT = 40
+# Relative odds that a card is unlisted although its release is listed.
+LISTED_RELEASE_GAP = 0.15
+UNREAD_PLAYER_ODDS = 1e-4
+# Rank factor for each of year, set and number that an unlisted card lacks.
+MISSING_FIELD_FACTOR = 0.35
+
+
+@dataclass(frozen=True)
+class Hypothesis:
+    """A listed `card`, or else the fields of an unlisted one, of which None means unread."""
+
+    probability: float
+    players: tuple[PlayerMention, ...]
+    year: int | None
+    set_key: str | None
+    number_key: str | None
+    card: ListedCard | None = None
+
+    @property
+    def missing_field_count(self) -> int:
+        return [self.year, self.set_key, self.number_key].count(None)
+
+
+def rank_hypotheses(
+    evidence: Evidence, cards: Sequence[ListedCard], index: CatalogIndex
+) -> list[Hypothesis]:
+    """Return one hypothesis for each player, year, set and number, the best first."""
+    hypotheses = [*_weigh_listed_cards(evidence, cards), *_weigh_unlisted_cards(evidence, index)]
+    total = sum(hypothesis.probability for hypothesis in hypotheses) + UNREAD_PLAYER_ODDS * 1e4
+    groups = defaultdict(list)
+    for hypothesis in hypotheses:
+        player_key = hypothesis.players[0].key if hypothesis.players else ""
+        groups[player_key, hypothesis.year, hypothesis.set_key, hypothesis.number_key].append(
+            hypothesis
+        )
+    merged = [
+        replace(
+            max(group, key=lambda item: item.probability),
+            probability=sum(item.probability for item in group) / total,
+        )
+        for group in groups.values()
+    ]
+    return sorted(merged, key=lambda item: -get_exact_probability(item))
+
+
+def get_exact_probability(hypothesis: Hypothesis) -> float:
+    return hypothesis.probability * MISSING_FIELD_FACTOR**hypothesis.missing_field_count
+
+
+def _weigh_listed_cards(evidence: Evidence, cards: Sequence[ListedCard]) -> Iterator[Hypothesis]:
+    likelihood = CardLikelihood(evidence)
+    featured_keys = {mention.key for mention in select_featured_players(evidence.players)}
+    total_weights: dict[str, float] = defaultdict(float)
+    for card in cards:
+        for key in get_player_keys(card.player):
+            total_weights[key] += _get_print_weight(card)
+    for card in cards:
+        keys = get_player_keys(card.player)
+        players = tuple(mention for mention in evidence.players if mention.key in keys)
+        if players:
+            player_odds = math.exp(players[0].score) * 0.1 ** len(featured_keys - set(keys))
+            player_odds *= 0.2 ** min(len(keys) - len(players), 2) * 5 ** (len(players) - 1)
+            total_weight = total_weights[players[0].key] + HALF_COVERAGE_WEIGHT
+            prior = LISTED_SHARE * _get_print_weight(card) / total_weight
+        else:
+            player_odds, prior = 0.1 ** len(featured_keys), UNREAD_PLAYER_ODDS
+        probability = player_odds * prior * likelihood.weigh_card(card)
+        yield Hypothesis(probability, players, card.year, card.set_key, card.number_key, card)
+
+
+def _get_print_weight(card: ListedCard) -> float:
+    """Base cards are printed, and so scanned, far more often than inserts."""
+    return 1.0 if card.is_base else 0.3
+
+
+def _weigh_unlisted_cards(evidence: Evidence, index: CatalogIndex) -> Iterator[Hypothesis]:
+    featured = select_featured_players(evidence.players)
+    others = [(mention,) for mention in evidence.players if mention not in featured]
+    for players, (year, year_odds), (set_key, set_odds), (number_key, number_odds) in product(
+        [tuple(featured), *others[:2]] if featured else [],
+        _list_options(evidence.years),
+        _list_options(evidence.sets),
+        _list_options(evidence.numbers),
+    ):
+        known = players[0].known
+        prior = 1 - LISTED_SHARE if known and known.card_count > HALF_COVERAGE_WEIGHT else 0.9
+        if known and year and set_key:
+            releases = index.get_releases(year=year, set_key=set_key)
+            is_release_listed = any(release.sport == evidence.sport for release in releases)
+            prior *= LISTED_RELEASE_GAP if is_release_listed else 1.5
+        probability = math.exp(players[0].score) * prior * year_odds * set_odds * number_odds
+        yield Hypothesis(probability, players, year, set_key, number_key)
+
+
+def _list_options(estimate: Estimate[Value]) -> list[tuple[Value | None, float]]:
+    best = list(estimate.probabilities.items())[:3]
+    return [*best, (None, 1 - sum(probability for _, probability in best))]

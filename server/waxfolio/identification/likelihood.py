@@ -1,0 +1,130 @@
+"""How well a listed card explains the evidence, as factors on its prior probability."""
+
+from functools import cache
+
+from rapidfuzz import fuzz
+from rapidfuzz.distance import Levenshtein
+
+from waxfolio.catalog.listed_card import ListedCard
+from waxfolio.catalog.normalization import compact_text, split_terms
+from waxfolio.identification.evidence import SET_PRIOR, Evidence
+from waxfolio.identification.lines import join_keys
+from waxfolio.identification.schemas import CardFlag
+
+# Cards print "Topps Chrome" whichever league or competition the catalog adds to the set's name.
+LEAGUE_TERMS = frozenset(
+    split_terms(
+        "uefa club competitions champions league premier bundesliga mls la liga serie a fifa"
+        " formula 1 f1 wwe ufc mma aew wnba tennis boxing wrestling golf"
+    )
+)
+GENERIC_SUBSET_TERMS = frozenset(
+    split_terms("base rookie autograph signature relic memorabilia variation and the of")
+)
+CONFUSABLE_CHARACTERS = str.maketrans("oqdilszbg", "000115286")
+
+
+class CardLikelihood:
+    """Caches the factors that many cards of one player share."""
+
+    def __init__(self, evidence: Evidence) -> None:
+        self.evidence = evidence
+        self.display_key = evidence.text.display_key
+        self.full_key = join_keys([*evidence.text.label_lines, *evidence.text.lines])
+        self.weigh_set = cache(self._weigh_set)
+        self.weigh_number = cache(self._weigh_number)
+        self.weigh_subset = cache(self._weigh_subset)
+        self.weigh_team = cache(self._weigh_team)
+
+    def weigh_card(self, card: ListedCard) -> float:
+        evidence = self.evidence
+        return (
+            evidence.years.get_likelihood_ratio(card.year)
+            * self.weigh_set(card.set_key, card.manufacturer)
+            * self.weigh_number(card.number_key)
+            * self.weigh_subset(card.subset, card.set_key)
+            * self.weigh_team(card.team)
+            * self._weigh_flags(card)
+            * (1 if card.sport in (evidence.sport, "other") else 0.02)
+        )
+
+    def _weigh_set(self, set_key: str, manufacturer: str) -> float:
+        sets = self.evidence.sets
+        ratio = sets.get_likelihood_ratio(set_key)
+        terms = set(set_key.split())
+        for read_key, probability in sets.probabilities.items():
+            if terms > (read_terms := set(read_key.split())):
+                unseen_terms = {
+                    term for term in terms - read_terms - LEAGUE_TERMS if term not in self.full_key
+                }
+                is_release_named = sets.unknown_probability < 0.025
+                share = 1.5 if not unseen_terms else 0.002 if is_release_named else 0.1
+                ratio += share * probability / SET_PRIOR
+        if manufacturer and self.evidence.manufacturer not in (None, manufacturer):
+            ratio *= 0.05
+        return ratio
+
+    def _weigh_number(self, number_key: str) -> float:
+        numbers = self.evidence.numbers
+        ratio = numbers.get_likelihood_ratio(number_key)
+        for read_key, probability in numbers.probabilities.items():
+            if read_key != number_key:
+                share = _get_misreading_probability(read_key, number_key)
+                ratio += share * probability / numbers.get_prior(read_key)
+        return ratio
+
+    def _weigh_subset(self, subset: str | None, set_key: str) -> float:
+        """An insert prints its name, so a name that was read counts for much and its absence for
+        a little."""
+        terms = split_terms(subset or "")
+        name = "".join(term for term in terms if term not in GENERIC_SUBSET_TERMS)
+        if len(name) < 4 or name in set_key.split():
+            return 1.0
+        spellings = (name, compact_text(subset or ""))
+        if any(spelling in self.display_key for spelling in spellings):
+            return 5.0 * len(name)
+        if (
+            len(name) >= 8
+            and len(self.display_key) > len(name)
+            and any(
+                fuzz.partial_ratio(spelling, self.display_key, score_cutoff=82)
+                for spelling in spellings
+            )
+        ):
+            return 2.0 * len(name)
+        return 0.3 if self.evidence.text.back else 0.5
+
+    def _weigh_team(self, team: str) -> float:
+        if not team or not self.evidence.team:
+            return 1.0
+        is_same = fuzz.partial_ratio(compact_text(team), compact_text(self.evidence.team)) >= 85
+        return 1.2 if is_same else 0.3
+
+    def _weigh_flags(self, card: ListedCard) -> float:
+        evidence = self.evidence
+        has_back = bool(evidence.text.back or evidence.text.label)
+        if CardFlag.AUTOGRAPH in evidence.worded_flags:
+            ratio = 3.0 if card.autograph else 0.1
+        else:
+            ratio = (0.15 if has_back else 0.6) if card.autograph else 1.2
+        window = evidence.material_window.probability if evidence.material_window else 0.15
+        if CardFlag.MEMORABILIA in evidence.worded_flags:
+            ratio *= 3.0 if card.memorabilia else 0.1
+        elif card.memorabilia:
+            ratio *= (0.1 + 4 * window) * (0.3 if has_back else 1)
+        else:
+            ratio *= 1.2 - window
+        if evidence.serial and card.print_run:
+            ratio *= 5.0 if card.print_run == evidence.serial.total else 0.7
+        return ratio
+
+
+def _get_misreading_probability(read_key: str, number_key: str) -> float:
+    """Return the probability that OCR reads `number_key` as the different `read_key`."""
+    if read_key.translate(CONFUSABLE_CHARACTERS) == number_key.translate(CONFUSABLE_CHARACTERS):
+        return 0.3
+    if Levenshtein.distance(read_key, number_key, score_cutoff=1) > 1:
+        return 0.0
+    if number_key.isdecimal():
+        return 0.02 if read_key in number_key else 0.003
+    return 0.02 if len(number_key) >= 4 else 0.003

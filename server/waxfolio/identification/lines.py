@@ -1,0 +1,111 @@
+"""Classify the recognised lines of one side, since a word's meaning depends on where it stands."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from waxfolio.catalog.normalization import split_words
+from waxfolio.recognition.reading import Box, TextLine
+
+LEGAL_PATTERN = re.compile(
+    r"©|®.*20\d\d|\b(inc|llc|udc|copr|corp|ltd)\b|rights? ?res|trademar|company|licen[sc]e|"
+    r"(printed|produced|made) ?in|www\.",
+    re.IGNORECASE,
+)
+VITALS_PATTERN = re.compile(
+    r"\b(ht|wt|height|weight|b[o0]rn|birth\w*|home\w*|drafted|signed|acq\w*|college|bats|batted|"
+    r"throws|sh[o0]{2}ts|scouts?)\b *[:.\d]|signed by",
+    re.IGNORECASE,
+)
+LOWERCASE_WORD_PATTERN = re.compile(r"(?<![\w'])(?!(?:de|del|der|van|von|da|dos|la)\b)[a-z]{2,}")
+NUMERIC_PATTERN = re.compile(r"[\d.,%+/ -]+")
+PLAIN_PUNCTUATION = str.maketrans("\N{EN DASH}\N{EM DASH}\N{RIGHT SINGLE QUOTATION MARK}", "--'")
+MIN_PROSE_WORD_COUNT = 7
+MIN_TABLE_NEIGHBOR_COUNT = 2
+
+
+class Role(Enum):
+    DISPLAY = auto()
+    PROSE = auto()
+    VITALS = auto()
+    LEGAL = auto()
+
+
+@dataclass(frozen=True)
+class Line:
+    """`words` are normalised tokens. `key` joins them, since OCR drops and adds spaces."""
+
+    text: str
+    words: tuple[str, ...]
+    key: str
+    role: Role
+    is_table_cell: bool
+    box: Box
+    height: float
+    rotation: int
+    confidence: float
+
+    @property
+    def center_x(self) -> float:
+        return (self.box.left + self.box.right) / 2
+
+    @property
+    def center_y(self) -> float:
+        return (self.box.top + self.box.bottom) / 2
+
+
+def classify_lines(text_lines: Sequence[TextLine]) -> list[Line]:
+    numeric_lines = [line for line in text_lines if NUMERIC_PATTERN.fullmatch(line.text)]
+    lines = []
+    for line in text_lines:
+        words = tuple(split_words(line.text))
+        if words:
+            lines.append(
+                Line(
+                    text=line.text.translate(PLAIN_PUNCTUATION).strip(),
+                    words=words,
+                    key="".join(words),
+                    role=_get_role(line.text, words),
+                    is_table_cell=_is_table_cell(line, numeric_lines),
+                    box=line.box,
+                    height=line.text_height,
+                    rotation=line.rotation,
+                    confidence=line.confidence,
+                )
+            )
+    return lines
+
+
+def measure_gap(first: Line, second: Line) -> float:
+    """Return the distance between two lines' boxes, in text heights of the taller line."""
+    gap_x = max(first.box.left - second.box.right, second.box.left - first.box.right, 0)
+    gap_y = max(first.box.top - second.box.bottom, second.box.top - first.box.bottom, 0)
+    return max(gap_x, gap_y) / max(first.height, second.height, 0.001)
+
+
+def join_keys(lines: Sequence[Line]) -> str:
+    """Return the text of `lines` as one key, to find a phrase that wraps."""
+    return "".join(line.key for line in lines)
+
+
+def _get_role(text: str, words: Sequence[str]) -> Role:
+    if LEGAL_PATTERN.search(text):
+        return Role.LEGAL
+    if VITALS_PATTERN.search(text):
+        return Role.VITALS
+    word_count = sum(word.isalpha() for word in words)
+    has_lowercase_words = word_count >= 3 and LOWERCASE_WORD_PATTERN.search(text)
+    return Role.PROSE if has_lowercase_words or word_count >= MIN_PROSE_WORD_COUNT else Role.DISPLAY
+
+
+def _is_table_cell(line: TextLine, numeric_lines: Sequence[TextLine]) -> bool:
+    """Return whether `line` shares its row with several numbers, as in a statistics table."""
+    if line.rotation in (90, 270):
+        center = (line.box.left + line.box.right) / 2
+        row = [other for other in numeric_lines if other.box.left < center < other.box.right]
+    else:
+        center = (line.box.top + line.box.bottom) / 2
+        row = [other for other in numeric_lines if other.box.top < center < other.box.bottom]
+    cell_count = sum(len(other.text.split()) for other in row if other is not line)
+    return cell_count >= MIN_TABLE_NEIGHBOR_COUNT

@@ -1,0 +1,142 @@
+"""Find the players that a card shows, whether or not the catalog knows them."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from rapidfuzz import fuzz
+
+from waxfolio.catalog.index import CatalogIndex
+from waxfolio.catalog.normalization import NAME_SUFFIXES, get_player_key, split_words
+from waxfolio.catalog.players import KnownPlayer
+from waxfolio.identification.lines import Line, Role, join_keys, measure_gap
+from waxfolio.identification.names import format_name, parse_name
+from waxfolio.identification.sides import CardText
+
+MIN_COMPANION_SCORE = 3.5
+MAX_PLAYER_COUNT = 4
+
+
+@dataclass(frozen=True)
+class PlayerMention:
+    """`score` is the log-odds that the card shows this player."""
+
+    name: str
+    known: KnownPlayer | None
+    score: float
+
+    @property
+    def key(self) -> str:
+        return get_player_key(self.name)
+
+
+def find_players(text: CardText, index: CatalogIndex) -> list[PlayerMention]:
+    """Return the mentions, best first."""
+    scores: dict[str, float] = defaultdict(float)
+    names: dict[str, str] = {}
+    for lines, bonus in ((text.label_lines, 1.5), (text.back, 0.0), (text.front, 0.0)):
+        side_scores: dict[str, float] = defaultdict(float)
+        for name, score in _score_names(lines, index):
+            key = get_player_key(name)
+            names.setdefault(key, name)
+            side_scores[key] = max(side_scores[key], score + bonus)
+        for key, score in side_scores.items():
+            scores[key] += score
+    mentions = [
+        PlayerMention(name, index.players.get(name), scores[key] + _score_support(name, text))
+        for key, name in names.items()
+    ]
+    return _drop_fragments(sorted(mentions, key=lambda mention: -mention.score))[:6]
+
+
+def select_featured_players(mentions: Sequence[PlayerMention]) -> list[PlayerMention]:
+    """Return the best mention and the others that the card shows about as prominently."""
+    if not mentions:
+        return []
+    best = mentions[0]
+    minimum = max(MIN_COMPANION_SCORE, 0.55 * best.score if best.known else 0.8 * best.score)
+    companions = [
+        mention
+        for mention in mentions[1:]
+        if mention.score >= minimum and (mention.known or not best.known)
+    ]
+    return [best, *companions][:MAX_PLAYER_COUNT]
+
+
+def _score_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:
+    for line in lines:
+        if line.role is Role.PROSE:
+            for match in index.players.find(line.text, allow_typos=False):
+                yield match.value.name, 0.8
+    for phrase, penalty in _list_phrases(lines):
+        matches = index.players.find(phrase)
+        name = parse_name(phrase, index)
+        length = len(get_player_key(name or phrase))
+        for match in matches:
+            is_whole_name = match.end - match.start >= length - 2
+            score = (4.0 if is_whole_name else 2.5) - 0.8 * match.edit_count
+            yield match.value.name, score - (0 if " " in match.value.name else 1.5) - penalty
+        if name and " " in name and not any(match.end - match.start >= length for match in matches):
+            yield format_name(name), 1.2 - penalty
+        elif name and not matches and not penalty:
+            yield from _score_last_name(name, index)
+
+
+def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
+    players = index.players.find_by_last_name(word) if len(word) > 3 else []
+    total_count = sum(player.card_count for player in players) + 50
+    for player in players:
+        if player.card_count > 0.2 * total_count:
+            yield player.name, player.card_count / total_count - 1.5
+
+
+def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
+    """Yield each display line, then neighbouring short lines joined, each with a penalty."""
+    display_lines = [
+        line
+        for line in lines
+        if line.role is Role.DISPLAY and not line.is_table_cell and re.search(r"[a-z]{2}", line.key)
+    ]
+    for line in display_lines:
+        yield line.text, 0.0
+    short_lines = [line for line in display_lines if len(line.words) <= 3]
+    for first in short_lines:
+        for second in short_lines:
+            if (len(first.words) > 1 and len(second.words) > 1) or first is second:
+                continue
+            gap = measure_gap(first, second)
+            is_in_reading_order = first.rotation or (
+                first.box.right < second.center_x
+                if second.box.top < first.center_y < second.box.bottom
+                else first.center_y < second.center_y
+            )
+            if gap < 1.2:
+                yield f"{first.text} {second.text}", 0.2 if is_in_reading_order else 1.0
+
+
+def _score_support(name: str, text: CardText) -> float:
+    """A biography calls its subject by the first or the last name alone."""
+    words = [word for word in split_words(name) if word not in NAME_SUFFIXES and len(word) > 2]
+    prose_words = {word for line in text.back if line.role is Role.PROSE for word in line.words}
+    is_in_prose = any(word in prose_words or f"{word}s" in prose_words for word in words)
+    is_on_both_sides = bool(words) and all(
+        words[-1] in join_keys(side) for side in (text.front, text.back)
+    )
+    return 0.7 * is_in_prose + 0.8 * is_on_both_sides
+
+
+def _drop_fragments(ranked_mentions: Sequence[PlayerMention]) -> list[PlayerMention]:
+    """Drop misread or partial copies of a better mention."""
+    kept: list[PlayerMention] = []
+    for mention in ranked_mentions:
+        if not any(
+            fuzz.partial_ratio(mention.key, other.key) >= 80
+            or (
+                not mention.known
+                and set(split_words(mention.name)) & set(split_words(other.name)) - NAME_SUFFIXES
+            )
+            for other in kept
+        ):
+            kept.append(mention)
+    return kept

@@ -1,0 +1,173 @@
+"""Clues to a card's set: the slab title, the product line, the trademark notice and logos."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from string import capwords
+
+from rapidfuzz import fuzz, process
+
+from waxfolio.catalog.index import CatalogIndex
+from waxfolio.catalog.normalization import compact_text, parse_season
+from waxfolio.catalog.schemas import is_valid_year
+from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_product
+from waxfolio.identification.lines import Line, Role, join_keys, measure_gap
+from waxfolio.identification.sides import CardText
+from waxfolio.identification.years import repair_years
+
+PRODUCT_LINE_PATTERN = re.compile(
+    r"(?P<lead>.*\b(?:from|received an?) ?)?(?P<season>(?:19|20)\d\d(?: ?[-/] ?(?:\d{4}|\d\d))?)"
+    r" ?(?P<name>[a-z].*)",
+    re.IGNORECASE,
+)
+SPORT_SUFFIX_PATTERN = re.compile(
+    r" ?(baseball|basketball|football|hockey|soccer|racing|wrestling|golf|tennis|boxing)\b.*",
+    re.IGNORECASE,
+)
+MANUFACTURER_PATTERNS = {
+    "Topps": re.compile(r"t[oe]pps|bowman"),
+    "Panini": re.compile(r"panini|[pf]amimi"),
+    "Upper Deck": re.compile(r"upperdec|\dudc|caminoreal|mcwilliam"),
+    "Fleer": re.compile(r"fleer"),
+    "Leaf": re.compile(r"leaf(trading|inc)"),
+    "Pacific": re.compile(r"pacifictrading"),
+    "In The Game": re.compile(r"inthegameinc"),
+    "Pinnacle": re.compile(r"pinnaclebrand"),
+    "SkyBox": re.compile(r"skybox"),
+    "Press Pass": re.compile(r"presspass"),
+    "Playoff": re.compile(r"playoffcorp"),
+}
+LABEL_ABBREVIATIONS = {"P/L": "Premier League", "U.D.": "Upper Deck", "NAT.": "National"}
+MIN_FUZZY_KEY_LENGTH = 6
+PRODUCT_KEYS = [key for key in PRODUCTS_BY_KEY if len(key) >= MIN_FUZZY_KEY_LENGTH]
+
+
+@dataclass(frozen=True)
+class ProductMention:
+    """`season` is set when the text names the whole release, as "2024-25 Panini Mosaic" does."""
+
+    product: Product
+    probability: float
+    season: tuple[int, str] | None = None
+
+
+def find_manufacturer(text: CardText) -> str | None:
+    key = join_keys([line for line in text.lines if line.role is not Role.PROSE])
+    counts = {name: len(pattern.findall(key)) for name, pattern in MANUFACTURER_PATTERNS.items()}
+    name = max(counts, key=lambda name: counts[name])
+    return name if counts[name] else None
+
+
+def find_product_mentions(
+    text: CardText, index: CatalogIndex, manufacturer: str | None
+) -> list[ProductMention]:
+    release_mentions = [*_read_product_lines(text.lines, manufacturer)]
+    if text.label:
+        release_mentions += _read_label_title(text.label.title)
+    if release_mentions:
+        return release_mentions
+    mentions = [*_find_trademarks(text, index), *_find_logos(text, index, manufacturer)]
+    # A maker's name stands on all its cards, so it names the flagship set only when alone.
+    specific_mentions = [mention for mention in mentions if mention.product.name != manufacturer]
+    if manufacturer and not specific_mentions:
+        return [ProductMention(get_product(manufacturer), 0.6 if text.back else 0.4)]
+    return specific_mentions
+
+
+def _read_label_title(title: Line) -> Iterator[ProductMention]:
+    match = PRODUCT_LINE_PATTERN.fullmatch(title.text.partition("#")[0])
+    season = parse_season(title.text)
+    if match and season:
+        name = " ".join(LABEL_ABBREVIATIONS.get(word, word) for word in match["name"].split())
+        yield ProductMention(_parse_product(name, season[0]), 0.98, season)
+
+
+def _read_product_lines(
+    lines: Sequence[Line], manufacturer: str | None
+) -> Iterator[ProductMention]:
+    for line in lines:
+        match = PRODUCT_LINE_PATTERN.fullmatch(repair_years(line.text))
+        season = match and parse_season(re.sub(r" ?[-/] ?", "-", match["season"]))
+        if not match or not season or not is_valid_year(season[0]) or line.role is Role.LEGAL:
+            continue
+        name = re.sub(r"(?<=[A-Z])0+(?=[A-Z])", lambda zeros: "O" * len(zeros[0]), match["name"])
+        name = re.sub(r"^NHL ", "", re.split(r"[®™]", name)[0])
+        if not SPORT_SUFFIX_PATTERN.search(name):
+            name = _append_wrapped_line(name, line, lines)
+        has_sport = SPORT_SUFFIX_PATTERN.search(name) and line.role is Role.DISPLAY
+        product = _parse_product(SPORT_SUFFIX_PATTERN.sub("", name), season[0])
+        if has_sport and manufacturer and not product.manufacturer:
+            product = get_product(f"{manufacturer} {product.name}")
+        is_known = compact_text(product.name) in PRODUCTS_BY_KEY
+        if product.manufacturer and (has_sport or match["lead"]):
+            yield ProductMention(product, 0.997 if is_known else 0.97, season)
+        elif product.manufacturer and (line.role is Role.DISPLAY or product.manufacturer in name):
+            yield ProductMention(product, 0.98 if is_known else 0.6, season)
+
+
+def _append_wrapped_line(name: str, line: Line, lines: Sequence[Line]) -> str:
+    for other in lines:
+        if other.center_y > line.box.bottom - line.height / 2 and measure_gap(line, other) < 0.5:
+            joined = f"{name} {other.text}"
+            is_known = compact_text(get_product(joined).name) in PRODUCTS_BY_KEY
+            if other is not line and (is_known or SPORT_SUFFIX_PATTERN.search(other.text)):
+                return joined
+    return name
+
+
+def _parse_product(name: str, year: int) -> Product:
+    """Return the known product that `name` spells or nearly spells, else a product of that name."""
+    name = re.sub(r"^PANINI ?- ?", "Panini ", name).strip(" .-")
+    if name.isupper() or name.startswith("Panini "):
+        name = " ".join(word if len(word) <= 2 else capwords(word) for word in name.split())
+    key = compact_text(name)
+    nearest = process.extractOne(key, PRODUCT_KEYS, scorer=fuzz.ratio, score_cutoff=90)
+    if key not in PRODUCTS_BY_KEY and nearest and abs(len(nearest[0]) - len(key)) <= 1:
+        return PRODUCTS_BY_KEY[nearest[0]]
+    return get_product(name, year)
+
+
+def _find_trademarks(text: CardText, index: CatalogIndex) -> Iterator[ProductMention]:
+    """Read a notice such as "Topps and Topps Chrome are registered trademarks"."""
+    key = join_keys([line for line in text.back if line.role is not Role.VITALS])
+    notices = re.findall(r"(.{0,40}?)ar?e?(?:reg|rg|trad|tad)", key.replace("tops", "topps"))
+    for notice in notices:
+        name = re.split(r"(?<=topps|owman|rdeck)an[do]?|reserved", notice)[-1]
+        name = name.removesuffix("andthecardhologramcombination")
+        nearest = process.extractOne(name, PRODUCT_KEYS, scorer=fuzz.ratio, score_cutoff=82)
+        if nearest:
+            yield ProductMention(PRODUCTS_BY_KEY[nearest[0]], 0.96)
+            return
+    for line in text.back:
+        if line.role is Role.LEGAL:
+            for match in index.find_products(line.text):
+                if not match.value.is_short_name and match.value.name != match.value.manufacturer:
+                    yield ProductMention(match.value, 0.85)
+
+
+def _find_logos(
+    text: CardText, index: CatalogIndex, manufacturer: str | None
+) -> Iterator[ProductMention]:
+    for side in (text.front, text.back):
+        products = {}
+        lines = [line for line in side if line.role is Role.DISPLAY and not line.is_table_cell]
+        keys = [line.key for line in lines] + [
+            first.key + second.key
+            for first in lines
+            for second in lines
+            if first is not second and len(first.words) <= 2 and measure_gap(first, second) < 1
+        ]
+        for key in keys:
+            nearest = process.extractOne(key, PRODUCT_KEYS, scorer=fuzz.ratio, score_cutoff=83)
+            product = (
+                PRODUCTS_BY_KEY.get(compact_text(manufacturer or "") + key)
+                or PRODUCTS_BY_KEY.get(key)
+                or (nearest and PRODUCTS_BY_KEY[nearest[0]])
+            )
+            if product and len(key) > 2:
+                products[product.name] = product
+        for product in products.values():
+            # "Donruss" beside "Donruss Optic" is part of the same logo.
+            if not any(product.name in name and product.name != name for name in products):
+                is_maker_consistent = manufacturer in (None, product.manufacturer)
+                yield ProductMention(product, 0.85 if is_maker_consistent else 0.3)

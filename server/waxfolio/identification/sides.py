@@ -1,0 +1,58 @@
+"""Sort the text of one or two photos into front, back and slab label."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from waxfolio.identification.lines import Line, Role, classify_lines, join_keys
+from waxfolio.identification.slab_labels import SlabLabel, read_slab_label
+from waxfolio.recognition.reading import SideReading
+
+BACK_NUMBER_PATTERN = re.compile(r"n[o0]\. ?\w", re.IGNORECASE)
+MIN_LONE_BACK_SCORE = 3
+
+
+@dataclass(frozen=True)
+class CardText:
+    """`front_index` is the front's index among the photos. A side without a photo has no lines."""
+
+    front: list[Line]
+    back: list[Line]
+    label: SlabLabel | None
+    front_index: int
+
+    @property
+    def lines(self) -> list[Line]:
+        return [*self.front, *self.back]
+
+    @property
+    def label_lines(self) -> list[Line]:
+        return self.label.description if self.label else []
+
+    @property
+    def display_lines(self) -> list[Line]:
+        return [line for line in self.lines if line.role is Role.DISPLAY]
+
+    @property
+    def display_key(self) -> str:
+        return join_keys([*self.label_lines, *self.display_lines])
+
+
+def sort_sides(readings: Sequence[SideReading]) -> CardText:
+    sides = [classify_lines(reading.lines) for reading in readings]
+    first, second = sides[0], sides[1] if len(sides) > 1 else []
+    for index, (front, back) in enumerate([(first, second), (second, first)]):
+        if label := read_slab_label(front, back):
+            return CardText([line for line in front if line not in label.lines], back, label, index)
+    if _score_back(first) >= _score_back(second) + MIN_LONE_BACK_SCORE:
+        return CardText(second, first, None, len(sides) - 1)
+    return CardText(first, second, None, 0)
+
+
+def _score_back(lines: Sequence[Line]) -> int:
+    """Score the kinds of text that backs have and fronts lack."""
+    return (
+        min(sum(line.role is not Role.DISPLAY for line in lines), 6)
+        + 3 * any(BACK_NUMBER_PATTERN.match(line.text) for line in lines)
+        + 2 * (sum(line.is_table_cell for line in lines) > 5)
+    )

@@ -1,0 +1,82 @@
+"""Clues to a card's year, apart from the product line."""
+
+import re
+from collections.abc import Iterator, Sequence
+
+from waxfolio.catalog.normalization import parse_season
+from waxfolio.catalog.schemas import is_valid_year
+from waxfolio.identification.clues import Clue
+from waxfolio.identification.lines import Line, Role
+from waxfolio.identification.sides import CardText
+from waxfolio.schemas import Sport
+
+SEASON_SPORTS = frozenset({Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER})
+YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|2[0OoQa])[\dOoSsIlB]{2}(?![\d/])")
+DIGIT_REPAIRS = str.maketrans("OoQaSsIlB", "000055118")
+STATISTICS_ROW_PATTERN = re.compile(
+    r"(?:(19\d\d|20\d\d)|(\d\d)(?=-\d\d\b| [A-Za-z]{3}))(-\d\d)?(?: [A-Za-z].*)?"
+)
+# The probability that a card's year is one less than its copyright year: a season spans two
+# calendar years, and many football sets are printed after the season.
+PREVIOUS_YEAR_SHARES = {
+    Sport.BASEBALL: 0.03,
+    Sport.FOOTBALL: 0.25,
+    Sport.BASKETBALL: 0.6,
+    Sport.HOCKEY: 0.65,
+    Sport.SOCCER: 0.55,
+}
+
+
+def get_year_prior(year: int) -> float:
+    return 0.08 if year >= 2018 else 0.02
+
+
+def repair_years(text: str) -> str:
+    """Replace the letters that OCR reads for digits within a year, as in "2O2S"."""
+
+    def repair(match: re.Match[str]) -> str:
+        is_mostly_digits = sum(map(str.isdigit, match[0])) >= 2
+        return match[0].translate(DIGIT_REPAIRS) if is_mostly_digits else match[0]
+
+    return YEAR_PATTERN.sub(repair, text)
+
+
+def find_year_clues(text: CardText, sport: Sport) -> Iterator[Clue[int]]:
+    copyright_years = _find_years([line for line in text.lines if line.role is Role.LEGAL])
+    previous_share = PREVIOUS_YEAR_SHARES.get(sport, 0.08)
+    if copyright_years:
+        year = max(copyright_years, key=lambda year: (copyright_years.count(year), year))
+        yield {year: 0.9 * (1 - previous_share), year - 1: 0.9 * previous_share, year + 1: 0.02}
+    if last_year := _find_last_statistics_year(text.back):
+        # A retired player's table ends long before the card was made.
+        if not copyright_years or 0 <= max(copyright_years) - last_year <= 2:
+            yield {last_year + 1: 0.78, last_year: 0.08}
+    elif years := _find_years([line for line in text.back if line.role is Role.PROSE]):
+        year = max(years)
+        yield {year: 0.15, year + 1: 0.35}
+    for line in text.front:
+        season = parse_season(line.text)
+        if season and len(line.key) <= 6 and is_valid_year(season[0]):
+            yield {season[0]: 0.8}
+
+
+def _find_years(lines: Sequence[Line]) -> list[int]:
+    matches = (match for line in lines for match in YEAR_PATTERN.findall(repair_years(line.text)))
+    return [int(match) for match in matches if match.isdigit() and is_valid_year(int(match))]
+
+
+def _find_last_statistics_year(lines: Sequence[Line]) -> int | None:
+    """Return the first year of the last season in the table's leftmost column."""
+    cells = [line for line in lines if line.is_table_cell]
+    if not cells:
+        return None
+    first_column_left = min(line.box.left for line in cells) + 0.05
+    years = []
+    for line in cells:
+        match = STATISTICS_ROW_PATTERN.fullmatch(line.text)
+        if match and (line.box.left < first_column_left or match[3]):
+            year = int(match[1] or match[2])
+            if year < 100:
+                year += 2000 if is_valid_year(2000 + year) else 1900
+            years.append(year)
+    return max(filter(is_valid_year, years), default=None)
