@@ -6,7 +6,7 @@ from typing import Any
 
 from pydantic import ValidationError
 
-from waxfolio.catalog.importing.checklist import Checklist, Entry, build_flags, check_entry
+from waxfolio.catalog.importing.checklist import Checklist, Entry, build_entry, build_flags
 from waxfolio.catalog.normalization import parse_season
 from waxfolio.catalog.vocabulary.wording import find_sport
 from waxfolio.schemas import ApiModel, SafeText, Sport
@@ -57,13 +57,13 @@ def describe_error(error: ValidationError) -> str:
 def build_entries(card_set: SetItem, card: CardItem) -> list[Entry]:
     codes = (*card_set.attributes, *card.attributes)
     flags = build_flags(codes, card.numbered_to or card_set.numbered_to)
-    entries = [check_entry(Entry(card.number, card.name, "", flags))]
+    entries = [build_entry(card.number, card.name, "", flags)]
     for parallel in card_set.parallels + card.parallels:
         flags = build_flags((), parallel.numbered_to)
-        entries.append(Entry(card.number, card.name, "", flags, parallel.name))
+        entries.append(build_entry(card.number, card.name, "", flags, parallel.name))
     for variation in card_set.variations + card.variations:
         flags = build_flags(("VAR", *variation.attributes), variation.numbered_to)
-        entries.append(Entry(card.number, card.name, "", flags, variation.variation))
+        entries.append(build_entry(card.number, card.name, "", flags, variation.variation))
     return entries
 
 

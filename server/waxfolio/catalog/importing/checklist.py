@@ -1,5 +1,6 @@
 """A release's checklist as a source file gives it, before parallels are folded."""
 
+import re
 from collections import defaultdict
 from dataclasses import dataclass, field
 from functools import lru_cache
@@ -12,6 +13,10 @@ from waxfolio.tabular.reader import RowError
 
 # Keys are indexed, and PostgreSQL limits the size of an index entry.
 MAX_TEXT_LENGTH = 1000
+NAME_CODES = re.compile(r"(?<=[a-z.)])(,?\s+(RC|SS?P|UER|ERR|COR|VAR|MGR?|CL|TC|LL|AS|CC|DP|FS))+$")
+
+# A card's number key and player keys.
+Identity = tuple[str, tuple[str, ...]]
 
 
 class Flags(NamedTuple):
@@ -33,7 +38,7 @@ class Entry(NamedTuple):
     back_code: str = ""
 
     @property
-    def identity(self) -> tuple[str, tuple[str, ...]]:
+    def identity(self) -> Identity:
         return get_number_key(self.card_number), get_player_keys(self.player)
 
 
@@ -62,9 +67,21 @@ def build_flags(codes: tuple[str, ...], print_run: int | None) -> Flags:
     )
 
 
-def check_entry(entry: Entry) -> Entry:
-    if not get_player_keys(entry.player):
-        raise RowError(f"player {entry.player!r} has no letter or digit")
-    if max(len(entry.player), len(entry.card_number)) > MAX_TEXT_LENGTH:
+@lru_cache(maxsize=65536)
+def clean_player(text: str) -> str:
+    """Return the names in a checklist's player field, without its title, notes and codes."""
+    names = NAME_CODES.sub("", text)
+    listed = re.search(r"\(([^()]+/[^()]+)\)", names)
+    names = listed[1] if listed else re.sub(r"(?<=.)\s*\([^()]*\)", "", names)
+    names = " ".join(re.sub(r",\s*(?=[JS]r\b)", " ", names).split())
+    if not get_player_keys(names):
+        raise RowError(f"player {text!r} has no letter or digit")
+    return names
+
+
+def build_entry(
+    card_number: str, player: str, team: str, flags: Flags, parallel: str = "", back_code: str = ""
+) -> Entry:
+    if max(len(player), len(card_number)) > MAX_TEXT_LENGTH:
         raise RowError(f"player or card number is longer than {MAX_TEXT_LENGTH} characters")
-    return entry
+    return Entry(card_number, clean_player(player), team, flags, parallel, back_code)

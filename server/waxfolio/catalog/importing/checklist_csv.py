@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from functools import lru_cache
 from pathlib import Path
 
-from waxfolio.catalog.importing.checklist import Checklist, Entry, Flags, build_flags, check_entry
+from waxfolio.catalog.importing.checklist import Checklist, Flags, build_entry, build_flags
 from waxfolio.catalog.normalization import parse_season
 from waxfolio.catalog.schemas import MIN_YEAR, is_valid_year
 from waxfolio.catalog.vocabulary.products import get_set_key
@@ -53,7 +53,7 @@ def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
             try:
                 row.check_cells()
                 card = get("card_number"), get("player"), get("team"), parse_flags(get("flags"))
-                entry = check_entry(Entry(*card, get("parallel"), get("back_code")))
+                entry = build_entry(*card, get("parallel"), get("back_code"))
                 if release not in checklists:
                     checklists[release] = start_checklist(*release)
             except RowError as error:

@@ -8,10 +8,10 @@ from collections import Counter
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
-from waxfolio.catalog.importing.listings import Listing
+from waxfolio.catalog.importing.checklist import Identity
+from waxfolio.catalog.importing.listings import MIN_OVERLAP, Listing, extend_tails
 from waxfolio.catalog.vocabulary import wording
 
-MIN_OVERLAP = 0.5
 MIN_UNNAMED_BASE_SIZE = 50
 # An insert restarts its numbers at 1, so numbers that start higher continue the base set.
 MIN_CONTINUED_NUMBER = 20
@@ -25,10 +25,7 @@ class Parent:
     is_insert: bool = False
     autograph: bool = False
     memorabilia: bool = False
-    identities: set[tuple[str, tuple[str, ...]]] = field(default_factory=set)
-
-    def contains(self, listing: Listing) -> bool:
-        return len(listing.identities & self.identities) >= MIN_OVERLAP * len(listing.identities)
+    identities: set[Identity] = field(default_factory=set)
 
 
 class Placement(NamedTuple):
@@ -40,6 +37,7 @@ class Placement(NamedTuple):
 
 class SubsetFolder:
     def __init__(self, listings: list[Listing]) -> None:
+        extend_tails(listings)
         self.listings = sorted(listings, key=get_placement_order)
         self.base = Parent(None)
         self.parents: dict[tuple[str, ...], Parent] = {}
@@ -69,7 +67,7 @@ class SubsetFolder:
                 return Placement(listing, parent, suffix)
             adds_autograph = listing.autograph and not parent.autograph
             adds_memorabilia = wording.is_memorabilia_name(suffix) and not parent.memorabilia
-            is_related = length >= listing.stem_length or parent.contains(listing)
+            is_related = length >= listing.stem_length or listing.overlaps(parent.identities)
             if is_related and not adds_autograph and not adds_memorabilia:
                 return Placement(listing, parent, suffix)
         return None
@@ -87,7 +85,7 @@ class SubsetFolder:
         has_base_numbers = shared_count >= MIN_OVERLAP * len(listing.number_keys)
         # Unnumbered inserts repeat the base set's players without being parallels.
         is_named_like_parallel = listing.has_base_prefix or not listing.stem_length
-        if self.base.contains(listing) and (has_base_numbers or is_named_like_parallel):
+        if listing.overlaps(self.base.identities) and (has_base_numbers or is_named_like_parallel):
             if wording.is_base_section(name) and not is_variation:
                 return Placement(listing, self.base, section=name)
             return Placement(listing, self.base, remove_section_name(listing.words))

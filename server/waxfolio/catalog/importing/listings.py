@@ -1,21 +1,26 @@
 """One subset name of a checklist with its rows, and what the name and the rows show."""
 
 import re
-from collections import Counter
+from collections import Counter, defaultdict
+from functools import lru_cache
 from itertools import groupby
 
-from waxfolio.catalog.importing.checklist import Entry
+from waxfolio.catalog.importing.checklist import Entry, Identity
 from waxfolio.catalog.normalization import PLAYER_SEPARATOR, get_number_key, split_terms
 from waxfolio.catalog.vocabulary import wording
 
 BASE_PREFIX = re.compile(r"^base(\s+(set|cards?))?(\s+checklist)?\b[\s:-]*", re.IGNORECASE)
 MAX_PLAYERS_PER_CARD = 12
+MIN_OVERLAP = 0.5
+MIN_SIBLING_COUNT = 3
 
 
+@lru_cache(maxsize=16384)
 def get_term(word: str) -> str:
     return " ".join(split_terms(word))
 
 
+@lru_cache(maxsize=16384)
 def is_parallel_word(word: str) -> bool:
     return all(term in wording.PARALLEL_WORDS for term in split_terms(word))
 
@@ -23,6 +28,18 @@ def is_parallel_word(word: str) -> bool:
 def has_color_or_finish(words: list[str]) -> bool:
     terms = split_terms(" ".join(words))
     return any(term in wording.COLOR_WORDS or term in wording.FINISH_WORDS for term in terms)
+
+
+def move_parallel_to_end(words: list[str]) -> list[str]:
+    """Reorder "Radiance Purple Autographs" as "Radiance Autographs Purple"."""
+    if len(words) < 3 or not wording.is_autograph_name(words[-1]) or is_parallel_word(words[-1]):
+        return words
+    start = len(words) - 1
+    while start and is_parallel_word(words[start - 1]):
+        start -= 1
+    if start and has_color_or_finish(words[start:-1]):
+        return [*words[:start], words[-1], *words[start:-1]]
+    return words
 
 
 def merge_shared_numbers(entries: list[Entry]) -> list[Entry]:
@@ -54,7 +71,7 @@ class Listing:
         self.number_keys = {number_key for number_key, _ in self.identities}
         self.has_base_prefix = not self.name or bool(BASE_PREFIX.match(self.name))
         # Without the "Base" prefix, which checklists add or omit freely.
-        self.words = BASE_PREFIX.sub("", self.name).split()
+        self.words = move_parallel_to_end(BASE_PREFIX.sub("", self.name).split())
         self.terms = tuple(map(get_term, self.words))
         self.autograph = wording.is_autograph_name(self.name) or self.has_mostly("autograph")
         self.memorabilia = wording.is_memorabilia_name(self.name) or self.has_mostly("memorabilia")
@@ -76,5 +93,27 @@ class Listing:
     def is_hit(self) -> bool:
         return self.autograph or self.memorabilia
 
+    def overlaps(self, identities: set[Identity]) -> bool:
+        return len(self.identities & identities) >= MIN_OVERLAP * len(self.identities)
+
     def has_mostly(self, flag: str) -> bool:
         return 2 * sum(getattr(entry.flags, flag) for entry in self.entries) > len(self.entries)
+
+
+def extend_tails(listings: list[Listing]) -> None:
+    """Treat unknown words after a finish ("Autographs Mojo Parrot") as part of a parallel's name.
+
+    The evidence is that several names share the words before the finish, and the same cards.
+    """
+    listings_by_stem = defaultdict(list)
+    for listing in listings:
+        for length in range(1, listing.stem_length):
+            if has_color_or_finish([listing.words[length]]):
+                listings_by_stem[listing.terms[:length], listing.is_hit].append(listing)
+                break
+    for (stem, _), siblings in listings_by_stem.items():
+        largest = max(siblings, key=lambda listing: len(listing.identities))
+        related = [item for item in siblings if item.overlaps(largest.identities)]
+        for listing in related if len(related) >= MIN_SIBLING_COUNT else []:
+            if not wording.is_autograph_name(" ".join(listing.words[len(stem) :])):
+                listing.stem_length = len(stem)
