@@ -1,4 +1,9 @@
-import type { Currency, ExchangeRates, Money } from '../services/api/types';
+import type {
+  Currency,
+  ExchangeRates,
+  GradedCondition,
+  Money,
+} from '../services/api/types';
 import type { LocalItem } from '../services/sync/outbox';
 import {
   convertAmount,
@@ -26,9 +31,9 @@ export interface Gain extends Money {
   ratio: number | null;
 }
 
-/** Sales take precedence: the owner's own value counts only until the card has some. */
+/** A sold item is worth its price. The owner's own value counts only until the card has sales. */
 export const getUnitValue = (item: LocalItem): Money | null =>
-  item.valuation ?? item.ownValue;
+  item.sale ?? item.valuation ?? item.ownValue;
 
 export const isEstimate = (item: LocalItem): boolean =>
   item.valuation !== null &&
@@ -86,7 +91,7 @@ export const getGain = (
   item: LocalItem,
   conversion: Conversion,
 ): Gain | null => {
-  const unitValue = item.sale ?? getUnitValue(item);
+  const unitValue = getUnitValue(item);
   if (unitValue === null || item.purchasePrice === null) {
     return null;
   }
@@ -120,3 +125,12 @@ export const getTotalGain = (
     ? null
     : createGain({ amount: cost + gainAmount, currency }, cost);
 };
+
+export const getSlab = ({
+  condition,
+  grader,
+  grade,
+}: LocalItem): GradedCondition | null =>
+  condition === 'graded' && grader !== null && grade !== null
+    ? { grader, grade }
+    : null;

@@ -6,6 +6,8 @@ import type { PlatformServices } from '../services/platform';
 import { createConnectivityStore } from './connectivityStore';
 import { createQuotaStore } from './quotaStore';
 import { createRatesStore } from './ratesStore';
+import { createScanQueueStore } from './scans/scanQueueStore';
+import { createScanSettingsStore } from './scans/scanSettingsStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createSyncStore } from './syncStore';
@@ -53,6 +55,8 @@ export const createStores = (platform: PlatformServices) => {
     rates: createRatesStore(storage, api),
     vault,
     sync: createSyncStore({ api, session, vault }),
+    scanQueue: createScanQueueStore(platform),
+    scanSettings: createScanSettingsStore(storage),
     thumbnails: createThumbnailStore({ photoFiles, api, vault }),
   };
 };

@@ -30,6 +30,10 @@ export const useQuota = createSelectorHook(stores => stores.quota);
 export const useRates = createSelectorHook(stores => stores.rates);
 export const useVault = createSelectorHook(stores => stores.vault);
 export const useSync = createSelectorHook(stores => stores.sync);
+export const useScanQueue = createSelectorHook(stores => stores.scanQueue);
+export const useScanSettings = createSelectorHook(
+  stores => stores.scanSettings,
+);
 export const useThumbnails = createSelectorHook(stores => stores.thumbnails);
 
 export const useIsPro = () => useSession(selectIsPro);

@@ -4,10 +4,14 @@ import { getTotals } from '../portfolio/valuation';
 import { ignoreApiError } from '../services/api/apiError';
 import type { Stores } from './createStores';
 import { selectIsPro } from './sessionStore';
-import { getHeldItems } from './vaultStore';
+import { getHeldItems, type VaultState } from './vaultStore';
 
 const FREE_PRICE_LIFETIME_MS = 24 * millisecondsInHour;
 const PRO_PRICE_LIFETIME_MS = 6 * millisecondsInHour;
+
+/** The whole Vault is on the device, and it holds cards or once did. */
+export const selectIsTracking = ({ replica, itemsById }: VaultState): boolean =>
+  replica.isComplete && itemsById.size + replica.snapshots.length > 0;
 
 const hasStalePrices = ({ session, vault }: Stores) => {
   const lifetimeMs = selectIsPro(session.getState())
@@ -20,7 +24,7 @@ const hasStalePrices = ({ session, vault }: Stores) => {
 };
 
 const recordSnapshot = async ({ vault, settings, rates }: Stores) => {
-  const { replica, itemsById, addSnapshot } = vault.getState();
+  const { itemsById, addSnapshot } = vault.getState();
   const conversion = {
     currency: settings.getState().currency,
     rates: rates.getState().rates,
@@ -30,9 +34,7 @@ const recordSnapshot = async ({ vault, settings, rates }: Stores) => {
     conversion,
   );
   // The day's first snapshot is final, so a partial total must never become one.
-  const isPartial = !replica.isComplete || unconvertedValues.length > 0;
-  const hasHistory = cardCount > 0 || replica.snapshots.length > 0;
-  if (hasHistory && !isPartial) {
+  if (selectIsTracking(vault.getState()) && unconvertedValues.length === 0) {
     await addSnapshot({
       date: toIsoDate(Date.now()),
       totalValue: value.amount,

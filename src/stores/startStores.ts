@@ -1,18 +1,26 @@
 import type { Stores } from './createStores';
 import { watchAccount } from './watchers/watchAccount';
 import { watchConnectivity } from './watchers/watchConnectivity';
+import { watchScanQueue } from './watchers/watchScanQueue';
 import { watchServer } from './watchers/watchServer';
 import { watchVault } from './watchers/watchVault';
 
-const WATCHERS = [watchConnectivity, watchAccount, watchVault, watchServer];
+const WATCHERS = [
+  watchConnectivity,
+  watchAccount,
+  watchVault,
+  watchServer,
+  watchScanQueue,
+];
 
 const loadStores = async (stores: Stores) => {
   const { session, settings, quota, rates, vault, thumbnails } = stores;
   await Promise.all([
-    ...[session, settings, quota, rates].map(store =>
+    ...[session, settings, quota, rates, stores.scanSettings].map(store =>
       store.persist.rehydrate(),
     ),
     thumbnails.getState().loadFileNames(),
+    stores.scanQueue.getState().loadEntries(),
   ]);
   await session.getState().loadCredentials();
   await vault.getState().openVault(session.getState().account?.id ?? null);

@@ -19,3 +19,15 @@ export type Snapshot = VaultPage['snapshots'][number];
 export type ItemFields = Partial<
   Pick<VaultItem, keyof NonNullable<ItemChange['fields']>>
 >;
+
+export type Candidate = Schemas['Candidate'];
+export type CardDetails = Schemas['CardDetails'];
+export type ConditionEstimate = Schemas['ConditionEstimate'];
+export type GradedRow = Schemas['GradedRow'];
+export type PricedCard = Schemas['PricedCard'];
+export type PriceQuote = Schemas['PriceQuote'];
+export type PriceSummary = Schemas['PriceSummary'];
+export type Release = Schemas['ReleaseSummary'];
+export type Sale = Schemas['SaleSummary'];
+export type Scan = Schemas['Scan'];
+export type GradedCondition = Pick<GradedRow, 'grader' | 'grade'>;

@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { toIsoDate } from '../../portfolio/dates';
 import type { CardRef, ItemFields, Money, Schemas } from '../api/types';
 import type { LocalChange, LocalItem } from './outbox';
 
@@ -96,3 +97,10 @@ export const createSale = (
         createInsertion({ ...item, sale, quantity: soldQuantity }),
         createUpdate(item.id, { quantity: item.quantity - soldQuantity }),
       ];
+
+/** A value that the owner typed today. */
+export const createOwnValue = (value: Money): LocalItem['ownValue'] => ({
+  ...value,
+  source: null,
+  date: toIsoDate(Date.now()),
+});

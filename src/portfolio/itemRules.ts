@@ -1,0 +1,46 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+// These limits repeat server/waxfolio/vault/fields.py, because an edit is accepted while offline.
+export const MAX_QUANTITY = 999;
+export const MAX_LABEL_LENGTH = 60;
+export const MAX_TAG_COUNT = 20;
+export const MAX_NOTES_LENGTH = 2000;
+
+/** Removes NUL and unpaired surrogates, which a paste can bring in and the server cannot store. */
+export const cleanText = (text: string): string =>
+  [...text]
+    .filter(
+      character => character !== '\0' && !/^[\ud800-\udfff]$/.test(character),
+    )
+    .join('')
+    .trim();
+
+export const createTextSchema = (t: TFunction, maxLength: number) =>
+  z
+    .string()
+    .overwrite(cleanText)
+    .max(maxLength, t('vault.form.tooLong', { max: maxLength }));
+
+/** A folder name or certificate number; null when empty. */
+export const createLabelSchema = (t: TFunction) =>
+  createTextSchema(t, MAX_LABEL_LENGTH).transform(text => text || null);
+
+export const createQuantitySchema = (t: TFunction, max = MAX_QUANTITY) =>
+  z
+    .string()
+    .trim()
+    .refine(
+      text => /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= max,
+      t('vault.form.invalidQuantity', { max }),
+    )
+    .transform(Number);
+
+/** Reuses the spelling of an existing folder or tag that differs only in case. */
+export const matchExistingName = (
+  name: string,
+  existingNames: string[],
+): string =>
+  existingNames.find(
+    existing => existing.toLowerCase() === name.toLowerCase(),
+  ) ?? name;

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner, QueueBanner } from '../../components';
+import {
+  useConnectivity,
+  useSession,
+  useSync,
+  useVault,
+} from '../../stores/hooks';
+
+export const VaultNotices = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isExpired = useSession(session => session.isExpired);
+  const isOnline = useConnectivity(state => state.isOnline);
+  const unsentCount = useVault(({ outbox }) => outbox.length);
+  const { errorCode, rejectedCount, syncVault, dismissRejections } = useSync(
+    state => state,
+  );
+  // Being offline and being signed out have banners of their own.
+  const hasFailed =
+    isOnline &&
+    errorCode !== null &&
+    !['unauthorized', 'network'].includes(errorCode);
+
+  return (
+    <>
+      <QueueBanner />
+      {isExpired && (
+        <Banner
+          icon="account-alert-outline"
+          message={t('vault.notices.sessionExpired')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+      {!isOnline && unsentCount > 0 && (
+        <Banner
+          tone="accent"
+          icon="cloud-upload-outline"
+          message={t('vault.notices.unsent', { count: unsentCount })}
+        />
+      )}
+      {hasFailed && (
+        <Banner
+          tone="negative"
+          icon="sync-alert"
+          message={t(
+            errorCode === 'storage'
+              ? 'vault.errors.storage'
+              : 'vault.notices.syncFailed',
+          )}
+          onPress={syncVault}
+        />
+      )}
+      {rejectedCount > 0 && (
+        <Banner
+          tone="negative"
+          icon="alert-circle-outline"
+          message={t('vault.notices.rejected', { count: rejectedCount })}
+          onPress={dismissRejections}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,135 @@
+import { ApiError, getErrorCode } from '../../services/api/apiError';
+import { retryOnce } from '../../services/api/retryOnce';
+import type { Stores } from '../createStores';
+import { selectRemainingScans } from '../quotaStore';
+import type { ScanEntry } from '../scans/scanEntry';
+import type { ScanQueueState } from '../scans/scanQueueStore';
+import { uploadScan } from '../scans/uploadScan';
+
+const BUSY_PAUSE_SECONDS = 5;
+const QUOTA_PAUSE_SECONDS = 15 * 60;
+
+/** The scan is not at fault, so it stays queued. A 401 has dropped the token that caused it. */
+const isPostponed = (error: unknown): error is ApiError =>
+  error instanceof ApiError &&
+  (error.isConnectionFailure || [401, 429, 503].includes(error.status ?? 0));
+
+/** Uploads queued scans one at a time, oldest first, whenever the server can take them. */
+export const watchScanQueue = ({
+  platform,
+  api,
+  session,
+  connectivity,
+  quota,
+  scanQueue,
+}: Stores) => {
+  const { updateEntry, removeEntries } = scanQueue.getState();
+  let isUploading = false;
+  let isStopped = false;
+  let resumeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const resume = () => {
+    clearTimeout(resumeTimer);
+    scanQueue.setState({ pauseReason: null });
+  };
+
+  const pause = (
+    pauseReason: ScanQueueState['pauseReason'],
+    seconds: number,
+  ) => {
+    clearTimeout(resumeTimer);
+    if (!isStopped) {
+      resumeTimer = setTimeout(resume, seconds * 1000);
+      scanQueue.setState({ pauseReason });
+    }
+  };
+
+  const postponeUploads = async (error: ApiError) => {
+    if (error.code === 'quota_exhausted') {
+      await quota.getState().refreshQuota();
+      pause('quota', error.retryAfterSeconds ?? QUOTA_PAUSE_SECONDS);
+    } else if (connectivity.getState().isOnline) {
+      pause('busy', error.retryAfterSeconds ?? BUSY_PAUSE_SECONDS);
+    }
+  };
+
+  const identifyEntry = async (entry: ScanEntry) => {
+    try {
+      const scan = await retryOnce(
+        () => uploadScan(api, platform.photoFiles, entry),
+        error => !isPostponed(error),
+      );
+      // A back that was read replaces the evidence on which the user corrected the card.
+      const chosenCard = scan.backErrorCode ? entry.chosenCard : null;
+      await updateEntry(entry.id, {
+        uploadState: 'settled',
+        scan,
+        chosenCard,
+        isSeen: false,
+      });
+      quota.getState().setQuota(scan.quota);
+    } catch (error) {
+      if (isPostponed(error)) {
+        await postponeUploads(error);
+      } else {
+        await updateEntry(entry.id, {
+          uploadState: 'settled',
+          errorCode: getErrorCode(error),
+        });
+      }
+    }
+  };
+
+  const findNextEntry = () => {
+    const { entries, pauseReason } = scanQueue.getState();
+    if (
+      isStopped ||
+      pauseReason === 'busy' ||
+      !connectivity.getState().isOnline
+    ) {
+      return undefined;
+    }
+    // The back of a scan that has already counted needs no quota.
+    return entries.find(
+      ({ uploadState, scan }) =>
+        uploadState === 'queued' &&
+        (pauseReason === null || scan?.status === 'identified'),
+    );
+  };
+
+  const drainQueue = async () => {
+    if (isUploading) {
+      return;
+    }
+    isUploading = true;
+    for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
+      await identifyEntry(entry);
+    }
+    isUploading = false;
+  };
+
+  const unsubscribeFunctions = [
+    scanQueue.subscribe(drainQueue),
+    connectivity.subscribe(drainQueue),
+    quota.subscribe(state => {
+      if (
+        scanQueue.getState().pauseReason === 'quota' &&
+        selectRemainingScans(state)
+      ) {
+        resume();
+      }
+    }),
+    session.subscribe(({ account }, previous) => {
+      if (previous.account !== null && account?.id !== previous.account.id) {
+        removeEntries(scanQueue.getState().entries.map(entry => entry.id));
+      }
+    }),
+  ];
+  drainQueue();
+
+  return () => {
+    isStopped = true;
+    clearTimeout(resumeTimer);
+    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+  };
+};
