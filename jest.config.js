@@ -8,6 +8,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Looking up a global in Jest's sandbox is slow, and the image tests call Math per pixel.
+  sandboxInjectedGlobals: ['Math'],
   roots: ['src', 'tests', 'dev'],
   testMatch: ['**/*.test.ts?(x)'],
   transformIgnorePatterns: [

@@ -11,9 +11,11 @@ const MAX_DROPOUT_MS = 250;
 const MAX_FRAME_GAP_MS = 400;
 /** In grid cells: about 2% of the frame, which allows for a hand's tremor. */
 const MAX_DRIFT = 2.5;
-const MIN_SIMILARITY = 0.6;
+const MAX_COMPARED_OUTLINES = 3;
+const MIN_STILL_SIMILARITY = 0.8;
+const MIN_SAME_CARD_SIMILARITY = 0.6;
 
-interface CapturedCard {
+interface CardView {
   outline: Outline;
   appearance: Appearance;
 }
@@ -22,14 +24,16 @@ export type AutoCaptureState =
   | { phase: Extract<OutlineState, 'searching'> }
   | {
       phase: Extract<OutlineState, 'steadying'>;
-      anchor: Outline;
+      /** Where the card was when it came to rest. */
+      anchorOutlines: Outline[];
+      anchorView: CardView;
       stableMs: number;
       missingMs: number;
     }
   | {
       phase: Extract<OutlineState, 'captured'>;
       /** Null after a manual capture of a card whose outline has not been found yet. */
-      card: CapturedCard | null;
+      card: CardView | null;
       missingMs: number;
     };
 
@@ -45,10 +49,10 @@ const getDrift = (first: Outline, second: Outline): number =>
     Math.abs(first.bottom - second.bottom),
   );
 
-const describeCard = (
-  { grid }: FrameAnalysis,
-  outline: Outline,
-): CapturedCard => ({ outline, appearance: getAppearance(grid, outline) });
+const describeCard = ({ grid }: FrameAnalysis, outline: Outline): CardView => ({
+  outline,
+  appearance: getAppearance(grid, outline),
+});
 
 /** The state after a photo of the frame that `analysis` describes. */
 export const createCapturedState = (
@@ -61,10 +65,29 @@ export const createCapturedState = (
   missingMs: 0,
 });
 
-const startSteadying = ({ outlines }: FrameAnalysis): AutoCaptureState =>
-  outlines.length === 0
+const startSteadying = (analysis: FrameAnalysis): AutoCaptureState =>
+  analysis.outlines.length === 0
     ? SEARCHING
-    : { phase: 'steadying', anchor: outlines[0], stableMs: 0, missingMs: 0 };
+    : {
+        phase: 'steadying',
+        anchorOutlines: analysis.outlines,
+        anchorView: describeCard(analysis, analysis.outlines[0]),
+        stableMs: 0,
+        missingMs: 0,
+      };
+
+/** An inner edge of a moving card can pass for an outer one, so the content must stay in place too. */
+const isStill = (
+  { anchorOutlines, anchorView }: StateOf<'steadying'>,
+  analysis: FrameAnalysis,
+): boolean =>
+  analysis.outlines.some(outline =>
+    anchorOutlines.some(anchor => getDrift(outline, anchor) <= MAX_DRIFT),
+  ) &&
+  getSimilarity(
+    getAppearance(analysis.grid, anchorView.outline),
+    anchorView.appearance,
+  ) >= MIN_STILL_SIMILARITY;
 
 const advanceSteadying = (
   state: StateOf<'steadying'>,
@@ -72,10 +95,7 @@ const advanceSteadying = (
   elapsedMs: number,
 ): AutoCaptureState => {
   const stableMs = state.stableMs + elapsedMs;
-  const isStill = analysis.outlines.some(
-    outline => getDrift(outline, state.anchor) <= MAX_DRIFT,
-  );
-  if (isStill) {
+  if (isStill(state, analysis)) {
     return stableMs >= STABLE_DURATION_MS
       ? createCapturedState(analysis)
       : { ...state, stableMs, missingMs: 0 };
@@ -86,19 +106,22 @@ const advanceSteadying = (
     : { ...state, stableMs, missingMs };
 };
 
-/** Follows the captured card by its appearance, at a detected outline or where it was last seen. */
+/**
+ * An outline that was never lost is the same card. After a loss, the card is recognised by its
+ * appearance, at a detected outline or where it was last seen.
+ */
 const findCapturedCard = (
-  card: CapturedCard | null,
+  { card, missingMs }: StateOf<'captured'>,
   analysis: FrameAnalysis,
-): CapturedCard | undefined => {
+): CardView | undefined => {
   const candidates = analysis.outlines
-    .slice(0, 4)
+    .slice(0, MAX_COMPARED_OUTLINES)
     .map(outline => describeCard(analysis, outline));
-  if (card === null) {
+  if (card === null || (missingMs === 0 && candidates.length > 0)) {
     return candidates[0];
   }
-  const isSameCard = ({ appearance }: CapturedCard) =>
-    getSimilarity(appearance, card.appearance) >= MIN_SIMILARITY;
+  const isSameCard = ({ appearance }: CardView) =>
+    getSimilarity(appearance, card.appearance) >= MIN_SAME_CARD_SIMILARITY;
   return (
     candidates.find(isSameCard) ??
     (isSameCard(describeCard(analysis, card.outline)) ? card : undefined)
@@ -110,7 +133,7 @@ const advanceCaptured = (
   analysis: FrameAnalysis,
   elapsedMs: number,
 ): AutoCaptureState => {
-  const card = findCapturedCard(state.card, analysis);
+  const card = findCapturedCard(state, analysis);
   if (card !== undefined) {
     return { phase: 'captured', card, missingMs: 0 };
   }
@@ -133,8 +156,9 @@ export const advanceAutoCapture = (
         ? SEARCHING
         : advanceSteadying(state, analysis, elapsedMs);
     case 'captured':
+      // A stop counts as the briefest loss: the card may or may not have been replaced.
       return wasStopped
-        ? { ...state, missingMs: 0 }
+        ? { ...state, missingMs: 1 }
         : advanceCaptured(state, analysis, elapsedMs);
   }
 };

@@ -15,8 +15,16 @@ export interface Axes {
 export interface Line {
   offset: number;
   slope: number;
-  /** Entry n counts the edge pixels on the line before `along` = n. */
-  cumulativeHits: Uint8Array;
+  /** The running count of edge pixels on the line. */
+  hitSums: number[];
+  /** The running sum of their gradients. */
+  strengthSums: number[];
+}
+
+/** Indexed by offset * SLOPES.length + slope index. */
+interface Votes {
+  center: Uint8Array;
+  rim: Uint8Array;
 }
 
 /** Up to 11 degrees either way. */
@@ -24,8 +32,13 @@ const SLOPES = [-0.2, -0.15, -0.1, -0.05, 0, 0.05, 0.1, 0.15, 0.2];
 const MIN_GRADIENT = 7;
 const MAX_GRADIENT_THRESHOLD = 40;
 const TEXTURE_FACTOR = 2;
-const LINES_PER_SIDE = 5;
-const MIN_VOTES = 14;
+const LINES_PER_SIDE = 4;
+const MIN_VOTES = 6;
+/** Every second row crosses a side often enough, at half the cost. */
+const SCAN_STEP = 2;
+/** A line that runs on into the rim of the frame belongs to the table, so the rim votes against it. */
+const RIM_START = 0.41;
+const RIM_PENALTY = 3;
 
 /** The rim of the frame is background, so its gradients measure the table's texture. */
 const getGradientThreshold = (pixels: Uint8Array, axes: Axes): number => {
@@ -51,12 +64,21 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
   const threshold = Math.round(getGradientThreshold(pixels, axes));
   const slopeCount = SLOPES.length;
   const edges = new Uint8Array(pixels.length);
-  const votes = new Uint8Array(acrossLength * slopeCount);
+  // Separate counts keep a line from drifting between the two edges of a card's border.
+  const [rising, falling] = [0, 1].map(() => ({
+    center: new Uint8Array(acrossLength * slopeCount),
+    rim: new Uint8Array(acrossLength * slopeCount),
+  }));
   const voteOffsets = new Int32Array(slopeCount);
 
-  for (let along = 1; along < alongLength - 1; along++) {
+  for (let along = 1; along < alongLength - 1; along += SCAN_STEP) {
+    const distance = along - alongLength / 2;
+    const region =
+      Math.abs(distance) > alongLength * RIM_START ? 'rim' : 'center';
+    const risingVotes = rising[region];
+    const fallingVotes = falling[region];
     for (let slopeIndex = 0; slopeIndex < slopeCount; slopeIndex++) {
-      const shift = Math.round(SLOPES[slopeIndex] * (along - alongLength / 2));
+      const shift = Math.round(SLOPES[slopeIndex] * distance);
       voteOffsets[slopeIndex] = slopeIndex - shift * slopeCount;
     }
     let index = along * alongStride;
@@ -71,7 +93,10 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
         const tangent =
           pixels[index + alongStride] - pixels[index - alongStride];
         if (tangent < current && -tangent < current) {
-          edges[index] = 1;
+          edges[index] = current;
+          const isRising =
+            pixels[index + acrossStride] > pixels[index - acrossStride];
+          const votes = isRising ? risingVotes : fallingVotes;
           const row = across * slopeCount;
           for (let slopeIndex = 0; slopeIndex < slopeCount; slopeIndex++) {
             // A typed array ignores the votes for offsets outside the grid.
@@ -84,35 +109,50 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
       index += acrossStride;
     }
   }
-  return { edges, votes };
+  return { edges, rising, falling };
 };
 
-/** The best slope of each offset that beats its neighbours, strongest first. */
-const findPeaks = (votes: Uint8Array, acrossLength: number) => {
+/** The best slope of each offset that beats its neighbours. */
+const findPeaks = ({ center, rim }: Votes, acrossLength: number) => {
   'worklet';
   const slopeCount = SLOPES.length;
-  const best = [];
+  const peaks = [];
+  let previousCount = 0;
+  let wasIncreasing = false;
+  let previousIndex = 0;
   for (let across = 0; across < acrossLength - 1; across++) {
-    const peak = { offset: across + 0.5, slope: 0, voteCount: 0 };
-    for (let slopeIndex = 0; slopeIndex < slopeCount; slopeIndex++) {
-      const index = across * slopeCount + slopeIndex;
+    let bestCount = 0;
+    let bestIndex = 0;
+    for (
+      let index = across * slopeCount, end = index + slopeCount;
+      index < end;
+      index++
+    ) {
       // A slanted edge alternates between two adjacent offsets.
-      const voteCount = votes[index] + votes[index + slopeCount];
-      if (voteCount > peak.voteCount) {
-        peak.voteCount = voteCount;
-        peak.slope = SLOPES[slopeIndex];
+      const count = center[index] + center[index + slopeCount];
+      if (count > bestCount) {
+        bestCount = count;
+        bestIndex = index;
       }
     }
-    best.push(peak);
+    if (
+      wasIncreasing &&
+      previousCount >= bestCount &&
+      previousCount >= MIN_VOTES
+    ) {
+      peaks.push({
+        offset: across - 0.5,
+        slope: SLOPES[previousIndex % slopeCount],
+        score:
+          previousCount -
+          RIM_PENALTY * (rim[previousIndex] + rim[previousIndex + slopeCount]),
+      });
+    }
+    wasIncreasing = bestCount > previousCount;
+    previousCount = bestCount;
+    previousIndex = bestIndex;
   }
-  return best
-    .filter(
-      ({ voteCount }, index, all) =>
-        voteCount >= MIN_VOTES &&
-        voteCount > (all[index - 1]?.voteCount ?? 0) &&
-        voteCount >= (all[index + 1]?.voteCount ?? 0),
-    )
-    .sort((first, second) => second.voteCount - first.voteCount);
+  return peaks;
 };
 
 const traceLine = (
@@ -122,21 +162,35 @@ const traceLine = (
 ): Line => {
   'worklet';
   const { alongLength, acrossLength, alongStride, acrossStride } = axes;
-  const cumulativeHits = new Uint8Array(alongLength + 1);
-  let hitCount = 0;
-  for (let along = 0; along < alongLength; along++) {
-    const across = Math.floor(offset + slope * (along - alongLength / 2));
-    const index = along * alongStride + across * acrossStride;
-    if (
-      across >= 0 &&
-      across < acrossLength - 1 &&
-      (edges[index] || edges[index + acrossStride])
-    ) {
-      hitCount++;
+  const hitSums = [0];
+  const strengthSums = [0];
+  let hitSum = 0;
+  let strengthSum = 0;
+  for (let along = 1; along < alongLength - 1; along += SCAN_STEP) {
+    const across = Math.round(offset + slope * (along - alongLength / 2));
+    if (across > 0 && across < acrossLength - 1) {
+      const index = along * alongStride + across * acrossStride;
+      const strength =
+        edges[index] ||
+        edges[index + acrossStride] ||
+        edges[index - acrossStride];
+      hitSum += strength ? 1 : 0;
+      strengthSum += strength;
     }
-    cumulativeHits[along + 1] = hitCount;
+    hitSums.push(hitSum);
+    strengthSums.push(strengthSum);
   }
-  return { offset, slope, cumulativeHits };
+  return { offset, slope, hitSums, strengthSums };
+};
+
+/** The mean of one of a line's running sums from `start` to `end` along it, within the grid. */
+export const getMean = (sums: number[], start: number, end: number): number => {
+  'worklet';
+  const startIndex = Math.max(Math.round(start / SCAN_STEP), 0);
+  const endIndex = Math.min(Math.round(end / SCAN_STEP), sums.length - 1);
+  return endIndex > startIndex
+    ? (sums[endIndex] - sums[startIndex]) / (endIndex - startIndex)
+    : 0;
 };
 
 /** The strongest straight edges on either side of the grid's centre. */
@@ -145,8 +199,10 @@ export const findLines = (
   axes: Axes,
 ): { before: Line[]; after: Line[] } => {
   'worklet';
-  const { edges, votes } = findEdges(pixels, axes);
-  const peaks = findPeaks(votes, axes.acrossLength);
+  const { edges, rising, falling } = findEdges(pixels, axes);
+  const peaks = [rising, falling]
+    .flatMap(votes => findPeaks(votes, axes.acrossLength))
+    .sort((first, second) => second.score - first.score);
   const traceSide = (isBefore: boolean) =>
     peaks
       .filter(({ offset }) => offset < axes.acrossLength / 2 === isBefore)

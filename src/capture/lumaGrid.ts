@@ -15,15 +15,14 @@ export interface LumaGrid {
 
 const GRID_LONG_EDGE = 112;
 
-/** Averages four pixels per cell: enough to halve sensor noise, at a cost independent of frame size. */
+/** Averages two pixels per cell, which dampens sensor noise, at a cost independent of frame size. */
 export const sampleGrid = (frame: LumaFrame): LumaGrid => {
   'worklet';
   const { pixels: source, bytesPerRow } = frame;
   const step = Math.max(frame.width, frame.height) / GRID_LONG_EDGE;
   const width = Math.floor(frame.width / step);
   const height = Math.floor(frame.height / step);
-  const columnOffset = Math.floor(step / 2);
-  const rowOffset = columnOffset * bytesPerRow;
+  const diagonalOffset = Math.floor(step / 2) * (bytesPerRow + 1);
   const columns = Int32Array.from({ length: width }, (_, x) => x * step);
   const pixels = new Uint8Array(width * height);
 
@@ -31,14 +30,8 @@ export const sampleGrid = (frame: LumaFrame): LumaGrid => {
   for (let y = 0; y < height; y++) {
     const rowStart = Math.floor(y * step) * bytesPerRow;
     for (let x = 0; x < width; x++) {
-      const upper = rowStart + columns[x];
-      const lower = upper + rowOffset;
-      pixels[target++] =
-        (source[upper] +
-          source[upper + columnOffset] +
-          source[lower] +
-          source[lower + columnOffset]) /
-        4;
+      const index = rowStart + columns[x];
+      pixels[target++] = (source[index] + source[index + diagonalOffset]) / 2;
     }
   }
   return { pixels, width, height };

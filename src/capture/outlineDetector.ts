@@ -1,5 +1,5 @@
 // Worklet functions are not hoisted, so each helper is defined before its caller.
-import { findLines, type Line } from './lines';
+import { findLines, getMean, type Line } from './lines';
 import { sampleGrid, type LumaFrame, type LumaGrid } from './lumaGrid';
 
 /** The midpoints of a card's four sides, in grid cells. */
@@ -24,15 +24,21 @@ interface LinePair {
   slope: number;
 }
 
+interface Side {
+  line: Line;
+  start: number;
+  end: number;
+}
+
 /** A card is 0.71 and a slab 0.6; a tilted phone widens the range. */
 const MIN_ASPECT_RATIO = 0.53;
 const MAX_ASPECT_RATIO = 0.87;
 const MIN_SIDE_FRACTION = 0.3;
 const MAX_SLOPE_DIFFERENCE = 0.11;
-const MIN_SIDE_COVERAGE = 0.45;
-const MIN_MEAN_COVERAGE = 0.7;
-const MAX_OVERRUN_COVERAGE = 0.35;
-const OVERRUN_LENGTH = 12;
+const MIN_SIDE_COVERAGE = 0.5;
+const MIN_MEAN_COVERAGE = 0.75;
+const MAX_OVERRUN_RATIO = 0.35;
+const OVERRUN_LENGTH = 8;
 
 const pairLines = (
   { before, after }: ReturnType<typeof findLines>,
@@ -53,33 +59,8 @@ const pairLines = (
       ({ first, second, gap }) =>
         gap >= minGap &&
         Math.abs(first.slope - second.slope) <= MAX_SLOPE_DIFFERENCE,
-    );
-};
-
-/** The share of edge pixels on `line` from `start` to `end`, within the grid. */
-const getCoverage = (line: Line, start: number, end: number): number => {
-  'worklet';
-  const hits = line.cumulativeHits;
-  const startIndex = Math.max(Math.round(start), 0);
-  const endIndex = Math.min(Math.round(end), hits.length - 1);
-  return endIndex > startIndex
-    ? (hits[endIndex] - hits[startIndex]) / (endIndex - startIndex)
-    : 0;
-};
-
-/** Measures `line` between the two lines of `ends`, and just beyond them. */
-const measureSide = (line: Line, ends: LinePair) => {
-  'worklet';
-  const distance = line.offset - (ends.first.cumulativeHits.length - 1) / 2;
-  const start = ends.first.offset + ends.first.slope * distance;
-  const end = ends.second.offset + ends.second.slope * distance;
-  return {
-    coverage: getCoverage(line, start + 1, end),
-    overrun:
-      (getCoverage(line, start - OVERRUN_LENGTH, start - 1) +
-        getCoverage(line, end + 2, end + OVERRUN_LENGTH)) /
-      2,
-  };
+    )
+    .sort((first, second) => second.gap - first.gap);
 };
 
 const hasCardShape = (vertical: LinePair, horizontal: LinePair): boolean => {
@@ -95,28 +76,54 @@ const hasCardShape = (vertical: LinePair, horizontal: LinePair): boolean => {
   );
 };
 
-/** A card's edges end at its corners, unlike those of planks, tiles or a checked cloth. */
-const hasClosedEdges = (vertical: LinePair, horizontal: LinePair): boolean => {
+/** The four sides, each with its start and end along its line. */
+const getSides = (
+  vertical: LinePair,
+  horizontal: LinePair,
+  grid: LumaGrid,
+): Side[] => {
+  'worklet';
+  const getSide = (line: Line, ends: LinePair, acrossLength: number) => {
+    const distance = line.offset - acrossLength / 2;
+    return {
+      line,
+      start: ends.first.offset + ends.first.slope * distance,
+      end: ends.second.offset + ends.second.slope * distance,
+    };
+  };
+  return [
+    getSide(vertical.first, horizontal, grid.width),
+    getSide(vertical.second, horizontal, grid.width),
+    getSide(horizontal.first, vertical, grid.height),
+    getSide(horizontal.second, vertical, grid.height),
+  ];
+};
+
+const isCovered = (sides: Side[]): boolean => {
   'worklet';
   let coverageSum = 0;
-  let overrunSum = 0;
-  for (const [line, ends] of [
-    [vertical.first, horizontal],
-    [vertical.second, horizontal],
-    [horizontal.first, vertical],
-    [horizontal.second, vertical],
-  ] as const) {
-    const { coverage, overrun } = measureSide(line, ends);
+  for (const { line, start, end } of sides) {
+    const coverage = getMean(line.hitSums, start + 1, end);
     if (coverage < MIN_SIDE_COVERAGE) {
       return false;
     }
     coverageSum += coverage;
-    overrunSum += overrun;
   }
-  return (
-    coverageSum / 4 >= MIN_MEAN_COVERAGE &&
-    overrunSum / 4 <= MAX_OVERRUN_COVERAGE
-  );
+  return coverageSum / sides.length >= MIN_MEAN_COVERAGE;
+};
+
+/** A card's edges end at its corners, unlike those of planks, tiles or a checked cloth. */
+const endsAtCorners = (sides: Side[]): boolean => {
+  'worklet';
+  let insideStrength = 0;
+  let overrunStrength = 0;
+  for (const { line, start, end } of sides) {
+    insideStrength += 2 * getMean(line.strengthSums, start + 1, end);
+    overrunStrength +=
+      getMean(line.strengthSums, start - OVERRUN_LENGTH, start - 1) +
+      getMean(line.strengthSums, end + 2, end + OVERRUN_LENGTH);
+  }
+  return overrunStrength <= MAX_OVERRUN_RATIO * insideStrength;
 };
 
 const getPerimeter = ({ left, right, top, bottom }: Outline): number => {
@@ -144,13 +151,15 @@ export const analyzeFrame = (frame: LumaFrame): FrameAnalysis => {
   });
   const horizontalPairs = pairLines(horizontalLines, minGap);
 
+  // Pairs are sorted widest first, so each vertical pair yields its tallest outline.
   const outlines: Outline[] = [];
   for (const vertical of pairLines(verticalLines, minGap)) {
     for (const horizontal of horizontalPairs) {
-      if (
-        hasCardShape(vertical, horizontal) &&
-        hasClosedEdges(vertical, horizontal)
-      ) {
+      if (!hasCardShape(vertical, horizontal)) {
+        continue;
+      }
+      const sides = getSides(vertical, horizontal, grid);
+      if (isCovered(sides) && endsAtCorners(sides)) {
         const shiftX = vertical.slope * (horizontal.center - height / 2);
         const shiftY = horizontal.slope * (vertical.center - width / 2);
         outlines.push({
@@ -159,6 +168,7 @@ export const analyzeFrame = (frame: LumaFrame): FrameAnalysis => {
           top: horizontal.first.offset + shiftY,
           bottom: horizontal.second.offset + shiftY,
         });
+        break;
       }
     }
   }

@@ -27,9 +27,13 @@ export const takePhoto = async (output: CameraPhotoOutput): Promise<Photo> => {
     photo.toImageAsync(),
   );
   const { width, height } = fitPhotoSize(upright);
-  const resized = await convertAndDispose(upright, image =>
-    image.resizeAsync(width, height),
-  );
+  // On Android, resizing to the same size shares the bitmap, which disposing would then free.
+  const resized =
+    width === upright.width
+      ? upright
+      : await convertAndDispose(upright, image =>
+          image.resizeAsync(width, height),
+        );
   const path = await convertAndDispose(resized, image =>
     image.saveToTemporaryFileAsync('jpg', PHOTO_JPEG_QUALITY * 100),
   );
