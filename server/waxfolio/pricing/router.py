@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Path
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.viewer import CurrentViewer, Viewer
+from waxfolio.catalog.card_refs import get_card_ref
 from waxfolio.database import DatabaseSession
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.pricing import exchange, history, quotes
@@ -15,8 +16,11 @@ from waxfolio.vault.access import can_view_graded_value
 router = APIRouter(tags=["pricing"])
 
 
-def require_card_id(id: Annotated[SafeText, Path()]) -> str:
-    return id
+def get_visible_card_id(
+    session: DatabaseSession, viewer: CurrentViewer, id: Annotated[SafeText, Path()]
+) -> str:
+    """Return the id that sales are keyed by: that of the listing, once an import has linked one."""
+    return get_card_ref(session, card_ref_id=id, owner_key=viewer.owner_key).id
 
 
 def get_requested_condition(grader: Grader | None = None, grade: Grade | None = None) -> Condition:
@@ -25,7 +29,7 @@ def get_requested_condition(grader: Grader | None = None, grade: Grade | None = 
     return Condition(grader, grade)
 
 
-KnownCardId = Annotated[str, Depends(require_card_id)]
+VisibleCardId = Annotated[str, Depends(get_visible_card_id)]
 RequestedCondition = Annotated[Condition, Depends(get_requested_condition)]
 
 
@@ -33,7 +37,7 @@ def can_view_condition(
     session: Session, *, viewer: Viewer, card_ref_id: str, condition: Condition
 ) -> bool:
     grader, grade = condition
-    if grader is None or grade is None or viewer.is_pro:
+    if grader is None or grade is None:
         return True
     return can_view_graded_value(
         session, viewer=viewer, card_ref_id=card_ref_id, grader=grader, grade=grade
@@ -44,7 +48,7 @@ def can_view_condition(
 def get_price_quote(
     session: DatabaseSession,
     viewer: CurrentViewer,
-    card_ref_id: KnownCardId,
+    card_ref_id: VisibleCardId,
     condition: RequestedCondition,
     currency: Currency = Currency.USD,
 ) -> PriceQuote:
@@ -64,7 +68,7 @@ def get_price_quote(
 def get_sales_history(
     session: DatabaseSession,
     viewer: CurrentViewer,
-    card_ref_id: KnownCardId,
+    card_ref_id: VisibleCardId,
     condition: RequestedCondition,
     currency: Currency = Currency.USD,
 ) -> SalesHistory:

@@ -1,0 +1,54 @@
+"""The Celery application. Run `celery -A waxfolio.jobs worker` and `... beat` as two processes."""
+
+from datetime import timedelta
+
+from celery import Celery
+from celery.schedules import crontab
+from sqlalchemy import make_url
+
+from waxfolio import maintenance
+from waxfolio.database import open_session
+from waxfolio.feeds.service import import_new_feed_files
+from waxfolio.pricing.valuation import refresh_card_values
+from waxfolio.settings import Settings
+
+FEED_INTERVAL = timedelta(minutes=5)
+
+
+def get_broker_url(settings: Settings) -> str:
+    """Return BROKER_URL, or the database, so that development needs no second service."""
+    if settings.broker_url:
+        return settings.broker_url
+    url = make_url(settings.database_url).set(drivername="sqla+postgresql+psycopg")
+    return url.render_as_string(hide_password=False)
+
+
+app = Celery("waxfolio", broker=get_broker_url(Settings()))
+
+
+@app.task
+def import_feeds() -> None:
+    import_new_feed_files(Settings().feed_directory)
+
+
+@app.task
+def refresh_values() -> None:
+    with open_session() as session:
+        refresh_card_values(session)
+
+
+@app.task
+def run_maintenance() -> None:
+    maintenance.run_maintenance()
+
+
+app.conf.beat_schedule = {
+    "import-feeds": {
+        "task": import_feeds.name,
+        "schedule": FEED_INTERVAL,
+        # Runs that queue up behind a long import would find nothing to do.
+        "options": {"expires": FEED_INTERVAL.total_seconds()},
+    },
+    "refresh-values": {"task": refresh_values.name, "schedule": crontab(hour=3, minute=0)},
+    "run-maintenance": {"task": run_maintenance.name, "schedule": crontab(hour=4, minute=0)},
+}

@@ -1,0 +1,36 @@
+"""The output of `waxfolio parse-titles`: what each title says, whether or not it is assigned."""
+
+from collections.abc import Iterator, Sequence
+
+from sqlalchemy.orm import Session
+
+from waxfolio.pricing.titles.reading import TitleReading, read_titles
+
+BATCH_SIZE = 2000
+
+
+def label_reading(reading: TitleReading) -> dict[str, object]:
+    parsed, card = reading.parsed, reading.match.card
+    # Only a number settles which card it is well enough to add what the title leaves out.
+    is_known = card is not None and parsed.card_number is not None
+    fields = {
+        "player": parsed.players[0] if parsed.players else None,
+        "year": parsed.year,
+        "card_number": parsed.card_number,
+        "is_parallel": bool(reading.wording.parallel_terms or parsed.print_run),
+        "print_run": parsed.print_run,
+        "autograph": bool(parsed.autograph or (is_known and card and card.autograph)),
+        "memorabilia": bool(parsed.memorabilia or (is_known and card and card.memorabilia)),
+        "grader": parsed.grader,
+        "grade": parsed.grade,
+    }
+    return {"excluded": reading.exclusion} | (
+        dict.fromkeys(fields) if reading.exclusion else fields
+    )
+
+
+def label_titles(session: Session, titles: Sequence[str]) -> Iterator[dict[str, object]]:
+    for start in range(0, len(titles), BATCH_SIZE):
+        batch = titles[start : start + BATCH_SIZE]
+        for title, reading in zip(batch, read_titles(session, batch), strict=True):
+            yield {"title": title, "sale_id": None} | label_reading(reading)

@@ -1,0 +1,88 @@
+"""Reads a sale title: the seller's wording here, and the card through the catalog's text parser."""
+
+import re
+import unicodedata
+from dataclasses import dataclass, replace
+
+from anyascii import anyascii
+
+from waxfolio.catalog.index import CatalogIndex
+from waxfolio.catalog.normalization import parse_season
+from waxfolio.catalog.parsed_card import ParsedCard
+from waxfolio.catalog.text_parser import parse_card_text
+from waxfolio.pricing.titles.exclusions import NON_SPORT_TERM, Exclusion, find_exclusion
+from waxfolio.pricing.titles.grades import parse_grade
+from waxfolio.pricing.titles.print_runs import parse_print_run
+
+MAX_TITLE_LENGTH = 300
+
+# Sales talk that would be read as a number, a colour or a flag.
+SALES_TALK = re.compile(
+    r"\b(?:low )?pop(?:ulation)?[\s:#-]*(?:of )?\d+\b"
+    r"|#\d+ (?:overall|draft|pick|prospect)\b|\bjersey (?:#\d*|number(?:ed)?|match)"
+    r"|\b(?:gold|silver|platinum) (?:glove|slugger|medal|boot)s?\b|\b(?:black|gold|silver) label\b"
+    r"|\b(?:red )?hot(?! pink| box)\b|\bcolou?r match\b|\bnon[ -]?(?:auto|refractor)\w*"
+    r"|\b\d[ -]?(?:colou?r|clr)s?\b|\bpack fresh\b|\bset[ -]?break\w*|\bcase hit\b"
+)
+# Sellers end titles with their own stock code.
+STOCK_CODE = re.compile(r"(?<!#)(?:\s[-*\[(]?[a-z]{1,3}\d{1,6}[a-z]?|\s[-*\[(]\d+)[\s)\]]*$")
+SHORT_SEASON = re.compile(r"(?<![\w#/-])(\d\d)[-/](\d\d)(?![\w/-])")
+SPELLINGS = {
+    re.compile(r"\bx[ -]?fr?actor"): "xfractor",
+    re.compile(r"\b(?:ref|refrac|refactor|refracter|reflector)\b"): "refractor",
+    re.compile(r"\bray wave\b"): "raywave",
+    re.compile(r"\brwb\b"): "red white blue",
+    re.compile(r"\bjsy\b"): "jersey",
+    re.compile(r"(?<![#-])\bau\b"): "auto",
+    re.compile(r"(?<=[a-z])(?=(?:19|20)\d\d\b)|(?<=\b(?:19|20)\d\d)(?=[a-z]{4})"): " ",
+}
+
+
+@dataclass(frozen=True)
+class ParsedTitle:
+    card: ParsedCard
+    exclusion: Exclusion | None
+
+
+def normalize_title(title: str) -> str:
+    """Return lower-case ASCII, without emoji, which transliteration would turn into words."""
+    characters = (
+        " " if unicodedata.category(character) in ("So", "Sk", "Cc", "Cs") else character
+        for character in title[:MAX_TITLE_LENGTH]
+    )
+    return " ".join(anyascii("".join(characters)).lower().split())
+
+
+def expand_short_season(text: str) -> str:
+    """Write "23-24" as "2023-24" in a title that has no full year."""
+    if parse_season(text):
+        return text
+    for match in SHORT_SEASON.finditer(text):
+        if (int(match[1]) + 1) % 100 == int(match[2]):
+            century = "20" if int(match[1]) < 50 else "19"
+            return f"{text[: match.start()]}{century}{text[match.start() :]}"
+    return text
+
+
+def is_non_sport(card: ParsedCard, text: str) -> bool:
+    """Judge a title that names no known franchise by what it lacks."""
+    if card.sport or (card.players and card.product):
+        return False
+    return bool(NON_SPORT_TERM.search(text)) or not (card.players or card.product or card.team)
+
+
+def parse_title(index: CatalogIndex, title: str) -> ParsedTitle:
+    grade = parse_grade(normalize_title(title))
+    exclusion = find_exclusion(" ".join(grade.remaining_text.split()))
+    print_run, text = parse_print_run(grade.remaining_text)
+    text = expand_short_season(SALES_TALK.sub(" ", STOCK_CODE.sub(" ", text)))
+    for pattern, spelling in SPELLINGS.items():
+        text = pattern.sub(spelling, text)
+    # The catalog's parser recognises a number without "#" only in upper case.
+    card = parse_card_text(index, text.upper())
+    if exclusion is None and is_non_sport(card, grade.remaining_text):
+        exclusion = Exclusion.NOT_SPORTS
+    if exclusion is None and grade.has_several_grades:
+        exclusion = Exclusion.LOT
+    card = replace(card, print_run=print_run, grader=grade.grader, grade=grade.grade)
+    return ParsedTitle(card, exclusion)
