@@ -152,7 +152,7 @@ const findPeaks = ({ center, rim }: Votes, acrossLength: number) => {
     previousCount = bestCount;
     previousIndex = bestIndex;
   }
-  return peaks;
+  return peaks.filter(({ score }) => score >= MIN_VOTES);
 };
 
 const traceLine = (

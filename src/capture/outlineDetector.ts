@@ -12,7 +12,7 @@ export interface Outline {
 
 export interface FrameAnalysis {
   grid: LumaGrid;
-  /** A bordered or sleeved card has several nested outlines. The largest is first. */
+  /** A bordered or sleeved card has several nested outlines. The most distinct is first. */
   outlines: Outline[];
 }
 
@@ -38,6 +38,7 @@ const MAX_SLOPE_DIFFERENCE = 0.11;
 const MIN_SIDE_COVERAGE = 0.5;
 const MIN_MEAN_COVERAGE = 0.75;
 const MAX_OVERRUN_RATIO = 0.35;
+const MAX_OUTLINE_COUNT = 12;
 const OVERRUN_LENGTH = 8;
 
 const pairLines = (
@@ -59,8 +60,7 @@ const pairLines = (
       ({ first, second, gap }) =>
         gap >= minGap &&
         Math.abs(first.slope - second.slope) <= MAX_SLOPE_DIFFERENCE,
-    )
-    .sort((first, second) => second.gap - first.gap);
+    );
 };
 
 const hasCardShape = (vertical: LinePair, horizontal: LinePair): boolean => {
@@ -126,9 +126,13 @@ const endsAtCorners = (sides: Side[]): boolean => {
   return overrunStrength <= MAX_OVERRUN_RATIO * insideStrength;
 };
 
-const getPerimeter = ({ left, right, top, bottom }: Outline): number => {
+const getWeakestStrength = (sides: Side[]): number => {
   'worklet';
-  return 2 * (right - left + bottom - top);
+  return Math.min(
+    ...sides.map(({ line, start, end }) =>
+      getMean(line.strengthSums, start + 1, end),
+    ),
+  );
 };
 
 /** Finds card-shaped outlines around the frame's centre. Stateless, so it can run as a worklet. */
@@ -151,8 +155,7 @@ export const analyzeFrame = (frame: LumaFrame): FrameAnalysis => {
   });
   const horizontalPairs = pairLines(horizontalLines, minGap);
 
-  // Pairs are sorted widest first, so each vertical pair yields its tallest outline.
-  const outlines: Outline[] = [];
+  const outlines: (Outline & { strength: number })[] = [];
   for (const vertical of pairLines(verticalLines, minGap)) {
     for (const horizontal of horizontalPairs) {
       if (!hasCardShape(vertical, horizontal)) {
@@ -167,11 +170,11 @@ export const analyzeFrame = (frame: LumaFrame): FrameAnalysis => {
           right: vertical.second.offset + shiftX,
           top: horizontal.first.offset + shiftY,
           bottom: horizontal.second.offset + shiftY,
+          strength: getWeakestStrength(sides),
         });
-        break;
       }
     }
   }
-  outlines.sort((first, second) => getPerimeter(second) - getPerimeter(first));
-  return { grid, outlines };
+  outlines.sort((first, second) => second.strength - first.strength);
+  return { grid, outlines: outlines.slice(0, MAX_OUTLINE_COUNT) };
 };

@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+import { createEmail, receiveSignInCode } from './mail';
+import { launchApp, showSample } from './phone';
+
+export const tapButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();
+
+/** Launches a new install and skips onboarding, which ends on the Scan tab. */
+export const startApp = async (page: Page) => {
+  await launchApp(page);
+  await tapButton(page, 'Skip');
+  await expect(page.getByRole('tab', { name: 'Scan' })).toBeVisible();
+};
+
+/** Completes the sign-in screen, which must be open. */
+export const enterCredentials = async (page: Page, email = createEmail()) => {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await tapButton(page, 'Send code');
+  const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
+  await codeField.fill(await receiveSignInCode(email));
+  await expect(codeField).toBeHidden();
+  return email;
+};
+
+/** Signs in from the Settings tab, and stays there. Returns the email address. */
+export const signIn = async (page: Page, email?: string) => {
+  await openTab(page, 'Settings');
+  await tapButton(page, 'Sign in');
+  return enterCredentials(page, email);
+};
+
+/** Photographs a sample card with the shutter, from any tab. */
+export const scanSample = async (page: Page, name: string) => {
+  await openTab(page, 'Scan');
+  await page.getByRole('radio', { name: 'Manual' }).click();
+  await showSample(page, name);
+  await tapButton(page, 'Capture');
+};
