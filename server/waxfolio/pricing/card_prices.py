@@ -94,8 +94,8 @@ def load_card_prices(session: Session, card_ref_ids: Collection[str]) -> dict[st
         ).where(is_any_of(CardValue.card_ref_id, card_ref_ids))
     )
     prices: dict[str, CardPrices] = {}
-    for card_ref_id, era, *value_fields in rows.all():
-        value = Value(*value_fields)
+    for card_ref_id, era, basis, mid, currency, spread, count, last_sold_at, is_sample in rows:
+        value = Value(basis, mid, currency, spread, count, last_sold_at, is_sample)
         if card_ref_id not in prices:
             prices[card_ref_id] = CardPrices({}, ratios[value.is_sample, era])
         prices[card_ref_id].sold_values[value.basis] = value

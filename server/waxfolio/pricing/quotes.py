@@ -1,6 +1,6 @@
 """A card's price quote: the raw range, the graded table and the value of one slab."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from datetime import UTC, datetime
 
 from sqlalchemy.orm import Session
@@ -14,7 +14,7 @@ from waxfolio.pricing.service import summarize_value
 from waxfolio.schemas import Currency, Grader
 
 # These rows are always listed; any other grade is listed when it has sales.
-TABLE_GRADES = {
+TABLE_GRADES: dict[Grader, list[float]] = {
     Grader.PSA: [10, 9, 8, 7],
     Grader.BGS: [10, 9.5, 9, 8, 7],
     Grader.SGC: [10, 9.5, 9, 8, 7],
@@ -22,7 +22,7 @@ TABLE_GRADES = {
 }
 
 
-def list_table_conditions(sold_conditions: Iterable[Condition]) -> list[Condition]:
+def list_table_conditions(sold_conditions: Collection[Condition]) -> list[Condition]:
     conditions = []
     for grader in Grader:
         sold_grades = {grade for owner, grade in sold_conditions if owner == grader and grade}

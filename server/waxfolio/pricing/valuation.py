@@ -66,7 +66,7 @@ def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
             func.count().over(partition_by=series).label("sale_count"),
             func.bool_and(Sale.is_sample).over(partition_by=Sale.card_ref_id).label("only_samples"),
         )
-        .where(is_any_of(Sale.card_ref_id, card_ref_ids))
+        .where(Sale.card_ref_id.in_(card_ref_ids))
         .subquery()
     )
     rows = session.execute(

@@ -51,13 +51,15 @@ LOT = compile_phrases(
     rf"^\W*(?:\({QUANTITY}\)|{QUANTITY} ?x|x ?{QUANTITY})",
     r"^\d{1,2} (?:\S+ ){1,4}cards",
     r"\(x ?[2-9]\d?\)|\([2-9]\d? ?x\)|x ?[2-9]$|(?<![#-])x[2-9]|qty:? ?[2-9]",
-    r"(?<![#/.-])[2-9]x(?! (?:mvp|all|champ|nba|nfl|mlb|ws|sb|super|world|cy|gold|pro|patch|relic))",
+    r"(?<![#/.-])[2-9]x(?! (?:mvp|all|champ|nba|nfl|mlb|ws|super|world|cy|gold|pro|patch|relic))",
 )
 NOT_A_CARD = compile_phrases(
     r"(?:factory )?sealed (?:\w+ ){0,3}(?:box|pack|case|tin)(?:es|s)?|factory sealed|unopened",
     r"(?:hobby|blaster|hanger|booster|wax) (?:box|case)(?! (?:exclusive|pull|hit|topper))",
-    r"(?:wax|cello|rack|fat|foil) pack|(?:box|case|team|player|group|live) break|(?<!fast )(?<!set )break #\d+|pyt",
-    r"key ?chain|magazine|poster|funko|bobblehead|figure|ticket stub|full ticket|8 ?x ?10|11 ?x ?14",
+    r"(?:wax|cello|rack|fat|foil) pack|(?:box|case|team|player|group|live) break",
+    r"(?<!fast )(?<!set )break #\d+|pyt",
+    r"key ?chain|magazine|poster|funko|bobblehead|figure",
+    r"ticket stub|full ticket|8 ?x ?10|11 ?x ?14",
     r"empty box|wrapper|(?:signed|autographed) (?:helmet|puck|photo)(?!.*card)",
 )
 

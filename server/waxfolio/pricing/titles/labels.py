@@ -13,7 +13,7 @@ def label_reading(reading: TitleReading) -> dict[str, object]:
     parsed, card = reading.parsed, reading.match.card
     # Only a number settles which card it is well enough to add what the title leaves out.
     is_known = card is not None and parsed.card_number is not None
-    fields = {
+    fields: dict[str, object] = {
         "player": parsed.players[0] if parsed.players else None,
         "year": parsed.year,
         "card_number": parsed.card_number,
@@ -24,9 +24,9 @@ def label_reading(reading: TitleReading) -> dict[str, object]:
         "grader": parsed.grader,
         "grade": parsed.grade,
     }
-    return {"excluded": reading.exclusion} | (
-        dict.fromkeys(fields) if reading.exclusion else fields
-    )
+    if reading.exclusion:
+        return {"excluded": reading.exclusion, **dict.fromkeys(fields)}
+    return {"excluded": None, **fields}
 
 
 def label_titles(session: Session, titles: Sequence[str]) -> Iterator[dict[str, object]]:

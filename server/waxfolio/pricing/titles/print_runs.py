@@ -2,6 +2,8 @@
 
 import re
 
+from waxfolio.catalog.schemas import MIN_YEAR
+
 NOT_A_PRINT_RUN = re.compile(
     r"\b(?:ebay|pop|psa|like a|true gem)[\s:]*1 ?(?:/|of) ?1\b"
     r"|\b1/1 ?(?:\?|on ebay|ebay)"
@@ -10,10 +12,12 @@ NOT_A_PRINT_RUN = re.compile(
 )
 ONE_OF_ONE = re.compile(r"\b(?:one|1)[ -]?of[ -]?(?:one|1)\b")
 SERIAL = re.compile(
-    r"(?:(?<![\w.-])#?(?P<copy>\d{1,4})(?: (?=/ ))?|#(?:'?e?d)? ?)?/ ?(?P<total>\d{1,4})(?![\da-z]|\.\d)"
+    r"(?:(?<![\w.-])#?(?P<copy>\d{1,4})(?: (?=/ ))?|#(?:'?e?d)? ?)?"
+    r"/ ?(?P<total>\d{1,4})(?![\da-z]|\.\d)"
 )
 NUMBERED_TO = re.compile(
-    r"(?:\bnumbered (?:to |out of )?|#'?e?d (?:to )?|\bout of |\bsn ?|\b1 of (?=\d\d))(?P<total>\d{1,4})\b(?!/)"
+    r"(?:\bnumbered (?:to |out of )?|#'?e?d (?:to )?|\bout of |\bsn ?|\b1 of (?=\d\d))"
+    r"(?P<total>\d{1,4})\b(?!/)"
 )
 
 
@@ -25,7 +29,7 @@ def is_season(copy: str | None, total: str) -> bool:
 
 
 def is_short_season(match: re.Match[str], text: str) -> bool:
-    """ "23/24" is a season only when nothing else in the title gives the year."""
+    """Return whether "23/24" is a season, which it is only when nothing else in the title gives the year."""
     copy, total = match["copy"], match["total"]
     if copy is None or len(copy) != 2 or len(total) != 2 or (int(copy) + 1) % 100 != int(total):
         return False
@@ -45,6 +49,6 @@ def parse_print_run(text: str) -> tuple[int | None, str]:
         return int(total), f"{text[:start]} {text[match.end() :]}"
     if ONE_OF_ONE.search(text):
         return 1, ONE_OF_ONE.sub(" ", text)
-    if (match := NUMBERED_TO.search(text)) and 0 < int(match["total"]) < 1900:
-        return int(match["total"]), NUMBERED_TO.sub(" ", text)
+    if (wording := NUMBERED_TO.search(text)) and 0 < int(wording["total"]) < MIN_YEAR:
+        return int(wording["total"]), NUMBERED_TO.sub(" ", text)
     return None, text
