@@ -7,6 +7,8 @@ import numpy as np
 from pydantic import BaseModel, ConfigDict, Field, InstanceOf
 from pydantic.json_schema import SkipJsonSchema
 
+from waxfolio.recognition.material import MaterialWindow
+
 
 class Verdict(StrEnum):
     READABLE = "readable"
@@ -58,6 +60,8 @@ class SideReading(BaseModel):
     # The card's corners in pixels of the photo, clockwise from the upright card's top left.
     card_corners: list[tuple[float, float]] = []
     border_colors: list[BorderColor] = []
+    # Identification sets this once it knows which side is the front.
+    material_window: MaterialWindow | None = None
     card_image: SkipJsonSchema[InstanceOf[np.ndarray] | None] = Field(
         default=None, exclude=True, repr=False
     )

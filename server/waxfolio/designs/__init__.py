@@ -1,0 +1,1 @@
+"""The index of card front designs, which names the release of a front that prints none."""
