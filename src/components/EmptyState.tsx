@@ -8,7 +8,7 @@ import { Text } from './Text';
 const MAX_ARTWORK_WIDTH = 250;
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message?: string;
   /** Replaces the fanned cards. */
@@ -18,7 +18,7 @@ interface EmptyStateProps {
 }
 
 export const EmptyState = ({
-  icon,
+  icon = 'line-scan',
   title,
   message,
   artwork,

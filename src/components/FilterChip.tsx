@@ -37,9 +37,20 @@ export const FilterChip = ({
   );
 };
 
-/** Scrolls sideways, and extends over the page margin to the screen's edges. */
-export const FilterChipRow = ({ children }: { children: ReactNode }) => {
+interface FilterChipRowProps {
+  /** Shows every chip on several lines, instead of scrolling sideways from edge to edge. */
+  isWrapped?: boolean;
+  children: ReactNode;
+}
+
+export const FilterChipRow = ({
+  isWrapped = false,
+  children,
+}: FilterChipRowProps) => {
   const styles = useStyles();
+  if (isWrapped) {
+    return <View style={styles.wrappedRow}>{children}</View>;
+  }
   return (
     <ScrollView
       horizontal
@@ -75,5 +86,6 @@ const useStyles = createStyles(({ colors }) => ({
     marginHorizontal: -spacing.lg,
     marginVertical: -spacing.xs,
   },
+  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

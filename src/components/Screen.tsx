@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -9,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing, useTheme } from '../theme';
 import { ScreenStatusBar } from './ScreenStatusBar';
+import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -32,8 +32,7 @@ export const Screen = ({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
 
   return (

@@ -22,7 +22,7 @@ export type RootStackParamList = {
   BatchReview: undefined;
   /** With `scanId`, the chosen card replaces that scan's card; without, it opens in Result. */
   FindCard: { scanId?: string; query?: string };
-  EditDetails: { scanId?: string; card?: CardRef; query?: string };
+  EditDetails: { scanId?: string; card: Partial<CardRef> };
   Sales: { card: CardRef; slab?: GradedCondition | null };
   CardDetail: { itemId: string };
   EditItem: { itemId: string };

@@ -27,7 +27,7 @@ const findSupported = <Value extends string>(
 ) =>
   preferred.find((value): value is Value => supported.includes(value as Value));
 
-const getDefaultSettings = (device: Device): Settings => ({
+export const getDefaultSettings = (device: Device): Settings => ({
   language:
     findSupported(
       device.getLanguageTags().map(tag => tag.split('-')[0]),

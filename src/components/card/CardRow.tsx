@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import type { CardRef, Sport } from '../../services/api/types';
 import { spacing, useHasLargeText } from '../../theme';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { AttributeChips } from './AttributeChips';
@@ -24,6 +25,7 @@ interface PhotoRowProps extends Omit<PressableProps, 'style' | 'children'> {
   trailing?: ReactNode;
   /** A control of its own at the row's end, outside the row's touch area. */
   action?: ReactNode;
+  hasChevron?: boolean;
   children?: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export const PhotoRow = ({
   imageSource,
   trailing,
   action,
+  hasChevron = false,
   children,
   ...pressableProps
 }: PhotoRowProps) => {
@@ -62,6 +65,9 @@ export const PhotoRow = ({
         {!hasLargeText && trailing ? (
           <View style={styles.trailing}>{trailing}</View>
         ) : null}
+        {hasChevron && (
+          <Icon name="chevron-right" size={20} color="textSecondary" />
+        )}
       </Touchable>
       {action}
     </View>

@@ -4,7 +4,7 @@ import type { Stores } from '../createStores';
 import { selectRemainingScans } from '../quotaStore';
 import type { ScanEntry } from '../scans/scanEntry';
 import type { ScanQueueState } from '../scans/scanQueueStore';
-import { uploadScan } from '../scans/uploadScan';
+import { downloadThumbnail, uploadScan } from '../scans/uploadScan';
 
 const BUSY_PAUSE_SECONDS = 5;
 const QUOTA_PAUSE_SECONDS = 15 * 60;
@@ -68,6 +68,14 @@ export const watchScanQueue = ({
         isSeen: false,
       });
       quota.getState().setQuota(scan.quota);
+      if (
+        scan.status !== 'failed' &&
+        scan.thumbnailUrl !== entry.scan?.thumbnailUrl
+      ) {
+        downloadThumbnail(api, platform.photoFiles, scan).then(
+          thumbnailFileName => updateEntry(entry.id, { thumbnailFileName }),
+        );
+      }
     } catch (error) {
       if (isPostponed(error)) {
         await postponeUploads(error);

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n';
+import type { Headline } from '../../pricing/headline';
+import { spacing } from '../../theme';
+import { Chip } from '../Chip';
+import { InlineLink } from '../InlineLink';
+import { Text } from '../Text';
+import { RangeBar } from './RangeBar';
+import { SampleDataChip } from './SampleDataChip';
+import { useDescribeCondition } from './useDescribeCondition';
+import { ValueHeading } from './ValueHeading';
+
+interface HeadlineValueProps {
+  headline: Headline;
+  isSample: boolean;
+  onOpenSales(): void;
+}
+
+export const HeadlineValue = ({
+  headline,
+  isSample,
+  onOpenSales,
+}: HeadlineValueProps) => {
+  const { t } = useTranslation();
+  const format = useFormatters();
+  const describeCondition = useDescribeCondition();
+  const { low, mid, high, currency, condition, basis } = headline;
+
+  return (
+    <View style={styles.container}>
+      <ValueHeading
+        caption={
+          condition
+            ? t('result.value.gradedTitle', {
+                condition: describeCondition(condition),
+              })
+            : t('result.value.rawTitle')
+        }
+        value={{ amount: mid, currency }}
+        action={
+          <InlineLink
+            label={t('result.value.saleCount', { count: headline.saleCount })}
+            onPress={onOpenSales}
+          />
+        }
+      >
+        {headline.isEstimate && (
+          <Chip tone="highlight" label={t('result.value.estimate')} />
+        )}
+        {isSample && <SampleDataChip />}
+      </ValueHeading>
+      <RangeBar low={low} mid={mid} high={high} />
+      <View style={styles.rangeRow}>
+        <Text variant="caption" color="textSecondary">
+          {t('result.value.low', {
+            amount: format.formatRoundedMoney({ amount: low, currency }),
+          })}
+        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          style={styles.lastSold}
+        >
+          {t('result.value.lastSold', {
+            time: format.formatRelativeTime(headline.lastSoldAt),
+          })}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('result.value.high', {
+            amount: format.formatRoundedMoney({ amount: high, currency }),
+          })}
+        </Text>
+      </View>
+      {headline.isEstimate && (
+        <Text variant="caption" color="textSecondary">
+          {basis
+            ? t('result.value.gradedBasis', {
+                condition: describeCondition(basis),
+              })
+            : t('result.value.rawBasis')}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  lastSold: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  rangeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

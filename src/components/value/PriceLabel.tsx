@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n';
+import type { Money, PriceSummary } from '../../services/api/types';
+import { Text } from '../Text';
+
+interface ValueLabelProps {
+  value: Money | null;
+  caption?: string;
+}
+
+/** The value at the end of a list row. */
+export const ValueLabel = ({ value, caption }: ValueLabelProps) => {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const note = value === null ? t('result.value.noSales') : caption;
+  return (
+    <>
+      {value !== null && (
+        <Text variant="bodyStrong" isTabular>
+          {formatMoney(value)}
+        </Text>
+      )}
+      {note !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
+    </>
+  );
+};
+
+export const PriceLabel = ({ price }: { price: PriceSummary | null }) => {
+  const { t } = useTranslation();
+  return price === null ? (
+    <ValueLabel value={null} />
+  ) : (
+    <ValueLabel
+      value={{ amount: price.mid, currency: price.currency }}
+      caption={
+        price.isSample
+          ? t('result.value.sampleData')
+          : t('result.value.saleCount', { count: price.saleCount })
+      }
+    />
+  );
+};

@@ -1,0 +1,199 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  CardHeader,
+  Chip,
+  ConditionPanel,
+  GradedTable,
+  Header,
+  Row,
+  RowGroup,
+  Screen,
+  Sheet,
+  Text,
+  useDescribeCondition,
+  ValuePanel,
+} from '../../components';
+import { useChooseCard } from '../../hooks/useChooseCard';
+import type { CardRef, Money } from '../../services/api/types';
+import { usePlatform } from '../../services/platform';
+import { useIsPro } from '../../stores/hooks';
+import { useScanImage } from '../../stores/scans/hooks';
+import {
+  getAcceptedCandidate,
+  type ScanEntry,
+} from '../../stores/scans/scanEntry';
+import { useSaveCards } from '../../stores/scans/useSaveCards';
+import { applyParallel } from './applyParallel';
+import { ConfidenceChip } from './ConfidenceChip';
+import { FlagReasons } from './FlagReasons';
+import { ParallelList } from './ParallelList';
+import { ResultFooter } from './ResultFooter';
+import { ScanBackBanner } from './ScanBackBanner';
+import { ShortPrintOffer } from './ShortPrintOffer';
+
+const PREVIEW_PARALLEL_COUNT = 4;
+
+interface CardResultProps {
+  card: CardRef;
+  /** Absent for a card from Search. */
+  entry?: ScanEntry;
+  ownValue: Money | null;
+  onOwnValueChange(value: Money | null): void;
+}
+
+export const CardResult = ({
+  card,
+  entry,
+  ownValue,
+  onOwnValueChange,
+}: CardResultProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { AdBanner } = usePlatform();
+  const isPro = useIsPro();
+  const describeCondition = useDescribeCondition();
+  const chooseCard = useChooseCard(entry?.id);
+  const { saveCards, isSaving } = useSaveCards(navigation.goBack);
+  const [isChoosingParallel, setIsChoosingParallel] = useState(false);
+
+  const scan = entry?.scan;
+  const slab = scan?.slab;
+  const candidate = entry && getAcceptedCandidate(entry);
+  const isConfirmed = !candidate?.isParallelUnsure;
+  const openParallels = () => setIsChoosingParallel(true);
+  const editDetails = () => {
+    setIsChoosingParallel(false);
+    navigation.navigate('EditDetails', { scanId: entry?.id, card });
+  };
+  const chooseParallel = (version: CardRef) => {
+    setIsChoosingParallel(false);
+    chooseCard(applyParallel(card, version));
+  };
+  const parallelListProps = {
+    card,
+    isConfirmed,
+    onChoose: chooseParallel,
+    onChooseUnlisted: editDetails,
+  };
+
+  const renderMainAction = () => {
+    if (!isConfirmed) {
+      return (
+        <Button label={t('result.parallel.choose')} onPress={openParallels} />
+      );
+    }
+    if (entry?.isInBatch) {
+      return (
+        <Button
+          icon="check"
+          label={t('batch.keepCard')}
+          onPress={navigation.goBack}
+        />
+      );
+    }
+    const save = () =>
+      saveCards([{ card, slab, ownValue, entries: entry ? [entry] : [] }]);
+    return (
+      <Button
+        icon="plus"
+        label={t('result.save')}
+        isLoading={isSaving}
+        onPress={save}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      header={<Header title={t('result.title')} />}
+      footer={
+        <ResultFooter
+          onEditDetails={editDetails}
+          onReject={() =>
+            navigation.navigate('FindCard', {
+              scanId: entry?.id,
+              query: card.player,
+            })
+          }
+        >
+          {renderMainAction()}
+        </ResultFooter>
+      }
+    >
+      <CardHeader card={card} imageSource={useScanImage(entry)}>
+        {slab && <Chip icon="shield-check" label={describeCondition(slab)} />}
+        {candidate && <ConfidenceChip confidence={candidate.confidence} />}
+      </CardHeader>
+      {isConfirmed ? (
+        <ValuePanel
+          card={card}
+          slab={slab}
+          ownValue={ownValue}
+          onOwnValueChange={onOwnValueChange}
+        />
+      ) : (
+        <>
+          <Text role="heading" variant="subheading">
+            {t('result.parallel.question')}
+          </Text>
+          <ParallelList
+            {...parallelListProps}
+            preview={{
+              rowCount: PREVIEW_PARALLEL_COUNT,
+              onShowAll: openParallels,
+            }}
+          />
+        </>
+      )}
+      {entry && candidate && scan?.isBackHelpful && (
+        <ScanBackBanner entry={entry} />
+      )}
+      {candidate?.shortPrintVariation && (
+        <ShortPrintOffer
+          variation={candidate.shortPrintVariation}
+          onChoose={chooseParallel}
+        />
+      )}
+      {isConfirmed && (
+        <>
+          <GradedTable card={card} slab={slab} />
+          {!isPro && <AdBanner placement="result" />}
+          {scan && (
+            <ConditionPanel
+              scanId={scan.id}
+              cardId={card.id}
+              storedScan={scan}
+            />
+          )}
+          <RowGroup>
+            <Row
+              label={t('common.attributes.parallel')}
+              value={card.parallel ?? t('common.attributes.base')}
+              onPress={openParallels}
+            />
+            {card.manufacturer !== '' && (
+              <Row
+                label={t('result.details.manufacturer')}
+                value={card.manufacturer}
+              />
+            )}
+            {slab?.certNumber ? (
+              <Row label={t('result.certNumber')} value={slab.certNumber} />
+            ) : null}
+          </RowGroup>
+        </>
+      )}
+      {candidate && <FlagReasons candidate={candidate} />}
+      <Sheet
+        isVisible={isChoosingParallel}
+        title={t('result.parallel.question')}
+        onClose={() => setIsChoosingParallel(false)}
+      >
+        <ParallelList {...parallelListProps} />
+      </Sheet>
+    </Screen>
+  );
+};

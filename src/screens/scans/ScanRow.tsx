@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  CardRow,
+  Chip,
+  IconButton,
+  PhotoRow,
+  QuoteLabel,
+  useDescribeCondition,
+  ValueLabel,
+} from '../../components';
+import { useScanImage } from '../../stores/scans/hooks';
+import { getConfirmedCard, type ScanEntry } from '../../stores/scans/scanEntry';
+import { useDescribeScan } from './useDescribeScan';
+
+interface ScanRowProps {
+  entry: ScanEntry;
+  /** The number of identical cards that the row stands for. */
+  quantity?: number;
+  isNew?: boolean;
+  onRemove(): void;
+}
+
+/** A scan in any state. It opens Result. */
+export const ScanRow = ({
+  entry,
+  quantity = 1,
+  isNew = false,
+  onRemove,
+}: ScanRowProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const describeCondition = useDescribeCondition();
+  const { title, status } = useDescribeScan(entry);
+  const card = getConfirmedCard(entry);
+  const slab = entry.scan?.slab;
+  const rowProps = {
+    imageSource: useScanImage(entry),
+    onPress: () => navigation.navigate('Result', { scanId: entry.id }),
+    action: (
+      <IconButton
+        icon={quantity > 1 ? 'minus-circle-outline' : 'close'}
+        size={20}
+        color="textSecondary"
+        label={t(quantity > 1 ? 'scan.scans.removeCopy' : 'scan.scans.remove', {
+          name: title,
+        })}
+        onPress={onRemove}
+      />
+    ),
+  };
+
+  if (card === null) {
+    return <PhotoRow {...rowProps} title={title} subtitle={status ?? ''} />;
+  }
+  return (
+    <CardRow
+      {...rowProps}
+      card={card}
+      chips={
+        <>
+          {slab && <Chip label={describeCondition(slab)} />}
+          {quantity > 1 && <Chip tone="positive" label={`×${quantity}`} />}
+          {isNew && <Chip tone="positive" label={t('scan.scans.new')} />}
+        </>
+      }
+      trailing={
+        entry.ownValue ? (
+          <ValueLabel value={entry.ownValue} />
+        ) : (
+          <QuoteLabel cardId={card.id} slab={slab} />
+        )
+      }
+    />
+  );
+};

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, TabHeader } from '../../components';
+import type { TabScreenProps } from '../../navigation/types';
+import { CardSearch } from './CardSearch';
+
+export const SearchScreen = ({ navigation }: TabScreenProps<'Search'>) => {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      isScrollable={false}
+      header={<TabHeader title={t('search.title')} />}
+    >
+      <CardSearch onSelect={card => navigation.navigate('Result', { card })} />
+    </Screen>
+  );
+};

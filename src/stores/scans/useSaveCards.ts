@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { getHeadlineValue } from '../../pricing/headline';
+import { createPriceQuoteOptions } from '../../queries/prices';
+import type { Money } from '../../services/api/types';
+import { createOwnValue } from '../../services/sync/changes';
+import { useStores } from '../hooks';
+import { useSaveToVault, type NewCard } from '../useSaveToVault';
+import { getImageFileName, type ScanEntry } from './scanEntry';
+
+export interface CardToSave extends Pick<NewCard, 'card' | 'slab' | 'folder'> {
+  ownValue: Money | null;
+  /** The scans of its copies; empty for a card from Search. */
+  entries: ScanEntry[];
+}
+
+/** Saves cards to the Vault, then removes their scans. `onSaved` is not called if nothing was saved. */
+export const useSaveCards = (onSaved: () => void) => {
+  const { platform, api, queryClient, settings, scanQueue } = useStores();
+  const saveToVault = useSaveToVault();
+
+  const toNewCard = ({ entries, ownValue, ...fields }: CardToSave): NewCard => {
+    const { queryKey } = createPriceQuoteOptions(
+      api,
+      fields.card.id,
+      settings.getState().currency,
+      fields.slab,
+    );
+    const entry = entries.at(0);
+    return {
+      ...fields,
+      ownValue: ownValue && createOwnValue(ownValue),
+      quantity: Math.max(1, entries.length),
+      unitValue: getHeadlineValue(queryClient.getQueryData(queryKey)),
+      scanId: entry?.scan?.id,
+      imageUrl: entry?.scan?.imageUrl,
+      photoUri: entry && platform.photoFiles.getUri(getImageFileName(entry)),
+    };
+  };
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (cards: CardToSave[]) => {
+      if (await saveToVault(cards.map(toNewCard))) {
+        onSaved();
+        await scanQueue
+          .getState()
+          .removeEntries(
+            cards.flatMap(({ entries }) => entries.map(entry => entry.id)),
+          );
+      }
+    },
+  });
+  return { saveCards: mutate, isSaving: isPending };
+};
