@@ -200,6 +200,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "design_references",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("set_name", sa.Text(), nullable=False),
+        sa.Column("subset", sa.Text(), nullable=False),
+        sa.Column("features", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_design_references_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_design_references")),
+        sa.UniqueConstraint("fingerprint", name=op.f("uq_design_references_fingerprint")),
+    )
+    op.create_index(
+        op.f("ix_design_references_user_id"), "design_references", ["user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_design_references_year_set_name_subset"),
+        "design_references",
+        ["year", "set_name", "subset"],
+        unique=False,
+    )
+    op.create_table(
         "entitlements",
         sa.Column("transaction_id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -339,6 +363,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_cards_subset_id"), "cards", ["subset_id"], unique=False)
     op.create_table(
+        "design_words",
+        sa.Column("word", sa.Integer(), nullable=False),
+        sa.Column("reference_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reference_id"],
+            ["design_references.id"],
+            name=op.f("fk_design_words_reference_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("word", "reference_id", name=op.f("pk_design_words")),
+    )
+    op.create_index(
+        op.f("ix_design_words_reference_id"), "design_words", ["reference_id"], unique=False
+    )
+    op.create_table(
         "parallels",
         sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("subset_id", sa.Text(collation="C"), nullable=False),
@@ -406,6 +445,8 @@ def downgrade() -> None:
     op.drop_table("vault_items")
     op.drop_index(op.f("ix_parallels_subset_id"), table_name="parallels")
     op.drop_table("parallels")
+    op.drop_index(op.f("ix_design_words_reference_id"), table_name="design_words")
+    op.drop_table("design_words")
     op.drop_index(op.f("ix_cards_subset_id"), table_name="cards")
     op.drop_table("cards")
     op.drop_index(op.f("ix_vault_tombstones_user_id_revision"), table_name="vault_tombstones")
@@ -424,6 +465,9 @@ def downgrade() -> None:
     op.drop_table("scan_charges")
     op.drop_index(op.f("ix_entitlements_user_id"), table_name="entitlements")
     op.drop_table("entitlements")
+    op.drop_index(op.f("ix_design_references_year_set_name_subset"), table_name="design_references")
+    op.drop_index(op.f("ix_design_references_user_id"), table_name="design_references")
+    op.drop_table("design_references")
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
     op.drop_table("access_tokens")
     op.drop_table("users")
