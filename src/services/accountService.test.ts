@@ -1,0 +1,117 @@
+import {
+  createFakeAccountServer,
+  EMAIL,
+  SIGN_IN_CODE,
+} from '../../tests/support/fakeAccountServer';
+import { createMemoryStorage } from '../../tests/support/memoryStorage';
+import {
+  createSignedInDevice,
+  flushTasks,
+  launchStores,
+  listItems,
+} from '../../tests/support/signedInDevice';
+import { CARD, createItem } from '../../tests/support/vaultFixtures';
+import { createAddition } from './sync/changes';
+
+const OTHER_EMAIL = 'other@example.com';
+
+const createExpiredDevice = async () => {
+  const device = await createSignedInDevice();
+  device.server.usersByToken.clear();
+  await device.stores.vault
+    .getState()
+    .commitChanges([createAddition({ card: CARD })]);
+  await flushTasks();
+  return device;
+};
+
+describe('after the token has expired', () => {
+  it('keeps the outbox', async () => {
+    const { stores } = await createExpiredDevice();
+    expect([
+      stores.session.getState().isExpired,
+      stores.vault.getState().outbox.length,
+    ]).toEqual([true, 1]);
+  });
+
+  it('gives another account neither the cards nor the outbox', async () => {
+    const { server, stores } = await createExpiredDevice();
+    await stores.accountService.signIn(OTHER_EMAIL, SIGN_IN_CODE);
+    await flushTasks();
+    expect([
+      listItems(stores),
+      server.getUser(OTHER_EMAIL).vault.items.size,
+    ]).toEqual([[], 0]);
+  });
+
+  it('sends the outbox when its account returns, even after another used the device', async () => {
+    const { server, stores } = await createExpiredDevice();
+    await stores.accountService.signIn(OTHER_EMAIL, SIGN_IN_CODE);
+    await stores.accountService.signOut();
+    await stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
+    await flushTasks();
+    expect(server.getUser().vault.items.size).toBe(1);
+  });
+});
+
+describe('signOut', () => {
+  it('revokes the token', async () => {
+    const { server, stores, platform } = await createSignedInDevice();
+    await stores.accountService.signOut();
+    expect([
+      server.usersByToken.size,
+      await platform.keychain.getToken(),
+    ]).toEqual([0, null]);
+  });
+
+  it("removes the account's cards, outbox and images, also offline", async () => {
+    const server = createFakeAccountServer();
+    server.getUser().vault.putItem(createItem({ thumbnailUrl: '/media/1' }));
+    const { controls, stores, platform } = await createSignedInDevice(server);
+    controls.setOnline(false);
+    server.droppedRoutes.add('POST /auth/signout');
+    await stores.vault
+      .getState()
+      .commitChanges([createAddition({ card: CARD })]);
+    await stores.accountService.signOut();
+    await flushTasks();
+    expect(
+      (await platform.storage.getAllKeys()).filter(key =>
+        key.startsWith('vault/'),
+      ),
+    ).toEqual([]);
+    expect(await platform.photoFiles.listFileNames()).toEqual([]);
+  });
+});
+
+it('ignores a token that the keychain kept through a reinstall', async () => {
+  const { platform } = await createSignedInDevice();
+  const { session } = await launchStores({
+    ...platform,
+    storage: createMemoryStorage(),
+  });
+  expect(session.getState()).toMatchObject({ token: null, account: null });
+});
+
+it("applies the account's preferences on a new device", async () => {
+  const first = await createSignedInDevice();
+  first.stores.settings.getState().updateSettings({ currency: 'EUR' });
+  await flushTasks();
+  const second = await createSignedInDevice(first.server);
+  expect(second.stores.settings.getState().currency).toBe('EUR');
+});
+
+it('submits a receipt again after a restart if the first attempt got no response', async () => {
+  const { server, stores, platform } = await createSignedInDevice();
+  server.droppedRoutes.add('POST /billing/receipts');
+  await expect(
+    stores.accountService.submitReceipt('{"expiresAt":null}'),
+  ).rejects.toThrow();
+  server.droppedRoutes.clear();
+  const { session } = await launchStores(platform);
+  await flushTasks();
+  expect(session.getState()).toMatchObject({
+    account: { isPro: true },
+    pendingReceipt: null,
+  });
+});
