@@ -43,7 +43,11 @@ class PlayerIndex:
         # One edit leaves the start or the end of a key intact, so those anchor the typo search.
         self.keys_by_head: dict[str, list[str]] = defaultdict(list)
         self.keys_by_tail: dict[str, list[str]] = defaultdict(list)
+        # Two edits can spoil both, so a text that is only a name is compared with more keys.
+        self.long_keys_by_start: dict[str, list[str]] = defaultdict(list)
         for key, player in self.players_by_key.items():
+            if len(key) >= MIN_TWO_EDIT_LENGTH:
+                self.long_keys_by_start[key[:3]].append(key)
             for word in set(player.words):
                 self.players_by_word[word].append(player)
             if len(key) >= MIN_ONE_EDIT_LENGTH:
@@ -79,6 +83,9 @@ class PlayerIndex:
                 yield Match(self.players_by_key[key], start, end, is_whole_words, edit_count)
 
     def find_anchored_spans(self, characters: str) -> Iterator[tuple[str, int, int]]:
+        for key in self.long_keys_by_start.get(characters[:3], ()):
+            if abs(len(key) - len(characters)) <= 2:
+                yield key, 0, len(characters)
         for length in ANCHOR_LENGTHS:
             for start in range(len(characters) - length + 1):
                 end = start + length

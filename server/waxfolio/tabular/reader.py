@@ -74,13 +74,21 @@ def read_table(
     lines = read_lines(file)
     for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE), start=1):
         for delimiter in sorted(DELIMITERS, key=line.count, reverse=True):
-            _, header = next(read_records(iter([line]), delimiter, line_number))
+            header = split_line(line, delimiter)
             columns = [normalize_column(cell) for cell in header]
             if set(required_columns) <= set(columns) and is_header(columns):
                 records = read_records(lines, delimiter, line_number + 1)
                 return Table(header, columns, delimiter, build_rows(records, header, columns))
     expected = f" with the columns {', '.join(required_columns)}" if required_columns else ""
     raise TableError(f"no header row{expected} in the first {MAX_HEADER_LINE} lines")
+
+
+def split_line(line: str, delimiter: str) -> list[str]:
+    """Return the cells of a possible header line, or none if it is not valid CSV."""
+    try:
+        return next(read_records(iter([line]), delimiter, 1))[1]
+    except TableError:
+        return []
 
 
 def read_lines(file: TextIO) -> Iterator[str]:
@@ -93,14 +101,14 @@ def read_lines(file: TextIO) -> Iterator[str]:
 def read_records(
     lines: Iterator[str], delimiter: str, first_line_number: int
 ) -> Iterator[tuple[int, list[str]]]:
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     line_number = first_line_number
     try:
         for cells in reader:
             yield line_number, cells
             line_number = first_line_number + reader.line_num
     except csv.Error as error:
-        raise TableError(f"line {line_number}: {error}; check for an unclosed quote") from error
+        raise TableError(f"line {line_number}: {error}; check the quotes") from error
 
 
 def build_rows(

@@ -21,7 +21,7 @@ class ParallelItem(ApiModel):
 
 class VariationItem(ApiModel):
     variation: SafeText
-    attributes: list[str] = []
+    attributes: tuple[str, ...] = ()
     numbered_to: int | None = None
 
 
@@ -29,10 +29,10 @@ class Printing(ApiModel):
     """The fields that a set and a card share. A set's apply to each of its cards."""
 
     name: SafeText
-    attributes: list[str] = []
+    attributes: tuple[str, ...] = ()
     numbered_to: int | None = None
-    parallels: list[ParallelItem] = []
-    variations: list[VariationItem] = []
+    parallels: tuple[ParallelItem, ...] = ()
+    variations: tuple[VariationItem, ...] = ()
 
 
 class CardItem(Printing):

@@ -19,6 +19,11 @@ from waxfolio.catalog.vocabulary.products import get_product, get_set_key
 Record = dict[str, Any]
 
 
+def get_entry_order(entry: Entry) -> tuple[bool, bool]:
+    """Put plain rows first, so that a flagged row with the same number becomes their variation."""
+    return bool(entry.parallel), entry.flags.variation or entry.flags.short_print
+
+
 class ReleaseRecords:
     def __init__(self, checklist: Checklist) -> None:
         product = get_product(checklist.product, checklist.year)
@@ -48,11 +53,7 @@ class ReleaseRecords:
         is_rookie = wording.is_rookie_name(name)
         is_short_print = wording.is_short_print_name(name)
         is_variation = wording.is_variation_name(name)
-        # Plain rows come first, so that a flagged row with the same number becomes their variation.
-        entries = sorted(
-            placement.listing.entries, key=lambda e: e.flags.variation or e.flags.short_print
-        )
-        for entry in entries:
+        for entry in sorted(placement.listing.entries, key=get_entry_order):
             flags = entry.flags
             number_key, player_keys = entry.identity
             card = self.cards.get((subset["key"], number_key, player_keys))

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from pathlib import Path
 
 from sqlalchemy.orm import Session
@@ -6,34 +6,53 @@ from sqlalchemy.orm import Session
 from waxfolio.catalog.importing.cardlists import read_cardlists_json
 from waxfolio.catalog.importing.checklist_csv import read_checklist_csv
 from waxfolio.catalog.importing.records import ReleaseRecords
-from waxfolio.catalog.importing.storage import publish_catalog, store_release
+from waxfolio.catalog.importing.storage import publish_catalog, store_releases
 from waxfolio.catalog.unlisted import link_unlisted_cards
 from waxfolio.database import lock_key
 from waxfolio.tabular.reader import TableError
 from waxfolio.tabular.report import ImportReport
 
 CATALOG_SUFFIXES = (".csv", ".json")
+BATCH_CARD_COUNT = 20_000
 IMPORT_LOCK_KEY = "catalog-import"
 
 
-def import_catalog(session: Session, *, paths: Iterable[Path]) -> ImportReport:
-    """Import checklist CSV and CardLists JSON files. This is the body of a command or job.
-
-    It commits each release, so an interrupted import leaves whole releases and can be repeated.
-    """
-    report = ImportReport()
+def read_releases(paths: Iterable[Path], report: ImportReport) -> Iterator[ReleaseRecords]:
     for path in paths:
         read = read_cardlists_json if path.suffix.lower() == ".json" else read_checklist_csv
         accepted_count = report.accepted_count
         try:
             for checklist in read(path, report):
-                lock_key(session, IMPORT_LOCK_KEY)
-                store_release(session, ReleaseRecords(checklist))
-                session.commit()
+                yield ReleaseRecords(checklist)
                 accepted_count = report.accepted_count
         except (TableError, OSError) as error:
             report.accepted_count = accepted_count
             report.reject_file(path, error)
+
+
+def batch_releases(releases: Iterable[ReleaseRecords]) -> Iterator[list[ReleaseRecords]]:
+    """Group `releases` into batches in which each release id occurs once."""
+    batch: dict[str, ReleaseRecords] = {}
+    card_count = 0
+    for records in releases:
+        if records.release["id"] in batch or card_count >= BATCH_CARD_COUNT:
+            yield list(batch.values())
+            batch, card_count = {}, 0
+        batch[records.release["id"]] = records
+        card_count += len(records.cards)
+    yield list(batch.values())
+
+
+def import_catalog(session: Session, *, paths: Iterable[Path]) -> ImportReport:
+    """Import checklist CSV and CardLists JSON files. This is the body of a command or job.
+
+    It commits whole releases as it goes, so an interrupted import is consistent and repeatable.
+    """
+    report = ImportReport()
+    for batch in batch_releases(read_releases(paths, report)):
+        lock_key(session, IMPORT_LOCK_KEY)
+        store_releases(session, batch)
+        session.commit()
     lock_key(session, IMPORT_LOCK_KEY)
     publish_catalog(session)
     link_unlisted_cards(session)

@@ -82,23 +82,25 @@ def copy_records(session: Session, target: Table, records: Collection[Record]) -
     else:
         statement = statement.on_conflict_do_nothing()
     session.execute(statement)
-    session.execute(text(f"DROP TABLE {staging_name}"))
 
 
-def store_release(session: Session, records: ReleaseRecords) -> None:
-    parallels = [
-        parallel | {"number_keys": sorted(set(parallel["number_keys"]))}
-        for parallel in records.parallels.values()
-    ]
+def store_releases(session: Session, releases: Collection[ReleaseRecords]) -> None:
+    """Store `releases`, whose ids must differ, since a statement can merge a row only once."""
+    # Two sports can share a card such as "Checklist #132" of one year and set.
+    cards = {card["id"]: card for release in releases for card in release.cards.values()}
     records_by_table: dict[str, Collection[Record]] = {
-        "releases": [records.release],
-        "subsets": records.subsets.values(),
-        "cards": records.cards.values(),
-        "parallels": parallels,
-        "card_players": records.card_players,
+        "releases": [release.release for release in releases],
+        "subsets": [subset for release in releases for subset in release.subsets.values()],
+        "cards": cards.values(),
+        "parallels": [
+            parallel | {"number_keys": sorted(set(parallel["number_keys"]))}
+            for release in releases
+            for parallel in release.parallels.values()
+        ],
+        "card_players": [record for release in releases for record in release.card_players],
     }
-    for table_name, table_records in records_by_table.items():
-        copy_records(session, Base.metadata.tables[table_name], table_records)
+    for table_name, records in records_by_table.items():
+        copy_records(session, Base.metadata.tables[table_name], records)
 
 
 def publish_catalog(session: Session) -> None:

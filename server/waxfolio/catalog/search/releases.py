@@ -1,12 +1,12 @@
 """Ranks releases by the words of a query."""
 
 import heapq
-from collections.abc import Sequence
 from functools import lru_cache
 
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.index import CatalogIndex, KnownRelease, get_catalog_index
+from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.normalization import split_terms, split_words
 from waxfolio.catalog.schemas import ReleaseSummary
 from waxfolio.catalog.search.query import match_words, parse_query
@@ -18,7 +18,7 @@ UNTYPED_MANUFACTURER_PENALTY = 0.05
 
 
 @lru_cache(maxsize=16384)
-def score_set(
+def score_set_name(
     words: tuple[str, ...], set_name: str, manufacturer: str, sport: str
 ) -> tuple[float, tuple[str, ...]]:
     """Return how well `words` name a set, and the words that are left over."""
@@ -37,8 +37,10 @@ def score_set(
     return score, tuple(word for word in words if word not in named and word not in implied)
 
 
-def score_release(words: tuple[str, ...], release: KnownRelease) -> tuple[float, tuple[str, ...]]:
-    return score_set(words, release.set_name, release.manufacturer, release.sport)
+def score_set(
+    words: tuple[str, ...], release: KnownRelease | ListedCard
+) -> tuple[float, tuple[str, ...]]:
+    return score_set_name(words, release.set_name, release.manufacturer, release.sport)
 
 
 @lru_cache(maxsize=4096)
@@ -54,14 +56,14 @@ def find_releases(
     """Return the best releases for `words`, the newest first among equals."""
 
     def get_rank(release: KnownRelease) -> tuple[float, int, float]:
-        return score_release(words, release)[0], release.year, get_prominence(release.set_name)
+        return score_set(words, release)[0], release.year, get_prominence(release.set_name)
 
-    releases: Sequence[KnownRelease] = [
+    releases = [
         release
         for release in index.releases.values()
         if year in (None, release.year)
         and sport in (None, release.sport)
-        and (not words or score_release(words, release)[0] > 0)
+        and (not words or score_set(words, release)[0] > 0)
     ]
     return heapq.nlargest(MAX_RESULT_COUNT, releases, key=get_rank)
 
