@@ -3,19 +3,19 @@
 import re
 import socket
 import threading
-import time
 from contextlib import ExitStack
 from uuid import UUID, uuid4
 
 import httpx
 import pytest
 import uvicorn
-from dev.seed_catalog import import_seed_catalog
 from hypothesis import settings as hypothesis_settings
 
 from dev.app import DevelopmentSettings
 from dev.databases import create_temporary_database
+from dev.processes import wait_until
 from dev.receipts import FakeReceiptVerifier
+from dev.seed_catalog import import_seed_catalog
 from waxfolio.app import create_app
 from waxfolio.billing.service import grant_pro
 from waxfolio.database import get_session_factory
@@ -81,8 +81,7 @@ def running_app(database_url):
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         thread = threading.Thread(target=server.run, args=([listener],))
         thread.start()
-        while thread.is_alive() and not server.started:
-            time.sleep(0.01)
+        wait_until(lambda: server.started)
         yield app, f"http://127.0.0.1:{listener.getsockname()[1]}"
         server.should_exit = True
         thread.join()

@@ -1,11 +1,11 @@
 import asyncio
-import socket
 from email import message_from_bytes, policy
 
 import pytest
 from aiosmtpd.controller import Controller
 
 from dev.app import DevelopmentSettings
+from dev.processes import find_free_port
 from waxfolio.accounts.mail import SmtpMailer, build_code_message
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.schemas import Language
@@ -26,8 +26,7 @@ class Inbox(list):
 
 @pytest.fixture
 def smtp_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture

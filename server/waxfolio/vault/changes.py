@@ -9,7 +9,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.viewer import format_user_key
-from waxfolio.catalog.service import get_card_refs
+from waxfolio.catalog.card_refs import get_card_refs
 from waxfolio.errors import ErrorCode
 from waxfolio.scans.records import filter_owned_scan_ids
 from waxfolio.vault.fields import Condition, ItemFields

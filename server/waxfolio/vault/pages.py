@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from waxfolio.accounts.users import get_user
 from waxfolio.accounts.viewer import format_user_key
-from waxfolio.catalog.service import get_card_refs
+from waxfolio.catalog.card_refs import get_card_refs
 from waxfolio.media.service import format_image_url, format_thumbnail_url
 from waxfolio.scans.records import get_front_image_ids
 from waxfolio.vault.fields import ItemFields

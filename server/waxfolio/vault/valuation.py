@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.viewer import format_user_key
-from waxfolio.catalog.service import get_card_refs
+from waxfolio.catalog.card_refs import get_card_refs
 from waxfolio.pricing.schemas import UnitValue, ValuePoint
 from waxfolio.pricing.service import get_unit_values
 from waxfolio.schemas import Grader

@@ -1,0 +1,59 @@
+"""Runs the development API as a child process, for fault tests and benchmarks."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+
+import httpx
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+
+
+@dataclass(frozen=True)
+class ApiProcess:
+    url: str
+    process: subprocess.Popen[bytes]
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return int(listener.getsockname()[1])
+
+
+def wait_until(condition: Callable[[], object], *, timeout_seconds: float = 120) -> None:
+    deadline = time.monotonic() + timeout_seconds
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"condition was still false after {timeout_seconds} seconds")
+        time.sleep(0.05)
+
+
+def is_api_ready(url: str) -> bool:
+    try:
+        return httpx.get(f"{url}/ready").is_success
+    except httpx.TransportError:
+        return False
+
+
+@contextmanager
+def start_api_process(**environment: str) -> Iterator[ApiProcess]:
+    """Yield a ready API on a free loopback port. `environment` overrides its settings."""
+    port = find_free_port()
+    url = f"http://127.0.0.1:{port}"
+    with subprocess.Popen(
+        [sys.executable, "-m", "dev", "serve", "--port", str(port)],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | environment,
+        stdout=subprocess.DEVNULL,
+    ) as process:
+        try:
+            wait_until(lambda: is_api_ready(url))
+            yield ApiProcess(url, process)
+        finally:
+            process.kill()
