@@ -17,12 +17,14 @@ ALGORITHM = "HS256"
 def issue_token(session: Session, *, user_id: UUID, signing_secret: str) -> str:
     token = AccessToken(id=uuid4(), user_id=user_id, expires_at=datetime.now(UTC) + TOKEN_LIFETIME)
     session.add(token)
-    return jwt.encode({"jti": str(token.id), "exp": token.expires_at}, signing_secret, ALGORITHM)
+    key = jwt.Key.from_secret(signing_secret, ALGORITHM)
+    return jwt.encode({"jti": str(token.id), "exp": token.expires_at}, key, ALGORITHM)
 
 
 def decode_token_id(token: str, *, signing_secret: str) -> UUID:
+    key = jwt.Key.from_secret(signing_secret, ALGORITHM)
     try:
-        return UUID(jwt.decode(token, signing_secret, [ALGORITHM])["jti"])
+        return UUID(jwt.decode(token, key, [ALGORITHM])["jti"])
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is invalid or expired.") from error
 
