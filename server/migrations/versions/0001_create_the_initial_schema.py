@@ -266,6 +266,7 @@ def upgrade() -> None:
         sa.Column("identification", postgresql.JSONB(), nullable=False),
         sa.Column("condition_estimate", postgresql.JSONB(), nullable=True),
         sa.Column("is_counted", sa.Boolean(), nullable=False),
+        sa.Column("is_design_pending", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["back_image_id"], ["images.id"], name=op.f("fk_scans_back_image_id")
         ),
@@ -275,6 +276,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
     )
     op.create_index(op.f("ix_scans_back_image_id"), "scans", ["back_image_id"], unique=False)
+    op.create_index(
+        op.f("ix_scans_created_at"),
+        "scans",
+        ["created_at"],
+        unique=False,
+        postgresql_where="is_design_pending",
+    )
     op.create_index(op.f("ix_scans_front_image_id"), "scans", ["front_image_id"], unique=False)
     op.create_index(op.f("ix_scans_owner_key"), "scans", ["owner_key"], unique=False)
     op.create_table(
@@ -458,6 +466,9 @@ def downgrade() -> None:
     op.drop_table("subsets")
     op.drop_index(op.f("ix_scans_owner_key"), table_name="scans")
     op.drop_index(op.f("ix_scans_front_image_id"), table_name="scans")
+    op.drop_index(
+        op.f("ix_scans_created_at"), table_name="scans", postgresql_where="is_design_pending"
+    )
     op.drop_index(op.f("ix_scans_back_image_id"), table_name="scans")
     op.drop_table("scans")
     op.drop_index(op.f("ix_scan_charges_user_id"), table_name="scan_charges")
