@@ -10,6 +10,7 @@ from waxfolio import maintenance
 from waxfolio.database import open_session
 from waxfolio.feeds.service import import_new_feed_files
 from waxfolio.pricing.valuation import refresh_card_values
+from waxfolio.scans.design_indexing import index_saved_scans
 from waxfolio.settings import Settings
 
 FEED_INTERVAL = timedelta(minutes=5)
@@ -38,6 +39,11 @@ def refresh_values() -> None:
 
 
 @app.task
+def index_designs() -> None:
+    index_saved_scans()
+
+
+@app.task
 def run_maintenance() -> None:
     maintenance.run_maintenance()
 
@@ -49,6 +55,7 @@ app.conf.beat_schedule = {
         # Runs that queue up behind a long import would find nothing to do.
         "options": {"expires": FEED_INTERVAL.total_seconds()},
     },
+    "index-designs": {"task": index_designs.name, "schedule": crontab(minute=30)},
     "refresh-values": {"task": refresh_values.name, "schedule": crontab(hour=3, minute=0)},
     "run-maintenance": {"task": run_maintenance.name, "schedule": crontab(hour=4, minute=0)},
 }

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, func
+from sqlalchemy import ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waxfolio.columns import PydanticJson
@@ -14,6 +14,7 @@ from waxfolio.recognition.reading import SideReading
 
 class ScanRecord(Base):
     __tablename__ = "scans"
+    __table_args__ = (Index(None, "created_at", postgresql_where="is_design_pending"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_key: Mapped[str] = mapped_column(index=True)
@@ -27,3 +28,5 @@ class ScanRecord(Base):
         PydanticJson(ConditionEstimate)
     )
     is_counted: Mapped[bool] = mapped_column(default=False)
+    # True for a verified scan until its front has been offered to the design index.
+    is_design_pending: Mapped[bool] = mapped_column(default=False)

@@ -145,6 +145,7 @@ class UploadHandler:
         )
         record.identification = analysis.identification
         record.condition_estimate = analysis.condition_estimate
+        record.is_design_pending = analysis.identification.is_verified
         session.add(record)
         session.flush()
         if count_scan_once(session, record=record, viewer=self.viewer):
