@@ -1,6 +1,7 @@
 """Find the card number among the jersey numbers, statistics and codes that a card prints."""
 
 import re
+from collections import Counter
 from collections.abc import Iterator, Sequence
 
 from waxfolio.identification.clues import Clue
@@ -14,12 +15,12 @@ PREFIXED_PATTERN = re.compile(
 PREFIX_PATTERN = re.compile(r"(?:CARD ?)?N[O0º°]\.?")
 LABEL_PATTERN = re.compile(r"#\s?([A-Z]{0,6}-?\d+[A-Z]?(?![A-Z])|\d+|[A-Z0-9-]+)")
 HYPHENATED_PATTERN = re.compile(r"(?=.*[A-Z])[A-Z0-9]{1,6} ?- ?[A-Z0-9]{1,4}")
-LETTERED_PATTERN = re.compile(r"[A-Z]{1,4} ?\d{1,3}")
+LETTERED_PATTERN = re.compile(r"[A-Z]{1,4} ?\d{1,3}|[A-Z]{2}II")
 INSERT_COUNT_PATTERN = re.compile(r"(\d{1,3}) ?OF ?\d{1,3}(?: ?[A-Z]{1,3})?")
 DIGITS_PATTERN = re.compile(r"#?([1-9]\d{0,2})")
 # Positions, measurements and hyphenated words that have the shape of a lettered number.
 NON_NUMBER_PATTERN = re.compile(
-    r"(HT|WT|QB|RB|WR|TE|OF|SS|[123]B|ALL|NM|EX|VG|PSA|TOP)\b.*|(HT|WT)\d+|[A-Z]{4,}-([A-Z]{4}|OF|P|C)"
+    r"(HT|WT|QB|RB|WR|TE|OF|SS|[123]B|ALL|NM|EX|VG|PSA|TOP)\b.*|(HT|WT)\d+|[A-Z]{4,}-([A-Z]{4}|P|C)|.*-(OF|[123]B)"
 )
 UPSIDE_DOWN_DIGITS = str.maketrans("69", "96")
 
@@ -30,33 +31,34 @@ def find_label_number_clues(label: SlabLabel) -> Iterator[Clue[str]]:
             yield {match[1]: 0.95}
 
 
-def find_number_clues(
-    lines: Sequence[Line], other_side_lines: Sequence[Line], *, is_back: bool
-) -> Iterator[Clue[str]]:
+def find_front_number_clues(lines: Sequence[Line]) -> Iterator[Clue[str]]:
+    for line in lines:
+        if match := PREFIXED_PATTERN.fullmatch(line.text.upper()):
+            yield _build_clue(match[1], 0.6)
+
+
+def find_back_number_clues(lines: Sequence[Line], front: Sequence[Line]) -> Iterator[Clue[str]]:
     prefixes = [line for line in lines if PREFIX_PATTERN.fullmatch(line.text.upper())]
-    other_side_keys = {line.key for line in other_side_lines}
+    key_counts = Counter(line.key for line in [*front, *lines] if not line.is_table_cell)
     for line in lines:
         text = line.text.upper()
-        if match := PREFIXED_PATTERN.fullmatch(text):
-            yield _build_clue(match[1], 0.985 if is_back else 0.6)
-        elif not is_back or line.role is not Role.DISPLAY or line in prefixes:
+        if line.role is not Role.DISPLAY or NON_NUMBER_PATTERN.fullmatch(text):
             continue
-        elif re.fullmatch(NUMBER, text) and any(measure_gap(line, no) < 1 for no in prefixes):
-            yield _build_clue(text, 0.95)
+        prominence = _measure_prominence(line, lines)
+        if any(measure_gap(line, prefix) < 1 for prefix in prefixes):
+            prominence = 1.0
+        if match := PREFIXED_PATTERN.fullmatch(text):
+            yield _build_clue(match[1], 0.985)
         elif match := INSERT_COUNT_PATTERN.fullmatch(text):
             yield {match[1]: 0.9}
-        elif NON_NUMBER_PATTERN.fullmatch(text):
-            continue
         elif HYPHENATED_PATTERN.fullmatch(text):
-            yield _build_clue(text, 0.5 + 0.48 * _measure_prominence(line, lines))
-        elif LETTERED_PATTERN.fullmatch(text) or re.fullmatch(r"[A-Z]{2}II?", text):
-            yield _build_clue(text, 0.95 * _measure_prominence(line, lines))
+            yield _build_clue(text, (0.6 + 0.38 * prominence) * line.confidence**2)
+        elif LETTERED_PATTERN.fullmatch(text):
+            yield _build_clue(text, 0.95 * prominence)
         elif match := DIGITS_PATTERN.fullmatch(text):
-            # A number that both sides show is usually on the player's jersey.
-            probability = 0.95 * _measure_prominence(line, lines)
-            yield _build_digits_clue(
-                match[1], probability * (0.4 if line.key in other_side_keys else 1)
-            )
+            # A number that occurs again is usually the one on the player's jersey.
+            repeat_count = max(key_counts[line.key], 1)
+            yield _build_digits_clue(match[1], 0.95 * prominence / repeat_count**1.5)
 
 
 def get_number_prior(number: str) -> float:
@@ -80,7 +82,7 @@ def _measure_prominence(line: Line, lines: Sequence[Line]) -> float:
 def _build_clue(text: str, probability: float) -> Clue[str]:
     number = re.sub(r" ?- ?", "-", text)
     # A trailing I after letters is the digit 1.
-    if match := re.fullmatch(r"([A-Z]{2})(II?)", number):
+    if match := re.fullmatch(r"([A-Z]{2})(II)", number):
         number = match[1] + "1" * len(match[2])
     return {number: probability}
 

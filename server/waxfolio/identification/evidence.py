@@ -3,17 +3,22 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from waxfolio.catalog.index import CatalogIndex
+from waxfolio.catalog.index import CatalogIndex, KnownRelease
 from waxfolio.catalog.normalization import format_season, get_number_key
 from waxfolio.catalog.vocabulary.products import Product, get_set_key
 from waxfolio.identification.card_numbers import (
+    find_back_number_clues,
+    find_front_number_clues,
     find_label_number_clues,
-    find_number_clues,
     get_number_prior,
 )
 from waxfolio.identification.clues import Clue, Estimate, combine_clues
 from waxfolio.identification.players import PlayerMention, find_players
-from waxfolio.identification.products import find_manufacturer, find_product_mentions
+from waxfolio.identification.products import (
+    ProductMention,
+    find_manufacturer,
+    find_product_mentions,
+)
 from waxfolio.identification.schemas import CardFlag, FlagSource
 from waxfolio.identification.serials import Serial, read_serial
 from waxfolio.identification.sides import CardText
@@ -32,6 +37,7 @@ class Evidence:
     """`sets` and `numbers` are over catalog keys, which `products` and `printed_numbers` spell."""
 
     text: CardText
+    release: KnownRelease | None
     players: list[PlayerMention]
     sport: Sport
     team: str
@@ -52,17 +58,30 @@ class Evidence:
         return self.seasons.get(year, default)
 
 
-def gather_evidence(text: CardText, front: SideReading, index: CatalogIndex) -> Evidence:
+def gather_evidence(
+    text: CardText, front: SideReading, index: CatalogIndex, release: KnownRelease | None
+) -> Evidence:
+    """`release` is the one that the user chose for a batch, which counts as a product line."""
     players = find_players(text, index)
     sport = read_sport(text, players)
     manufacturer = find_manufacturer(text)
     mentions = find_product_mentions(text, index, manufacturer)
+    if release:
+        product = Product(release.set_name, release.manufacturer)
+        mentions = [mention for mention in mentions if mention.season]
+        mentions.append(ProductMention(product, 0.99, (release.year, release.season)))
+        sport = Sport(release.sport)
     set_clues = [{get_set_key(mention.product.name): mention.probability} for mention in mentions]
     seasons = [mention.season for mention in mentions if mention.season]
-    year_clues: list[Clue[int]] = [{year: 0.995} for year, _ in seasons]
+    year_clues: list[Clue[int]] = [
+        {mention.season[0]: max(mention.probability, 0.99)}
+        for mention in mentions
+        if mention.season
+    ]
     number_clues = _find_all_number_clues(text)
     return Evidence(
         text=text,
+        release=release,
         players=players,
         sport=sport,
         team=read_team(text, sport),
@@ -86,8 +105,8 @@ def _find_all_number_clues(text: CardText) -> Sequence[Clue[str]]:
     """The back comes last, so that its spelling wins: labels omit hyphens."""
     return [
         *(find_label_number_clues(text.label) if text.label else []),
-        *find_number_clues(text.front, text.back, is_back=False),
-        *find_number_clues(text.back, text.front, is_back=True),
+        *find_front_number_clues(text.front),
+        *find_back_number_clues(text.back, text.front),
     ]
 
 

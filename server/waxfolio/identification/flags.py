@@ -1,5 +1,7 @@
 """Decide the flags of the scanned copy from the checklist, the wording and the picture."""
 
+from waxfolio.catalog.schemas import CardRef
+from waxfolio.catalog.vocabulary.wording import is_base_section
 from waxfolio.identification.evidence import Evidence
 from waxfolio.identification.hypotheses import Hypothesis
 from waxfolio.identification.schemas import CardFlag, FlagSource, MemorabiliaKind
@@ -12,7 +14,9 @@ MIN_WINDOW_PROBABILITY = 0.7
 MIN_UNCERTIFIED_WINDOW_PROBABILITY = 0.93
 
 
-def decide_flags(evidence: Evidence, hypothesis: Hypothesis) -> dict[CardFlag, FlagSource]:
+def decide_flags(
+    evidence: Evidence, hypothesis: Hypothesis, subset: str | None
+) -> dict[CardFlag, FlagSource]:
     """Return each flag that is set, with the reason."""
     flags = {}
     if card := hypothesis.card:
@@ -24,6 +28,8 @@ def decide_flags(evidence: Evidence, hypothesis: Hypothesis) -> dict[CardFlag, F
             CardFlag.SHORT_PRINT: card.short_print,
         }
         flags = {flag: FlagSource.CHECKLIST for flag, is_set in listed_flags.items() if is_set}
+    elif subset and not is_base_section(subset):
+        flags[CardFlag.INSERT] = FlagSource.CARD_WORDING
     elif hypothesis.number_key and not hypothesis.number_key.isdecimal():
         flags[CardFlag.INSERT] = FlagSource.CARD_NUMBER
     if _has_material_window(evidence):
@@ -33,10 +39,12 @@ def decide_flags(evidence: Evidence, hypothesis: Hypothesis) -> dict[CardFlag, F
     return flags | evidence.worded_flags
 
 
-def decide_memorabilia_kind(evidence: Evidence, subset: str | None) -> MemorabiliaKind:
+def decide_memorabilia_kind(evidence: Evidence, card: CardRef) -> MemorabiliaKind | None:
+    if not card.memorabilia:
+        return None
     window = evidence.material_window
     pictured_kind = MemorabiliaKind(window.kind) if window else MemorabiliaKind.SWATCH
-    return find_memorabilia_kind(evidence.text, subset) or pictured_kind
+    return find_memorabilia_kind(evidence.text, card.subset) or pictured_kind
 
 
 def _has_material_window(evidence: Evidence) -> bool:

@@ -21,6 +21,7 @@ HALF_COVERAGE_WEIGHT = 40
 # Relative odds that a card is unlisted although its release is listed.
 LISTED_RELEASE_GAP = 0.15
 UNREAD_PLAYER_ODDS = 1e-4
+UNREAD_CARD_ODDS = 1.0
 # Rank factor for each of year, set and number that an unlisted card lacks.
 MISSING_FIELD_FACTOR = 0.35
 
@@ -37,8 +38,14 @@ class Hypothesis:
     card: ListedCard | None = None
 
     @property
-    def missing_field_count(self) -> int:
-        return [self.year, self.set_key, self.number_key].count(None)
+    def identity(self) -> tuple[str | None, int | None, str | None, str | None]:
+        player_key = self.players[0].key if self.players else None
+        return player_key, self.year, self.set_key, self.number_key
+
+    @property
+    def confidence(self) -> float:
+        """The probability that the card is exactly right, which an unread field rarely is."""
+        return self.probability * MISSING_FIELD_FACTOR ** self.identity[1:].count(None)
 
 
 def rank_hypotheses(
@@ -46,25 +53,32 @@ def rank_hypotheses(
 ) -> list[Hypothesis]:
     """Return one hypothesis for each player, year, set and number, the best first."""
     hypotheses = [*_weigh_listed_cards(evidence, cards), *_weigh_unlisted_cards(evidence, index)]
-    total = sum(hypothesis.probability for hypothesis in hypotheses) + UNREAD_PLAYER_ODDS * 1e4
+    total = sum(hypothesis.probability for hypothesis in hypotheses) + UNREAD_CARD_ODDS
     groups = defaultdict(list)
     for hypothesis in hypotheses:
-        player_key = hypothesis.players[0].key if hypothesis.players else ""
-        groups[player_key, hypothesis.year, hypothesis.set_key, hypothesis.number_key].append(
-            hypothesis
-        )
+        groups[hypothesis.identity].append(hypothesis)
     merged = [
         replace(
-            max(group, key=lambda item: item.probability),
+            max(group, key=lambda item: (item.card is not None, item.probability)),
             probability=sum(item.probability for item in group) / total,
         )
         for group in groups.values()
     ]
-    return sorted(merged, key=lambda item: -get_exact_probability(item))
+    return sorted(merged, key=lambda item: -item.confidence)
 
 
-def get_exact_probability(hypothesis: Hypothesis) -> float:
-    return hypothesis.probability * MISSING_FIELD_FACTOR**hypothesis.missing_field_count
+def select_distinct(ranked: Sequence[Hypothesis], count: int) -> list[Hypothesis]:
+    """Return the first `count`, without those that only repeat part of a better one."""
+    selected: list[Hypothesis] = []
+    for hypothesis in ranked:
+        if len(selected) < count and not any(_is_part_of(hypothesis, other) for other in selected):
+            selected.append(hypothesis)
+    return selected
+
+
+def _is_part_of(part: Hypothesis, whole: Hypothesis) -> bool:
+    pairs = zip(part.identity, whole.identity, strict=True)
+    return part.card is None and all(value in (None, other) for value, other in pairs)
 
 
 def _weigh_listed_cards(evidence: Evidence, cards: Sequence[ListedCard]) -> Iterator[Hypothesis]:

@@ -21,6 +21,8 @@ LEAGUE_TERMS = frozenset(
 GENERIC_SUBSET_TERMS = frozenset(
     split_terms("base rookie autograph signature relic memorabilia variation and the of")
 )
+# A box of one release holds mostly base cards.
+RELEASE_BASE_FACTOR = 5
 CONFUSABLE_CHARACTERS = str.maketrans("oqdilszbg", "000115286")
 
 
@@ -45,6 +47,7 @@ class CardLikelihood:
             * self.weigh_subset(card.subset, card.set_key)
             * self.weigh_team(card.team)
             * self._weigh_flags(card)
+            * (RELEASE_BASE_FACTOR if evidence.release and card.is_base else 1)
             * (1 if card.sport in (evidence.sport, "other") else 0.02)
         )
 

@@ -19,7 +19,10 @@ VITALS_PATTERN = re.compile(
     re.IGNORECASE,
 )
 LOWERCASE_WORD_PATTERN = re.compile(r"(?<![\w'])(?!(?:de|del|der|van|von|da|dos|la)\b)[a-z]{2,}")
-NUMERIC_PATTERN = re.compile(r"[\d.,%+/ -]+")
+CELL_PATTERN = re.compile(
+    r"(?:(?:[\d.,%+/-]++|YEAR|YR|TEAM|CLUB|GP?|AB|[AHRWL]|HR|RBI|AVG|IP|ERA|PTS|PIM|ATT|YDS|TD|REC"
+    r"|AST|REB|[FX][GPT][AM%]) ?)+"
+)
 PLAIN_PUNCTUATION = str.maketrans("\N{EN DASH}\N{EM DASH}\N{RIGHT SINGLE QUOTATION MARK}", "--'")
 MIN_PROSE_WORD_COUNT = 7
 MIN_TABLE_NEIGHBOR_COUNT = 2
@@ -56,7 +59,7 @@ class Line:
 
 
 def classify_lines(text_lines: Sequence[TextLine]) -> list[Line]:
-    numeric_lines = [line for line in text_lines if NUMERIC_PATTERN.fullmatch(line.text)]
+    cells = [line for line in text_lines if CELL_PATTERN.fullmatch(line.text)]
     lines = []
     for line in text_lines:
         words = tuple(split_words(line.text))
@@ -67,7 +70,7 @@ def classify_lines(text_lines: Sequence[TextLine]) -> list[Line]:
                     words=words,
                     key="".join(words),
                     role=_get_role(line.text, words),
-                    is_table_cell=_is_table_cell(line, numeric_lines),
+                    is_table_cell=_is_table_cell(line, cells),
                     box=line.box,
                     height=line.text_height,
                     rotation=line.rotation,
@@ -99,13 +102,15 @@ def _get_role(text: str, words: Sequence[str]) -> Role:
     return Role.PROSE if has_lowercase_words or word_count >= MIN_PROSE_WORD_COUNT else Role.DISPLAY
 
 
-def _is_table_cell(line: TextLine, numeric_lines: Sequence[TextLine]) -> bool:
-    """Return whether `line` shares its row with several numbers, as in a statistics table."""
+def _is_table_cell(line: TextLine, cells: Sequence[TextLine]) -> bool:
+    """Return whether `line` shares its row with several cells of a statistics table."""
     if line.rotation in (90, 270):
         center = (line.box.left + line.box.right) / 2
-        row = [other for other in numeric_lines if other.box.left < center < other.box.right]
+        row = [cell for cell in cells if cell.box.left < center < cell.box.right]
     else:
         center = (line.box.top + line.box.bottom) / 2
-        row = [other for other in numeric_lines if other.box.top < center < other.box.bottom]
-    cell_count = sum(len(other.text.split()) for other in row if other is not line)
-    return cell_count >= MIN_TABLE_NEIGHBOR_COUNT
+        row = [cell for cell in cells if cell.box.top < center < cell.box.bottom]
+    neighbors = [
+        cell for cell in row if cell is not line and line.text_height < 1.7 * cell.text_height
+    ]
+    return sum(len(cell.text.split()) for cell in neighbors) >= MIN_TABLE_NEIGHBOR_COUNT

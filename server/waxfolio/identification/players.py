@@ -1,21 +1,22 @@
 """Find the players that a card shows, whether or not the catalog knows them."""
 
 import re
-from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from rapidfuzz import fuzz
 
 from waxfolio.catalog.index import CatalogIndex
-from waxfolio.catalog.normalization import NAME_SUFFIXES, get_player_key, split_words
+from waxfolio.catalog.normalization import NAME_SUFFIXES, compact_text, get_player_key, split_words
 from waxfolio.catalog.players import KnownPlayer
 from waxfolio.identification.lines import Line, Role, join_keys, measure_gap
-from waxfolio.identification.names import format_name, parse_name
+from waxfolio.identification.names import format_name, has_first_name, is_full_name, parse_name
 from waxfolio.identification.sides import CardText
 
 MIN_COMPANION_SCORE = 3.5
 MAX_PLAYER_COUNT = 4
+MAX_MENTION_COUNT = 6
+LABEL_SCORE = 6.0
 
 
 @dataclass(frozen=True)
@@ -32,22 +33,25 @@ class PlayerMention:
 
 
 def find_players(text: CardText, index: CatalogIndex) -> list[PlayerMention]:
-    """Return the mentions, best first."""
-    scores: dict[str, float] = defaultdict(float)
+    """Return the mentions, best first. A name scores once on the label and once on each side."""
     names: dict[str, str] = {}
-    for lines, bonus in ((text.label_lines, 1.5), (text.back, 0.0), (text.front, 0.0)):
-        side_scores: dict[str, float] = defaultdict(float)
-        for name, score in _score_names(lines, index):
-            key = get_player_key(name)
+    scores: dict[str, float] = {}
+    for scored_names in (
+        _score_label_names(text.label_lines, index),
+        _score_names(text.back, index),
+        _score_names(text.front, index),
+    ):
+        best_scores = {}
+        for name, score in sorted(scored_names, key=lambda item: item[1]):
+            best_scores[get_player_key(name)] = name, score
+        for key, (name, score) in best_scores.items():
             names.setdefault(key, name)
-            side_scores[key] = max(side_scores[key], score + bonus)
-        for key, score in side_scores.items():
-            scores[key] += score
+            scores[key] = scores.get(key, 0) + score
     mentions = [
         PlayerMention(name, index.players.get(name), scores[key] + _score_support(name, text))
         for key, name in names.items()
     ]
-    return _drop_fragments(sorted(mentions, key=lambda mention: -mention.score))[:6]
+    return _drop_fragments(sorted(mentions, key=lambda mention: -mention.score))[:MAX_MENTION_COUNT]
 
 
 def select_featured_players(mentions: Sequence[PlayerMention]) -> list[PlayerMention]:
@@ -64,23 +68,41 @@ def select_featured_players(mentions: Sequence[PlayerMention]) -> list[PlayerMen
     return [best, *companions][:MAX_PLAYER_COUNT]
 
 
+def _score_label_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:
+    """The name follows the number, or else takes the label's second row."""
+    name_lines = [line for line in lines if "#" in line.text] or lines[:1]
+    for line in lines:
+        for match in index.players.find(line.text):
+            yield match.value.name, LABEL_SCORE
+        if line in name_lines and (name := parse_name(line.text, index)):
+            is_one_player = not re.search(r"/[A-Z]", line.text)
+            yield format_name(name), LABEL_SCORE - (1 if is_one_player else 6)
+
+
 def _score_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:
     for line in lines:
         if line.role is Role.PROSE:
             for match in index.players.find(line.text, allow_typos=False):
-                yield match.value.name, 0.8
+                if is_full_name(match.value.name):
+                    yield match.value.name, 1.0
     for phrase, penalty in _list_phrases(lines):
-        matches = index.players.find(phrase)
-        name = parse_name(phrase, index)
-        length = len(get_player_key(name or phrase))
-        for match in matches:
-            is_whole_name = match.end - match.start >= length - 2
-            score = (4.0 if is_whole_name else 2.5) - 0.8 * match.edit_count
-            yield match.value.name, score - (0 if " " in match.value.name else 1.5) - penalty
-        if name and " " in name and not any(match.end - match.start >= length for match in matches):
-            yield format_name(name), 1.2 - penalty
-        elif name and not matches and not penalty:
-            yield from _score_last_name(name, index)
+        for name, score in _score_phrase(phrase, index):
+            yield name, score - penalty
+
+
+def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
+    matches = index.players.find(phrase)
+    name = parse_name(phrase, index)
+    length = len(get_player_key(name or phrase))
+    for match in matches:
+        score = (4.0 if match.end - match.start >= length - 2 else 2.5) - 0.8 * match.edit_count
+        yield match.value.name, score - (0 if is_full_name(match.value.name) else 2)
+    if not name or any(match.end - match.start >= length for match in matches):
+        return
+    if is_full_name(name):
+        yield format_name(name), 2.4 if has_first_name(name) else 0.6
+    else:
+        yield from _score_last_name(name, index)
 
 
 def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
@@ -99,17 +121,15 @@ def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
         if line.role is Role.DISPLAY and not line.is_table_cell and re.search(r"[a-z]{2}", line.key)
     ]
     for line in display_lines:
-        yield line.text, 0.0
+        yield line.text, 1 - line.confidence
     short_lines = [line for line in display_lines if len(line.words) <= 3]
     for first in short_lines:
         for second in short_lines:
-            if (len(first.words) > 1 and len(second.words) > 1) or first is second:
+            if len(first.words) + len(second.words) > 4 or first is second:
                 continue
             gap = measure_gap(first, second)
-            is_in_reading_order = first.rotation or (
-                first.box.right < second.center_x
-                if second.box.top < first.center_y < second.box.bottom
-                else first.center_y < second.center_y
+            is_in_reading_order = (
+                first.center_x + 3 * first.center_y < second.center_x + 3 * second.center_y
             )
             if gap < 1.2:
                 yield f"{first.text} {second.text}", 0.2 if is_in_reading_order else 1.0
@@ -118,12 +138,17 @@ def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
 def _score_support(name: str, text: CardText) -> float:
     """A biography calls its subject by the first or the last name alone."""
     words = [word for word in split_words(name) if word not in NAME_SUFFIXES and len(word) > 2]
-    prose_words = {word for line in text.back if line.role is Role.PROSE for word in line.words}
-    is_in_prose = any(word in prose_words or f"{word}s" in prose_words for word in words)
+    prose = " ".join(line.text for line in text.back if line.role is Role.PROSE)
+    prose_words = split_words(" ".join(re.findall(r"\b[A-Z]\w+", prose)))
+    is_in_prose = any(word in prose_words for word in words)
     is_on_both_sides = bool(words) and all(
         words[-1] in join_keys(side) for side in (text.front, text.back)
     )
-    return 0.7 * is_in_prose + 0.8 * is_on_both_sides
+    return (
+        1.2 * is_in_prose
+        + 0.8 * is_on_both_sides
+        + 1.5 * (get_player_key(name) in compact_text(prose))
+    )
 
 
 def _drop_fragments(ranked_mentions: Sequence[PlayerMention]) -> list[PlayerMention]:

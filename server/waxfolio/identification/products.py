@@ -37,6 +37,10 @@ MANUFACTURER_PATTERNS = {
     "Press Pass": re.compile(r"presspass"),
     "Playoff": re.compile(r"playoffcorp"),
 }
+TRADEMARK_PATTERN = re.compile(
+    r"(?:t[oe0]p+s|bowman)an[do]?(.{5,28}?)(?:are|ar?e?(?:re|rg|tra)|regis|trade|www)"
+    r"|(upperdeck?.{2,20}?)andt?hecard"
+)
 LABEL_ABBREVIATIONS = {"P/L": "Premier League", "U.D.": "Upper Deck", "NAT.": "National"}
 MIN_FUZZY_KEY_LENGTH = 6
 PRODUCT_KEYS = [key for key in PRODUCTS_BY_KEY if len(key) >= MIN_FUZZY_KEY_LENGTH]
@@ -70,7 +74,7 @@ def find_product_mentions(
     # A maker's name stands on all its cards, so it names the flagship set only when alone.
     specific_mentions = [mention for mention in mentions if mention.product.name != manufacturer]
     if manufacturer and not specific_mentions:
-        return [ProductMention(get_product(manufacturer), 0.6 if text.back else 0.4)]
+        return [ProductMention(get_product(manufacturer), 0.7 if text.back else 0.4)]
     return specific_mentions
 
 
@@ -97,7 +101,7 @@ def _read_product_lines(
         has_sport = SPORT_SUFFIX_PATTERN.search(name) and line.role is Role.DISPLAY
         product = _parse_product(SPORT_SUFFIX_PATTERN.sub("", name), season[0])
         if has_sport and manufacturer and not product.manufacturer:
-            product = get_product(f"{manufacturer} {product.name}")
+            product = _parse_product(f"{manufacturer} {product.name}", season[0])
         is_known = compact_text(product.name) in PRODUCTS_BY_KEY
         if product.manufacturer and (has_sport or match["lead"]):
             yield ProductMention(product, 0.997 if is_known else 0.97, season)
@@ -130,12 +134,10 @@ def _parse_product(name: str, year: int) -> Product:
 def _find_trademarks(text: CardText, index: CatalogIndex) -> Iterator[ProductMention]:
     """Read a notice such as "Topps and Topps Chrome are registered trademarks"."""
     key = join_keys([line for line in text.back if line.role is not Role.VITALS])
-    notices = re.findall(r"(.{0,40}?)ar?e?(?:reg|rg|trad|tad)", key.replace("tops", "topps"))
-    for notice in notices:
-        name = re.split(r"(?<=topps|owman|rdeck)an[do]?|reserved", notice)[-1]
-        name = name.removesuffix("andthecardhologramcombination")
-        nearest = process.extractOne(name, PRODUCT_KEYS, scorer=fuzz.ratio, score_cutoff=82)
-        if nearest:
+    for match in TRADEMARK_PATTERN.finditer(key):
+        name = match[1] or match[2]
+        nearest = process.extractOne(name, PRODUCT_KEYS, scorer=fuzz.ratio, score_cutoff=80)
+        if nearest and len(name) >= MIN_FUZZY_KEY_LENGTH + 2:
             yield ProductMention(PRODUCTS_BY_KEY[nearest[0]], 0.96)
             return
     for line in text.back:

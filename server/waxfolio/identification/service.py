@@ -5,12 +5,12 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
-from waxfolio.catalog.index import CatalogIndex, get_catalog_index
+from waxfolio.catalog.index import CatalogIndex, KnownRelease, get_catalog_index
 from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.queries import get_player_cards, get_release_cards
 from waxfolio.identification.candidates import build_candidate
 from waxfolio.identification.evidence import Evidence, gather_evidence
-from waxfolio.identification.hypotheses import get_exact_probability, rank_hypotheses
+from waxfolio.identification.hypotheses import Hypothesis, rank_hypotheses, select_distinct
 from waxfolio.identification.schemas import (
     MIN_CONFIDENCE,
     Identification,
@@ -67,17 +67,18 @@ def identify_readings(
     text = sort_sides(readings)
     front = readings[text.front_index] = _add_material_window(readings[text.front_index])
     index = get_catalog_index(session)
-    evidence = gather_evidence(text, front, index)
+    evidence = gather_evidence(text, front, index, index.releases.get(release_id or ""))
     hypotheses = rank_hypotheses(evidence, _load_cards(session, evidence, index), index)
+    if hypotheses and (release := evidence.release):
+        hypotheses = _narrow_to_release(hypotheses, release)
     candidates = [
         build_candidate(
             session,
             evidence=evidence,
             hypothesis=hypothesis,
-            confidence=get_exact_probability(hypothesis),
             owner_key=owner_key,
         )
-        for hypothesis in hypotheses[:MAX_CANDIDATE_COUNT]
+        for hypothesis in select_distinct(hypotheses, MAX_CANDIDATE_COUNT)
     ]
     if not candidates:
         return ScanOutcome(_build_failure(readings), readings, text.front_index)
@@ -120,6 +121,14 @@ def _load_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> li
         session, release_ids=release_ids, number_keys=evidence.numbers.get_best_values(2)
     )
     return list(dict.fromkeys(cards))
+
+
+def _narrow_to_release(ranked: list[Hypothesis], release: KnownRelease) -> list[Hypothesis]:
+    """Keep the cards of `release`, unless the card's own text says that it is from another."""
+    within = [
+        item for item in ranked if (item.year, item.set_key) == (release.year, release.set_key)
+    ]
+    return within if ranked[0] in within else ranked
 
 
 def _build_failure(readings: Sequence[SideReading]) -> Identification:

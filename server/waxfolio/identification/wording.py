@@ -72,10 +72,11 @@ def find_memorabilia_kind(text: CardText, subset: str | None) -> MemorabiliaKind
     return MemorabiliaKind.PATCH if PATCH_PATTERN.search(key) else None
 
 
-def find_back_code(text: CardText) -> str | None:
-    """Return the digits of Topps's production code, which differs for an image variation."""
+def has_back_code(text: CardText, back_code: str | None) -> bool:
+    """Return whether Topps's production code ends as `back_code`, which may be its last digits."""
     match = BACK_CODE_PATTERN.search(join_keys(text.back))
-    return match[1] if match else None
+    digits = re.sub(r"\D", "", back_code or "")
+    return bool(match and digits and match[1].endswith(digits))
 
 
 def expand_label_words(lines: Sequence[Line]) -> str:

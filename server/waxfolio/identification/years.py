@@ -13,9 +13,7 @@ from waxfolio.schemas import Sport
 SEASON_SPORTS = frozenset({Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER})
 YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|2[0OoQa])[\dOoSsIlB]{2}(?![\d/])")
 DIGIT_REPAIRS = str.maketrans("OoQaSsIlB", "000055118")
-STATISTICS_ROW_PATTERN = re.compile(
-    r"(?:(19\d\d|20\d\d)|(\d\d)(?=-\d\d\b| [A-Za-z]{3}))(-\d\d)?(?: [A-Za-z].*)?"
-)
+STATISTICS_ROW_PATTERN = re.compile(r"(?:(19\d\d|20\d\d)|(\d\d))(-\d\d)?( ?[A-Za-z]{3}.*)?")
 # The probability that a card's year is one less than its copyright year: a season spans two
 # calendar years, and many football sets are printed after the season.
 PREVIOUS_YEAR_SHARES = {
@@ -25,6 +23,8 @@ PREVIOUS_YEAR_SHARES = {
     Sport.HOCKEY: 0.65,
     Sport.SOCCER: 0.55,
 }
+# Sets used to be printed earlier in their season.
+LATE_PRINTING_FIRST_YEAR = 2005
 
 
 def get_year_prior(year: int) -> float:
@@ -46,6 +46,8 @@ def find_year_clues(text: CardText, sport: Sport) -> Iterator[Clue[int]]:
     previous_share = PREVIOUS_YEAR_SHARES.get(sport, 0.08)
     if copyright_years:
         year = max(copyright_years, key=lambda year: (copyright_years.count(year), year))
+        if year < LATE_PRINTING_FIRST_YEAR:
+            previous_share /= 2
         yield {year: 0.9 * (1 - previous_share), year - 1: 0.9 * previous_share, year + 1: 0.02}
     if last_year := _find_last_statistics_year(text.back):
         # A retired player's table ends long before the card was made.
@@ -66,15 +68,18 @@ def _find_years(lines: Sequence[Line]) -> list[int]:
 
 
 def _find_last_statistics_year(lines: Sequence[Line]) -> int | None:
-    """Return the first year of the last season in the table's leftmost column."""
-    cells = [line for line in lines if line.is_table_cell]
-    if not cells:
-        return None
-    first_column_left = min(line.box.left for line in cells) + 0.05
+    """Return the first year of the last season in the table's first column."""
+    headers = [line for line in lines if line.words[0] in ("yr", "year", "season")]
     years = []
-    for line in cells:
+    for line in lines:
         match = STATISTICS_ROW_PATTERN.fullmatch(line.text)
-        if match and (line.box.left < first_column_left or match[3]):
+        if not match or line.role is not Role.DISPLAY:
+            continue
+        is_below_header = any(
+            abs(line.box.left - header.box.left) < 0.06 and line.center_y > header.center_y
+            for header in headers
+        )
+        if is_below_header or (line.is_table_cell and (match[3] or match[4])):
             year = int(match[1] or match[2])
             if year < 100:
                 year += 2000 if is_valid_year(2000 + year) else 1900
