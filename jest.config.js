@@ -10,6 +10,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   // Looking up a global in Jest's sandbox is slow, and the image tests call Math per pixel.
   sandboxInjectedGlobals: ['Math'],
+  // The first render of the whole app compiles React Native's lazily loaded modules.
+  testTimeout: 60_000,
   roots: ['src', 'tests', 'dev'],
   testMatch: ['**/*.test.ts?(x)'],
   transformIgnorePatterns: [

@@ -12,7 +12,7 @@ import {
   SERVER_ENVIRONMENT,
 } from './support/environment';
 
-const STARTUP_TIMEOUT_MS = 300_000;
+const STARTUP_TIMEOUT_MS = 180_000;
 const viteOptions = `--config dev/preview/vite.config.mts --outDir "${join(RUN_DIRECTORY, 'preview')}" --logLevel error`;
 
 // Without a system Chromium, Playwright uses the one from `npx playwright install chromium`.

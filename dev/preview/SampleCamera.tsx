@@ -65,7 +65,7 @@ export const SampleCamera = (props: CameraProps) => {
       <Image
         source={{ uri: SAMPLE_URLS[fileName] }}
         resizeMode="contain"
-        style={StyleSheet.absoluteFill}
+        style={styles.sample}
       />
       {isActive && <SamplePicker value={fileName} />}
     </View>
@@ -74,4 +74,6 @@ export const SampleCamera = (props: CameraProps) => {
 
 const styles = StyleSheet.create({
   camera: { overflow: 'hidden' },
+  // The Scan screen's frame is above the centre, clear of the controls.
+  sample: { width: '100%', height: '80%' },
 });

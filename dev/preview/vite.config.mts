@@ -50,4 +50,5 @@ export default defineConfig(({ command }) => ({
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: { rolldownOptions: { moduleTypes }, chunkSizeWarningLimit: 10_000 },
   server: { host: '127.0.0.1', port, strictPort: true },
+  preview: { port },
 }));

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import type { PermissionStatus } from '../../src/services/platform';
 import { createEmail, receiveSignInCode } from './mail';
-import { launchApp, showSample } from './phone';
+import { launchApp, setDeviceState, showSample } from './phone';
 
 export const tapButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
@@ -9,8 +10,12 @@ export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 
 /** Launches a new install and skips onboarding, which ends on the Scan tab. */
-export const startApp = async (page: Page) => {
+export const startApp = async (
+  page: Page,
+  cameraPermission: PermissionStatus = 'granted',
+) => {
   await launchApp(page);
+  await setDeviceState(page, { cameraPermission });
   await tapButton(page, 'Skip');
   await expect(page.getByRole('tab', { name: 'Scan' })).toBeVisible();
 };
