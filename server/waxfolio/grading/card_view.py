@@ -41,6 +41,19 @@ def create_card_view(card_image: Image) -> CardView:
     return CardView(image, find_glare(image))
 
 
+def measure_sharpness(view: CardView) -> float:
+    """Return the share of the print's strongest steps that is completed within one pixel."""
+    green = view.image[..., 1]
+    ratios = []
+    for lines in (green[::12].astype(np.int16), green.T[::12].astype(np.int16)):
+        near, far = (
+            np.percentile(np.abs(lines[:, step:] - lines[:, :-step]), 99.8) for step in (1, 8)
+        )
+        ratios.append(near / max(far, 1))
+    # A shaking hand blurs one direction only.
+    return float(min(ratios))
+
+
 def is_pale_on_pale(view: CardView) -> bool:
     """Wear on a white border shows only as background, so the background has to differ from it."""
     profiles = np.array([np.median(view.get_strip(side, 6)[:, ::8], axis=1) for side in SIDES])
@@ -52,4 +65,6 @@ def is_pale_on_pale(view: CardView) -> bool:
 
 def measure_color_distance(first: Image, second: Image) -> Image:
     """Return the largest difference among the BGR channels."""
-    return np.asarray(np.abs(first - second).max(axis=-1))
+    blue, green, red = np.moveaxis(np.abs(first - second), -1, 0)
+    # Several times faster than a reduction over an axis of length 3.
+    return np.asarray(np.maximum(np.maximum(blue, green), red))

@@ -2,6 +2,7 @@
 
 from typing import NamedTuple
 
+import cv2
 import numpy as np
 
 from waxfolio.grading.card_view import PIXELS_PER_MM, SIDES, CardView, measure_color_distance
@@ -13,10 +14,12 @@ MIN_BORDER_WIDTH = PIXELS_PER_MM // 2
 MAX_BORDER_WIDTH = 9 * PIXELS_PER_MM
 SEGMENT_COUNT = 24
 MIN_FRAME_CONTRAST = 12
+# The frame's step against the variation within the border, which a patterned border fails.
+MIN_FRAME_PROMINENCE = 2.5
 MAX_BORDER_COLOR_DISTANCE = 70
 # A miscut moves the frame but keeps the sum of opposite borders, which an even border has equal
 # in both directions. Unequal sums mean that the design is asymmetric.
-MAX_BORDER_SUM_RATIO = 1.2
+MAX_BORDER_SUM_RATIO = 1.15
 # PSA's limits for the wider border's share of the front.
 CENTERING_SCALE: Scale = ((55, 10), (60, 9), (65, 8), (70, 7), (80, 6), (85, 5), (90, 3), (100, 1))
 
@@ -29,7 +32,8 @@ class Border(NamedTuple):
 def grade_centering(view: CardView) -> Subgrade:
     shares = measure_border_shares(view)
     if shares is None:
-        reason = ConditionNoteCode.GLARE if view.glare.any() else ConditionNoteCode.BORDERLESS
+        has_glare = any(np.rot90(view.glare, turns)[:MAX_BORDER_WIDTH].any() for turns in range(4))
+        reason = ConditionNoteCode.GLARE if has_glare else ConditionNoteCode.BORDERLESS
         return create_unmeasured_subgrade(ConditionAspect.CENTERING, reason)
     left_share, top_share = (round(share) for share in shares)
     widest_share = max(left_share, 100 - left_share, top_share, 100 - top_share)
@@ -59,14 +63,19 @@ def measure_border_shares(view: CardView) -> tuple[float, float] | None:
 
 def _find_border(strip: Image) -> Border | None:
     """Find the first color step that runs along most of the side."""
-    segments = np.array_split(strip[:, MAX_BORDER_WIDTH:-MAX_BORDER_WIDTH], SEGMENT_COUNT, axis=1)
-    profiles = np.array([segment[:, ::2].mean(axis=1) for segment in segments])
+    middle = strip[:, MAX_BORDER_WIDTH:-MAX_BORDER_WIDTH]
+    averaged = cv2.resize(middle, (SEGMENT_COUNT, len(middle)), interpolation=cv2.INTER_AREA)
+    profiles = averaged.swapaxes(0, 1)
     # steps[:, row] is the change across the pixel row + 1.
     steps = measure_color_distance(profiles[:, 2:], profiles[:, :-2])
     # Logos and nameplates may cover a part of the frame.
     strengths = np.percentile(steps, 35, axis=0)
     for row in range(MIN_BORDER_WIDTH, len(strengths) - 2):
         if strengths[row] >= max(MIN_FRAME_CONTRAST, strengths[row - 2 : row + 3].max()):
+            pixels = middle[row // 2]
+            variation = measure_color_distance(pixels[10:], pixels[:-10])
+            if np.median(steps[:, row]) < MIN_FRAME_PROMINENCE * np.median(variation):
+                return None
             before, peak, after = steps[:, row - 1 : row + 2].mean(axis=0)
             vertex = (after - before) / max(2 * (2 * peak - before - after), 1e-6)
             color = np.median(profiles[:, row // 2], axis=0)

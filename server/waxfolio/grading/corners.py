@@ -23,6 +23,7 @@ from waxfolio.recognition.geometry import Image
 TIP_SIZE = 3 * PIXELS_PER_MM
 REFERENCE_END = 5 * PIXELS_PER_MM
 BAND_DEPTH = 12
+MAX_WEAR_DEPTH = 17
 MAX_REFERENCE_SPREAD = 14
 MIN_WEAR_CONTRAST = 36
 MIN_MEASURED_CORNER_COUNT = 3
@@ -75,9 +76,15 @@ def _measure_worn_area(patch: Image) -> float | None:
     distances = [
         measure_color_distance(tip, expected) for expected in (top_profile, left_profile, *colors)
     ]
-    rows, columns = np.indices(tip.shape[:2])
-    is_near_edge = np.minimum(rows, columns) < BAND_DEPTH
-    is_worn = (np.min(distances, axis=0) > MIN_WEAR_CONTRAST) & is_near_edge
-    # Wear starts at the tip; anything detached from it is print.
-    _, components = cv2.connectedComponents(is_worn.astype(np.uint8))
-    return float(np.sum(np.isin(components, components[:5, :5]) & is_worn)) / PIXELS_PER_MM**2
+    deviations = np.min(distances, axis=0)
+    # A stripe or a shade that runs on into the card is print.
+    if _select_from_tip(deviations > MIN_WEAR_CONTRAST / 2)[MAX_WEAR_DEPTH:, MAX_WEAR_DEPTH:].any():
+        return None
+    return float(_select_from_tip(deviations > MIN_WEAR_CONTRAST).sum()) / PIXELS_PER_MM**2
+
+
+def _select_from_tip(mask: Image) -> Image:
+    """Keep the parts of `mask` that touch the tip, or that cut it off from edge to edge."""
+    _, components = cv2.connectedComponents(mask.astype(np.uint8))
+    spanning = np.intersect1d(components[:3], components[:, :3])
+    return np.asarray(np.isin(components, np.append(components[:5, :5], spanning)) & mask)

@@ -17,12 +17,12 @@ from waxfolio.recognition.geometry import Image
 
 # Chips rarely reach a millimetre into the card, while print carries on inwards.
 OUTER_ROWS = slice(2, 5)
-INNER_ROWS = slice(10, 14)
+INNER_ROWS = slice(10, 13)
 BASELINE_LENGTH = 61
-MAX_PRINT_CONTRAST = 18
+MAX_PRINT_CONTRAST = 16
 MIN_CHIP_CONTRAST = 32
-MIN_PLAIN_SHARE = 0.5
-MIN_MEASURED_SIDE_COUNT = 3
+MIN_PLAIN_SHARE = 0.8
+MIN_MEASURED_SIDE_COUNT = 2
 MAX_GLARE_SHARE = 0.1
 # The chipped share of an edge's length.
 EDGE_SCALE: Scale = ((0.008, 10), (0.035, 9), (0.07, 8), (0.15, 6), (0.3, 3), (0.45, 1))
@@ -55,7 +55,7 @@ def _measure_chipped_share(strip: Image) -> float | None:
     """Return the chipped share of the plain stretches, or None if too few are plain."""
     is_print = _measure_local_contrast(strip[INNER_ROWS]) > MAX_PRINT_CONTRAST
     # Print that meets the edge at an angle is offset between the two bands.
-    is_plain = cv2.dilate(is_print.astype(np.uint8), np.ones((21, 1), np.uint8)).ravel() == 0
+    is_plain = cv2.dilate(is_print.astype(np.uint8), np.ones((31, 1), np.uint8)).ravel() == 0
     if is_plain.mean() < MIN_PLAIN_SHARE:
         return None
     is_chipped = _measure_local_contrast(strip[OUTER_ROWS]) > MIN_CHIP_CONTRAST

@@ -1,4 +1,4 @@
-from waxfolio.grading.card_view import create_card_view
+from waxfolio.grading.card_view import create_card_view, measure_sharpness
 from waxfolio.grading.centering import grade_centering
 from waxfolio.grading.corners import grade_corners
 from waxfolio.grading.edges import grade_edges
@@ -10,6 +10,8 @@ from waxfolio.recognition.geometry import Image
 
 # About 7 pixels for each millimetre; a chip or a scratch is a third of a millimetre wide.
 MIN_SHORT_SIDE = 450
+# Blur of about a fifth of a millimetre hides them as well.
+MIN_SHARPNESS = 0.22
 # An outline with other proportions is a holder, a printed frame or a steeply tilted card.
 MIN_ASPECT_RATIO = 0.66
 MAX_ASPECT_RATIO = 0.77
@@ -26,6 +28,8 @@ def estimate_condition(card_image: Image | None) -> ConditionEstimate:
         return _create_unmeasured_estimate(ConditionNoteCode.OUTLINE_NOT_FOUND)
 
     view = create_card_view(card_image)
+    if measure_sharpness(view) < MIN_SHARPNESS:
+        return _create_unmeasured_estimate(ConditionNoteCode.LOW_RESOLUTION)
     return combine_subgrades(
         [grade_centering(view), grade_corners(view), grade_edges(view), grade_surface(view)]
     )

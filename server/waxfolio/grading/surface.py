@@ -18,11 +18,14 @@ MAX_GLARE_SHARE = 0.01
 MAX_PLAIN_CONTRAST = 22
 # A pale line does not show on print that is lighter than this.
 MAX_PLAIN_LEVEL = 215
-MIN_PLAIN_SHARE = 0.2
-MIN_MARK_CONTRAST = 24
+MIN_PLAIN_SHARE = 0.25
+MIN_MARK_CONTRAST = 20
 MIN_MARK_LENGTH = 3 * PIXELS_PER_MM
-MAX_MARK_WIDTH = 6
-MIN_TILT_DEGREES = 2
+# Lines parallel to an edge are rules and frames. This is the sine of about 3 degrees.
+MIN_TILT = 0.05
+# Printed stripes share a direction and scratches do not, so one direction counts only so far.
+DIRECTION_COUNT = 9
+MAX_LENGTH_PER_DIRECTION = 35 * PIXELS_PER_MM
 # Millimetres of marks for each square centimetre of plain print.
 SURFACE_SCALE: Scale = ((0.2, 10), (1, 9), (2, 8), (4, 6), (8, 3), (12, 1))
 
@@ -49,19 +52,24 @@ def grade_surface(view: CardView) -> Subgrade:
 
 def _measure_mark_length(is_line: Image, is_plain: Image) -> float:
     """Sum the straight lines that are not part of the design."""
-    lines = is_line.astype(np.uint8)
     # Printed line work is usually symmetric about the card's vertical axis.
-    is_mirrored = cv2.dilate(cv2.flip(lines, 1), np.ones((9, 31), np.uint8)) > 0
+    mirrored = cv2.dilate(cv2.flip(is_line.astype(np.uint8), 1), np.ones((5, 21), np.uint8))
     marks = (is_line & is_plain).astype(np.uint8)
-    contours, _ = cv2.findContours(marks, cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
-    total_length = 0.0
-    for contour in contours:
-        if len(contour) < MIN_MARK_LENGTH:
-            continue
-        _, sides, angle = cv2.minAreaRect(contour)
-        is_thin = max(sides) >= MIN_MARK_LENGTH and min(sides) <= MAX_MARK_WIDTH
-        is_tilted = abs((angle + 45) % 90 - 45) >= MIN_TILT_DEGREES
-        columns, rows = contour[:, 0].T
-        if is_thin and is_tilted and is_mirrored[rows, columns].mean() < 0.8:
-            total_length += max(sides)
-    return total_length
+    segments = cv2.HoughLinesP(
+        marks, 1, np.pi / 90, MIN_MARK_LENGTH, minLineLength=MIN_MARK_LENGTH, maxLineGap=2
+    )
+    if segments is None:
+        return 0
+    starts, ends = segments.reshape(-1, 2, 2).swapaxes(0, 1)
+    widths, heights = np.abs(ends - starts).T
+    lengths = np.hypot(widths, heights)
+    is_tilted = np.minimum(widths, heights) > MIN_TILT * lengths
+    points = np.linspace(starts, ends, 10).round().astype(int)
+    is_symmetric = mirrored[points[..., 1], points[..., 0]].mean(axis=0) >= 0.8
+    length_by_direction, _ = np.histogram(
+        np.arctan2(heights, widths),
+        bins=DIRECTION_COUNT,
+        range=(0, np.pi / 2),
+        weights=lengths * (is_tilted & ~is_symmetric),
+    )
+    return float(np.minimum(length_by_direction, MAX_LENGTH_PER_DIRECTION).sum())

@@ -18,6 +18,8 @@ RIM_SAMPLE_COUNT = 48
 RIM_OFFSETS = np.arange(-4, 9)
 LAB_WEIGHTS = np.array([1, 2, 2], np.float32)
 SECOND_COLOR_DISTANCE = 45
+# In gray levels. Without it, sensor noise on flat print would pass for a weave.
+NOISE_FLOOR = 0.6
 
 Features = dict[str, float]
 
@@ -118,9 +120,10 @@ def _measure_texture(region: Region, gray: Image) -> Features:
     fine, medium, coarse = (cv2.GaussianBlur(patch, (0, 0), sigma) for sigma in (1, 2.5, 6))
     weave = np.abs(fine - medium)
     weave_energy = np.median(weave) + 0.05
+    shading_energy = np.median(np.abs(medium - coarse)) + NOISE_FLOOR
     cell_energies = cv2.resize(weave, (4, 4), interpolation=cv2.INTER_AREA) + 0.1
     return {
         "weave": log(weave_energy),
-        "weave_to_shading": log(weave_energy / (np.median(np.abs(medium - coarse)) + 0.05)),
+        "weave_to_shading": log(weave_energy / shading_energy),
         "weave_unevenness": log(0.05 + np.log(cell_energies).std()),
     }

@@ -55,7 +55,12 @@ def propose_regions(smoothed_lab: Image) -> list[Region]:
                     regions.append(region)
     regions = _remove_duplicates(regions)[: 2 * MAX_REGION_COUNT]
     joined = [_join_panels(region, regions) for region in regions]
-    windows = [region for region in regions + joined if region.elongation <= MAX_WINDOW_ELONGATION]
+    windows = [
+        region
+        for region in regions + joined
+        if region.elongation <= MAX_WINDOW_ELONGATION
+        and region.area < MAX_AREA_SHARE * gradient.size
+    ]
     return _remove_duplicates(windows)[:MAX_REGION_COUNT]
 
 
