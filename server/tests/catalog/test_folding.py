@@ -90,6 +90,26 @@ def test_variation_of_another_player_is_a_short_printed_card(session):
     }
 
 
+def test_lettered_number_is_a_variation_of_the_plain_number(session):
+    [card] = import_rows(session, "Base,307,Joe Burrow,,", "Base,307b,Joe Burrow,,")
+
+    assert (card.card_number, get_parallel_names(session, card)) == ("307", ["Variation"])
+
+
+def test_variations_in_their_own_file_do_not_flag_the_base_card(session):
+    import_rows(session, "Base,27,Mike Trout,,")
+
+    [card] = import_rows(session, "Base Variation SP,27,Mike Trout,,")
+
+    assert (card.short_print, get_parallel_names(session, card)) == (False, ["Variation SP"])
+
+
+def test_codes_after_a_name_are_not_part_of_it(session):
+    [card] = import_rows(session, "Base,1,Robert Griffin III RC / Earl Weaver MG,,")
+
+    assert card.player == "Robert Griffin III / Earl Weaver"
+
+
 def test_adjacent_rows_with_one_number_are_one_card(session):
     [card] = import_rows(session, "Base,177,Jerry Koosman,Mets,", "Base,177,Nolan Ryan,Mets,")
 

@@ -15,6 +15,7 @@ from waxfolio.catalog.vocabulary.products import get_product, get_set_key
         ("Luka Dončić", "LUKA DONCIC"),
         ("Martin Ødegaard", "Martin Odegaard"),
         ("Ken Griffey, Jr.", "Ken Griffey"),
+        ("Phil Foden, Jack Grealish", "Phil Foden & Jack Grealish"),
         ("C.J. Stroud", "CJ Stroud"),
         ("Nolan Ryan / Jerry Koosman", "Jerry Koosman/Nolan Ryan"),
     ],

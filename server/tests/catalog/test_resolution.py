@@ -102,6 +102,15 @@ def test_corrected_team_is_kept_only_for_its_owner(client, create_client):
     assert create_client().get(path).json()["team"] == "Dallas Mavericks"
 
 
+def test_flag_is_cleared_only_in_a_form_that_the_card_filled(client):
+    card = resolve_card(client, rookie=False)
+
+    params = {"editedCardId": card["id"]}
+    edited = client.post("/cards/resolve", params=params, json=card | {"rookie": False}).json()
+
+    assert (card["rookie"], edited["rookie"], edited["id"]) == (True, False, card["id"])
+
+
 def test_parallels_start_with_the_base_card(client):
     card = resolve_card(client, parallel="Blue")
 

@@ -18,6 +18,9 @@ from waxfolio.catalog.vocabulary.teams import TEAMS_BY_KEY
 from waxfolio.catalog.vocabulary.wording import is_hobby_term
 from waxfolio.schemas import Sport
 
+MAX_NAME_WORD_COUNT = 5
+TITLE_TERMS = frozenset({"checklist", "team", "logo", "leader", "rookie", "card", "game", "vs"})
+
 
 class KnownRelease(NamedTuple):
     id: str
@@ -57,9 +60,10 @@ class CatalogIndex:
 def is_person_name(key: str, name: str) -> bool:
     """Return False for the teams, checklists and titles that checklists list as players."""
     terms = split_terms(name)
-    if len(key) < 4 or key in TEAMS_BY_KEY or key in PRODUCTS_BY_KEY:
+    if len(key) < 4 or key in TEAMS_BY_KEY or key in PRODUCTS_BY_KEY or ":" in name:
         return False
-    return not all(map(is_hobby_term, terms)) and not any(map(str.isdigit, terms))
+    is_title = len(terms) > MAX_NAME_WORD_COUNT or not TITLE_TERMS.isdisjoint(terms)
+    return not is_title and not all(map(is_hobby_term, terms)) and key.isalpha()
 
 
 def load_players(session: Session) -> Iterator[KnownPlayer]:

@@ -47,8 +47,12 @@ def get_player_key(name: str) -> str:
 
 
 def split_players(players: str) -> list[str]:
-    names = (name.strip() for name in re.split(r"[/|;]", players))
-    return [name for name in names if get_player_key(name)]
+    names = []
+    for part in re.split(r"[/|;]", players):
+        pieces = re.split(r",|&| and ", part)
+        # A comma also precedes "Jr.", so it separates only what looks like full names.
+        names += pieces if all(len(piece.split()) > 1 for piece in pieces) else [part]
+    return [name.strip() for name in names if get_player_key(name)]
 
 
 @lru_cache(maxsize=65536)

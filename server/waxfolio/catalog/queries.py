@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Select, Text, any_, func, literal, select
+from sqlalchemy import ColumnElement, Integer, Select, Text, any_, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import QueryableAttribute, Session
 
@@ -92,7 +92,7 @@ def get_release_cards(
 def get_cards_by_player_and_release(
     session: Session, *, keys: Collection[tuple[str, int, str]]
 ) -> dict[tuple[str, int, str], list[ListedCard]]:
-    """Return the cards of each (player key, year, release id) in `keys`, in one query."""
+    """Return the cards of each (player key, year, release id) in `keys`."""
     cards_by_key: dict[tuple[str, int, str], list[ListedCard]] = defaultdict(list)
     if not keys:
         return cards_by_key
@@ -106,20 +106,15 @@ def get_cards_by_player_and_release(
         .table_valued("player_key", "year", "release_id")
         .render_derived()
     )
-    statement = (
-        select_cards()
-        .add_columns(CardPlayer.player_key)
-        .join(CardPlayer, CardPlayer.card_id == Card.id)
-        .join(
-            requested,
-            (CardPlayer.player_key == requested.c.player_key)
-            & (CardPlayer.year == requested.c.year)
-            & (CardPlayer.release_id == requested.c.release_id),
-        )
+    key_columns = CardPlayer.player_key, CardPlayer.year, CardPlayer.release_id
+    statement = select(CardPlayer.card_id, *key_columns).join(
+        requested, tuple_(*key_columns) == tuple_(*requested.c)
     )
-    for *values, player_key in session.connection().execute(statement).all():
-        card = ListedCard._make(values)
-        cards_by_key[player_key, card.year, card.release_id].append(card)
+    rows = session.connection().execute(statement).all()
+    # In one joined query PostgreSQL expects a single row, and scans all releases for each card.
+    cards = get_cards(session, card_ids={row.card_id for row in rows})
+    for card_id, player_key, year, release_id in rows:
+        cards_by_key[player_key, year, release_id].append(cards[card_id])
     return cards_by_key
 
 

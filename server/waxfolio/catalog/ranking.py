@@ -127,7 +127,7 @@ def get_lookup_keys(index: CatalogIndex, parsed: ParsedCard) -> list[tuple[str, 
 
 
 def match_cards(session: Session, *, parsed_cards: Sequence[ParsedCard]) -> list[CardMatch]:
-    """Match each card in one query. A card without a player, year or product has no candidates."""
+    """Match all cards in bulk. A card without a player, year or product has no candidates."""
     index = get_catalog_index(session)
     keys_by_card = [get_lookup_keys(index, parsed) for parsed in parsed_cards]
     all_keys = {key for keys in keys_by_card for key in keys}

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog import queries
-from waxfolio.catalog.identity import get_card_ref_id, get_unlisted_card_ref_id
+from waxfolio.catalog.identity import get_card_ref_id, get_unlisted_card_ref_id, split_card_ref_id
 from waxfolio.catalog.listed_card import ListedCard, ListedParallel, build_card_ref
 from waxfolio.catalog.normalization import (
     PLAYER_SEPARATOR,
@@ -15,7 +15,7 @@ from waxfolio.catalog.normalization import (
     split_players,
 )
 from waxfolio.catalog.parsed_card import ParsedCard
-from waxfolio.catalog.ranking import match_cards, match_parallel
+from waxfolio.catalog.ranking import CardMatch, match_cards, match_parallel
 from waxfolio.catalog.schemas import CardDetails, CardRef
 from waxfolio.catalog.vocabulary.products import get_product
 
@@ -83,13 +83,18 @@ def build_listed_card_ref(
     return card_ref
 
 
+def choose_listed_card(details: CardDetails, match: CardMatch) -> ListedCard | None:
+    if match.card is None:
+        card_id, _ = split_card_ref_id(get_unlisted_card_ref_id(details))
+        return next((card for card, _ in match.candidates if card.id == card_id), None)
+    is_unnamed_insert = details.insert and not details.subset and not details.card_number
+    return None if is_unnamed_insert and match.card.is_base else match.card
+
+
 def preview_card_details(session: Session, *, details_list: Sequence[CardDetails]) -> list[CardRef]:
     """Return the listed card that each item describes, or else an unlisted one."""
     matches = match_cards(session, parsed_cards=[parse_details(item) for item in details_list])
-    cards = [
-        None if match.card and match.card.is_base and is_unnamed_insert(details) else match.card
-        for details, match in zip(details_list, matches, strict=True)
-    ]
+    cards = [choose_listed_card(*pair) for pair in zip(details_list, matches, strict=True)]
     card_ids = {
         card.id
         for details, card in zip(details_list, cards, strict=True)
@@ -102,7 +107,3 @@ def preview_card_details(session: Session, *, details_list: Sequence[CardDetails
         else build_unlisted_card_ref(details)
         for details, card in zip(details_list, cards, strict=True)
     ]
-
-
-def is_unnamed_insert(details: CardDetails) -> bool:
-    return details.insert and not details.subset and not details.card_number

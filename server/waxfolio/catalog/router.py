@@ -46,8 +46,17 @@ def search_cards(
 
 
 @router.post("/cards/resolve")
-def resolve_card(session: DatabaseSession, viewer: CurrentViewer, details: CardDetails) -> CardRef:
-    return service.correct_card_details(session, details=details, owner_key=viewer.owner_key)
+def resolve_card(
+    session: DatabaseSession,
+    viewer: CurrentViewer,
+    details: CardDetails,
+    edited_card_ref_id: Annotated[
+        SafeText | None, Query(alias="editedCardId", description="The card that filled the form.")
+    ] = None,
+) -> CardRef:
+    return service.correct_card_details(
+        session, details=details, owner_key=viewer.owner_key, edited_card_ref_id=edited_card_ref_id
+    )
 
 
 @router.get("/cards/{card_ref_id}")

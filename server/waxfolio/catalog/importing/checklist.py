@@ -13,7 +13,11 @@ from waxfolio.tabular.reader import RowError
 
 # Keys are indexed, and PostgreSQL limits the size of an index entry.
 MAX_TEXT_LENGTH = 1000
-NAME_CODES = re.compile(r"(?<=[a-z.)])(,?\s+(RC|SS?P|UER|ERR|COR|VAR|MGR?|CL|TC|LL|AS|CC|DP|FS))+$")
+# Checklists put codes and notes after a name ("Earl Weaver MG"), or the card number before it.
+NAME_CODES = re.compile(
+    r"(?:(?<=[a-z.)])|(?<=II)),?\s+(?!(?:I+|IV|[JS]R|FC|CF|SC|USA)\b)[A-Z]{2,4}\b(,[^/]*|(?=\s*/)|$)"
+)
+NUMBER_PREFIX = re.compile(r"^[A-Z0-9]{2,}-[A-Z0-9]{2,}\s+(?=[A-Z].*[a-z])")
 
 # A card's number key and player keys.
 Identity = tuple[str, tuple[str, ...]]
@@ -70,10 +74,10 @@ def build_flags(codes: tuple[str, ...], print_run: int | None) -> Flags:
 @lru_cache(maxsize=65536)
 def clean_player(text: str) -> str:
     """Return the names in a checklist's player field, without its title, notes and codes."""
-    names = NAME_CODES.sub("", text)
+    names = NAME_CODES.sub("", NUMBER_PREFIX.sub("", text))
     listed = re.search(r"\(([^()]+/[^()]+)\)", names)
     names = listed[1] if listed else re.sub(r"(?<=.)\s*\([^()]*\)", "", names)
-    names = " ".join(re.sub(r",\s*(?=[JS]r\b)", " ", names).split())
+    names = " ".join(re.sub(r"(,\s*|(?<=[a-z]))(?=[JS]r\b)", " ", names).split())
     if not get_player_keys(names):
         raise RowError(f"player {text!r} has no letter or digit")
     return names
@@ -84,4 +88,6 @@ def build_entry(
 ) -> Entry:
     if max(len(player), len(card_number)) > MAX_TEXT_LENGTH:
         raise RowError(f"player or card number is longer than {MAX_TEXT_LENGTH} characters")
-    return Entry(card_number, clean_player(player), team, flags, parallel, back_code)
+    return Entry(
+        card_number, clean_player(player), " ".join(team.split()), flags, parallel, back_code
+    )

@@ -6,7 +6,7 @@ from functools import lru_cache
 from pathlib import Path
 
 from waxfolio.catalog.importing.checklist import Checklist, Flags, build_entry, build_flags
-from waxfolio.catalog.normalization import parse_season
+from waxfolio.catalog.normalization import compact_text, parse_season
 from waxfolio.catalog.schemas import MIN_YEAR, is_valid_year
 from waxfolio.catalog.vocabulary.products import get_set_key
 from waxfolio.catalog.vocabulary.wording import find_sport
@@ -26,6 +26,11 @@ def parse_flags(text: str) -> Flags:
     return build_flags(codes, int(print_run[1].replace(",", "")) if print_run else None)
 
 
+@lru_cache(maxsize=4096)
+def get_release_key(*cells: str) -> tuple[str, ...]:
+    return tuple(map(compact_text, cells))
+
+
 def start_checklist(sport: str, year: str, product: str) -> Checklist:
     season = parse_season(year)
     if season is None or not is_valid_year(season[0]):
@@ -41,12 +46,12 @@ def start_checklist(sport: str, year: str, product: str) -> Checklist:
 
 
 def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
-    checklists: dict[tuple[str, str, str], Checklist] = {}
+    checklists: dict[tuple[str, ...], Checklist] = {}
     buffered_row_count = 0
     with open_csv(path) as file:
         for row in read_table(file, required_columns=REQUIRED_COLUMNS).rows:
             get = row.get
-            release = get("sport"), get("year"), get("product")
+            release = get_release_key(get("sport"), get("year"), get("product"))
             if release not in checklists and buffered_row_count > MAX_BUFFERED_ROW_COUNT:
                 yield from checklists.values()
                 checklists, buffered_row_count = {}, 0
@@ -55,7 +60,7 @@ def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
                 card = get("card_number"), get("player"), get("team"), parse_flags(get("flags"))
                 entry = build_entry(*card, get("parallel"), get("back_code"))
                 if release not in checklists:
-                    checklists[release] = start_checklist(*release)
+                    checklists[release] = start_checklist(get("sport"), get("year"), get("product"))
             except RowError as error:
                 report.reject_row(path, row.line_number, error)
                 continue

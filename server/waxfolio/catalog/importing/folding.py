@@ -89,12 +89,12 @@ class SubsetFolder:
             if wording.is_base_section(name) and not is_variation:
                 return Placement(listing, self.base, section=name)
             return Placement(listing, self.base, remove_section_name(listing.words))
+        if listing.has_base_prefix and (
+            wording.is_variation_name(name) or (is_variation and has_base_numbers)
+        ):
+            return Placement(listing, self.base, name)
         if has_base_numbers:
-            return (
-                Placement(listing, self.base, name)
-                if is_variation and listing.has_base_prefix
-                else None
-            )
+            return None
         if not listing.stem_length and not self.base.identities:
             return Placement(listing, self.base, name)
         is_section = listing.has_base_prefix or wording.is_base_section(name)

@@ -9,7 +9,11 @@ from waxfolio.catalog.importing.checklist import Entry, Identity
 from waxfolio.catalog.normalization import PLAYER_SEPARATOR, get_number_key, split_terms
 from waxfolio.catalog.vocabulary import wording
 
-BASE_PREFIX = re.compile(r"^base(\s+(set|cards?))?(\s+checklist)?\b[\s:-]*", re.IGNORECASE)
+BASE_PREFIX = re.compile(
+    r"^((base( set| cards?)?( checklist)?|series \d|(low|high|update) series)\b[ :*-]*)+",
+    re.IGNORECASE,
+)
+LETTERED_NUMBER = re.compile(r"(\d+)([a-d]?)")
 MAX_PLAYERS_PER_CARD = 12
 MIN_OVERLAP = 0.5
 MIN_SIBLING_COUNT = 3
@@ -42,6 +46,23 @@ def move_parallel_to_end(words: list[str]) -> list[str]:
     return words
 
 
+def fold_lettered_numbers(entries: list[Entry]) -> list[Entry]:
+    """Turn a player's 307b into a variation of their 307 or 307a; cards print no letter."""
+    if not any(entry.card_number.endswith("b") for entry in entries):
+        return entries
+    matches = [LETTERED_NUMBER.fullmatch(entry.card_number) for entry in entries]
+    pairs = list(zip(matches, entries, strict=True))
+    counts = Counter((match[1], entry.player) for match, entry in pairs if match)
+    folded = []
+    for match, entry in pairs:
+        if match and match[2] and counts[match[1], entry.player] > 1:
+            flags = entry.flags._replace(variation=entry.flags.variation or match[2] != "a")
+            folded.append(entry._replace(card_number=match[1], flags=flags))
+        else:
+            folded.append(entry)
+    return folded
+
+
 def merge_shared_numbers(entries: list[Entry]) -> list[Entry]:
     """Merge the adjacent rows that list the several players of one card."""
     counts = Counter(entry.card_number for entry in entries)
@@ -66,7 +87,7 @@ def merge_shared_numbers(entries: list[Entry]) -> list[Entry]:
 class Listing:
     def __init__(self, name: str, entries: list[Entry]) -> None:
         self.name = " ".join(name.split())
-        self.entries = merge_shared_numbers(entries)
+        self.entries = merge_shared_numbers(fold_lettered_numbers(entries))
         self.identities = {entry.identity for entry in self.entries}
         self.number_keys = {number_key for number_key, _ in self.identities}
         self.has_base_prefix = not self.name or bool(BASE_PREFIX.match(self.name))

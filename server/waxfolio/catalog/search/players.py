@@ -14,6 +14,7 @@ from waxfolio.catalog.normalization import split_terms
 from waxfolio.catalog.players import KnownPlayer, PlayerIndex
 from waxfolio.catalog.search.query import SearchQuery, get_edit_limit, match_words
 from waxfolio.catalog.vocabulary.phrases import remove_matches
+from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY
 from waxfolio.catalog.vocabulary.teams import find_teams
 from waxfolio.catalog.vocabulary.wording import is_hobby_term
 from waxfolio.schemas import Sport
@@ -24,6 +25,7 @@ MAX_SCORE_GAP = 0.75
 # A word that also names a product, team or finish ("Bowman", "Green") is weak evidence of a name.
 WEAK_WORD_WEIGHT = 0.4
 FULL_NAME_BONUS = 0.5
+LAST_NAME_BONUS = 0.15
 POPULARITY_WEIGHT = 0.05
 
 
@@ -61,6 +63,7 @@ def score_player(player: KnownPlayer, query: SearchQuery, name_words: set[str]) 
         for word, similarity in similarities.items()
     )
     score += FULL_NAME_BONUS * is_full_name + POPULARITY_WEIGHT * math.log(player.card_count)
+    score += LAST_NAME_BONUS * (player.words[-1] in query.words)
     other_words = list(query.words)
     for word in similarities:
         other_words.remove(word)
@@ -74,7 +77,9 @@ def find_players(index: CatalogIndex, query: SearchQuery, sport: Sport | None) -
     for match in index.players.find(text):
         # This finds a name whatever its spaces ("de la cruz", "delacruz").
         if match.is_whole_words and " " in match.value.name:
-            score = len(match.value.words) + FULL_NAME_BONUS - 0.3 * match.edit_count
+            score = (
+                len(match.value.words) + FULL_NAME_BONUS + LAST_NAME_BONUS - 0.3 * match.edit_count
+            )
             score += POPULARITY_WEIGHT * math.log(match.value.card_count)
             hits.append(PlayerHit(match.value, score, tuple(remove_matches(text, [match]).split())))
     if (
@@ -93,10 +98,11 @@ def find_candidates(
     players: PlayerIndex, query: SearchQuery, name_words: set[str], sport: Sport | None
 ) -> list[KnownPlayer]:
     """Return the players with cards in the queried year and sport that match the most words."""
-    # A lone word such as "Bowman" or "Green" may be a last name.
-    typed_words = name_words or (set(query.words) if len(query.words) == 1 else set())
+    if not name_words and len(query.words) == 1 and query.words[0] not in PRODUCTS_BY_KEY:
+        # A lone word such as "Green" may be a last name.
+        return players.find_by_last_name(query.words[0])[:MAX_SCORED_COUNT]
     word_counts: Counter[str] = Counter()
-    for typed in typed_words:
+    for typed in name_words:
         similar_words = find_similar_words(players, typed)
         word_counts.update({p.key for word in similar_words for p in players.players_by_word[word]})
         word_counts.update(player.key for player in players.players_by_word.get(typed, ()))
