@@ -25,6 +25,9 @@ class Estimate(Generic[Value]):
         """Return the factor by which the clues change the prior probability of `value`."""
         return self.probabilities.get(value, 0) / self.get_prior(value) + self.unknown_probability
 
+    def add_clue(self, clue: Clue[Value]) -> "Estimate[Value]":
+        return combine_clues([self.probabilities, clue], self.get_prior)
+
     def get_best_values(self, count: int) -> list[Value]:
         return list(self.probabilities)[:count]
 

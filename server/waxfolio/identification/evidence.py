@@ -1,11 +1,13 @@
 """Everything that the photos say about a card, before any catalog card is considered."""
 
+from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from waxfolio.catalog.index import CatalogIndex, KnownRelease
 from waxfolio.catalog.normalization import format_season, get_number_key
-from waxfolio.catalog.vocabulary.products import Product, get_set_key
+from waxfolio.catalog.vocabulary.products import Product, get_product, get_set_key
+from waxfolio.designs.service import DesignMatch
 from waxfolio.identification.card_numbers import (
     find_back_number_clues,
     find_front_number_clues,
@@ -52,6 +54,7 @@ class Evidence:
     serial: Serial | None
     material_window: MaterialWindow | None
     border_colors: list[BorderColor]
+    design_matches: Sequence[DesignMatch] = ()
 
     def get_season(self, year: int) -> str:
         default = format_season(year) if self.sport in SEASON_SPORTS else str(year)
@@ -98,6 +101,28 @@ def gather_evidence(
         serial=read_serial(text.lines, text.label_lines),
         material_window=front.material_window,
         border_colors=front.border_colors,
+    )
+
+
+def add_design_clues(evidence: Evidence, matches: Sequence[DesignMatch]) -> Evidence:
+    """Return `evidence` with the year and set of the known front designs that match."""
+    strongest: dict[tuple[int, str], DesignMatch] = {}
+    for match in matches:
+        strongest.setdefault((match.design.year, get_set_key(match.design.set_name)), match)
+    # The matches compete, so together they are one clue.
+    odds = {key: match.strength / (1 - match.strength) for key, match in strongest.items()}
+    year_clue: dict[int, float] = defaultdict(float)
+    set_clue: dict[str, float] = defaultdict(float)
+    for (year, set_key), release_odds in odds.items():
+        year_clue[year] += release_odds / (1 + sum(odds.values()))
+        set_clue[set_key] += release_odds / (1 + sum(odds.values()))
+    products = {key: get_product(match.design.set_name) for (_, key), match in strongest.items()}
+    return replace(
+        evidence,
+        years=evidence.years.add_clue(year_clue),
+        sets=evidence.sets.add_clue(set_clue),
+        products=products | evidence.products,
+        design_matches=list(matches),
     )
 
 

@@ -6,7 +6,7 @@ from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
 
 from waxfolio.catalog.listed_card import ListedCard
-from waxfolio.catalog.normalization import compact_text, split_terms
+from waxfolio.catalog.normalization import compact_text, get_subset_key, split_terms
 from waxfolio.identification.evidence import SET_PRIOR, Evidence
 from waxfolio.identification.lines import join_keys
 from waxfolio.identification.schemas import CardFlag
@@ -47,6 +47,7 @@ class CardLikelihood:
             * self.weigh_subset(card.subset, card.set_key)
             * self.weigh_team(card.team)
             * self._weigh_flags(card)
+            * self._weigh_design(card)
             * (RELEASE_BASE_FACTOR if evidence.release and card.is_base else 1)
             * (1 if card.sport in (evidence.sport, "other") else 0.02)
         )
@@ -96,6 +97,14 @@ class CardLikelihood:
         ):
             return 2.0 * len(name)
         return 0.3 if self.evidence.text.back else 0.5
+
+    def _weigh_design(self, card: ListedCard) -> float:
+        """The year and set of a matched design are clues already; this adds its subset."""
+        subset_key = get_subset_key(card.subset)
+        for match in self.evidence.design_matches:
+            if (match.design.year, get_subset_key(match.design.subset)) == (card.year, subset_key):
+                return 1 + 5 * match.strength
+        return 1.0
 
     def _weigh_team(self, team: str) -> float:
         if not team or not self.evidence.team:

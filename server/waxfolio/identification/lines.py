@@ -2,8 +2,9 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
+from itertools import permutations
 
 from waxfolio.catalog.normalization import split_words
 from waxfolio.recognition.reading import Box, TextLine
@@ -77,6 +78,9 @@ def classify_lines(text_lines: Sequence[TextLine]) -> list[Line]:
                     confidence=line.confidence,
                 )
             )
+    for index, line in enumerate(lines):
+        if line.role is Role.DISPLAY and any(_is_next_line(line, other) for other in lines[:index]):
+            lines[index] = replace(line, role=Role.PROSE)
     return lines
 
 
@@ -87,9 +91,28 @@ def measure_gap(first: Line, second: Line) -> float:
     return max(gap_x, gap_y) / max(first.height, second.height, 0.001)
 
 
+def list_neighbors(lines: Sequence[Line]) -> list[tuple[Line, Line]]:
+    """Return, in both orders, the pairs of short lines that may be one name on two lines."""
+    short_lines = [line for line in lines if len(line.words) <= 3 and len(line.key) > 1]
+    return [pair for pair in permutations(short_lines, 2) if measure_gap(*pair) < 1.2]
+
+
 def join_keys(lines: Sequence[Line]) -> str:
     """Return the text of `lines` as one key, to find a phrase that wraps."""
     return "".join(line.key for line in lines)
+
+
+def _is_next_line(line: Line, previous: Line) -> bool:
+    """Return whether `line` continues the paragraph of `previous`, in the same type."""
+    return (
+        previous.role is Role.PROSE
+        and len(line.words) > 1
+        and not line.is_table_cell
+        and line.text.isupper() == previous.text.isupper()
+        and 0.8 < line.height / max(previous.height, 0.001) < 1.25
+        and previous.box.left < line.center_x < previous.box.right
+        and measure_gap(line, previous) < 0.4
+    )
 
 
 def _get_role(text: str, words: Sequence[str]) -> Role:

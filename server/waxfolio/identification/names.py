@@ -57,6 +57,18 @@ def parse_name(phrase: str, index: CatalogIndex) -> str | None:
     return None
 
 
+def is_place_or_title(name: str) -> bool:
+    """Checklists also list teams, cities and titles in the player column."""
+    terms = split_terms(name)
+    is_team = any(match.end - match.start > 9 for match in find_teams(name))
+    return (
+        is_team
+        or compact_text(name) in CITY_KEYS
+        or terms[0] == "the"
+        or NON_NAME_TERMS.issuperset(terms)
+    )
+
+
 def is_full_name(name: str) -> bool:
     return sum(word not in NAME_SUFFIXES for word in split_words(name)) >= 2
 

@@ -9,8 +9,14 @@ from rapidfuzz import fuzz
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import NAME_SUFFIXES, compact_text, get_player_key, split_words
 from waxfolio.catalog.players import KnownPlayer
-from waxfolio.identification.lines import Line, Role, join_keys, measure_gap
-from waxfolio.identification.names import format_name, has_first_name, is_full_name, parse_name
+from waxfolio.identification.lines import Line, Role, join_keys, list_neighbors
+from waxfolio.identification.names import (
+    format_name,
+    has_first_name,
+    is_full_name,
+    is_place_or_title,
+    parse_name,
+)
 from waxfolio.identification.sides import CardText
 
 MIN_COMPANION_SCORE = 3.5
@@ -43,7 +49,8 @@ def find_players(text: CardText, index: CatalogIndex) -> list[PlayerMention]:
     ):
         best_scores = {}
         for name, score in sorted(scored_names, key=lambda item: item[1]):
-            best_scores[get_player_key(name)] = name, score
+            if not is_place_or_title(name):
+                best_scores[get_player_key(name)] = name, score
         for key, (name, score) in best_scores.items():
             names.setdefault(key, name)
             scores[key] = scores.get(key, 0) + score
@@ -63,7 +70,9 @@ def select_featured_players(mentions: Sequence[PlayerMention]) -> list[PlayerMen
     companions = [
         mention
         for mention in mentions[1:]
-        if mention.score >= minimum and (mention.known or not best.known)
+        if mention.score >= minimum
+        and (mention.known or not best.known)
+        and is_full_name(mention.name)
     ]
     return [best, *companions][:MAX_PLAYER_COUNT]
 
@@ -73,7 +82,8 @@ def _score_label_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[t
     name_lines = [line for line in lines if "#" in line.text] or lines[:1]
     for line in lines:
         for match in index.players.find(line.text):
-            yield match.value.name, LABEL_SCORE
+            if line in name_lines or is_full_name(match.value.name):
+                yield match.value.name, LABEL_SCORE
         if line in name_lines and (name := parse_name(line.text, index)):
             is_one_player = not re.search(r"/[A-Z]", line.text)
             yield format_name(name), LABEL_SCORE - (1 if is_one_player else 6)
@@ -83,8 +93,8 @@ def _score_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[s
     for line in lines:
         if line.role is Role.PROSE:
             for match in index.players.find(line.text, allow_typos=False):
-                if is_full_name(match.value.name):
-                    yield match.value.name, 1.0
+                if is_full_name(match.value.name) and match.is_whole_words:
+                    yield match.value.name, -1.0
     for phrase, penalty in _list_phrases(lines):
         for name, score in _score_phrase(phrase, index):
             yield name, score - penalty
@@ -96,6 +106,8 @@ def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float
     length = len(get_player_key(name or phrase))
     for match in matches:
         score = (4.0 if match.end - match.start >= length - 2 else 2.5) - 0.8 * match.edit_count
+        # A name with very few cards is as often a checklist's typo or a chance match.
+        score -= 1.5 / match.value.card_count if match.edit_count else 0
         yield match.value.name, score - (0 if is_full_name(match.value.name) else 2)
     if not name or any(match.end - match.start >= length for match in matches):
         return
@@ -122,17 +134,11 @@ def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
     ]
     for line in display_lines:
         yield line.text, 1 - line.confidence
-    short_lines = [line for line in display_lines if len(line.words) <= 3]
-    for first in short_lines:
-        for second in short_lines:
-            if len(first.words) + len(second.words) > 4 or first is second:
-                continue
-            gap = measure_gap(first, second)
-            is_in_reading_order = (
-                first.center_x + 3 * first.center_y < second.center_x + 3 * second.center_y
-            )
-            if gap < 1.2:
-                yield f"{first.text} {second.text}", 0.2 if is_in_reading_order else 1.0
+    for first, second in list_neighbors(display_lines):
+        if len(first.words) + len(second.words) <= 4:
+            advance = second.center_x - first.center_x + 3 * (second.center_y - first.center_y)
+            penalty = 2 - first.confidence - second.confidence + (0.2 if advance > 0 else 1.0)
+            yield f"{first.text} {second.text}", penalty
 
 
 def _score_support(name: str, text: CardText) -> float:

@@ -8,8 +8,9 @@ from sqlalchemy.orm import Session
 from waxfolio.catalog.index import CatalogIndex, KnownRelease, get_catalog_index
 from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.queries import get_player_cards, get_release_cards
+from waxfolio.designs.service import find_design_matches
 from waxfolio.identification.candidates import build_candidate
-from waxfolio.identification.evidence import Evidence, gather_evidence
+from waxfolio.identification.evidence import Evidence, add_design_clues, gather_evidence
 from waxfolio.identification.hypotheses import Hypothesis, rank_hypotheses, select_distinct
 from waxfolio.identification.schemas import (
     MIN_CONFIDENCE,
@@ -24,6 +25,7 @@ from waxfolio.recognition.reader import CardReader
 from waxfolio.recognition.reading import SideReading, Verdict
 
 MAX_CANDIDATE_COUNT = 3
+MIN_SETTLED_CONFIDENCE = 0.8
 
 
 @dataclass(frozen=True)
@@ -68,7 +70,13 @@ def identify_readings(
     front = readings[text.front_index] = _add_material_window(readings[text.front_index])
     index = get_catalog_index(session)
     evidence = gather_evidence(text, front, index, index.releases.get(release_id or ""))
-    hypotheses = rank_hypotheses(evidence, _load_cards(session, evidence, index), index)
+    hypotheses = _rank_cards(session, evidence, index)
+    is_settled = hypotheses and hypotheses[0].confidence >= MIN_SETTLED_CONFIDENCE
+    # Matching the design takes longer than all other steps, so it runs only when it can help.
+    if not is_settled and front.card_image is not None:
+        if matches := find_design_matches(session, card_image=front.card_image):
+            evidence = add_design_clues(evidence, matches)
+            hypotheses = _rank_cards(session, evidence, index)
     if hypotheses and (release := evidence.release):
         hypotheses = _narrow_to_release(hypotheses, release)
     candidates = [
@@ -101,6 +109,10 @@ def _add_material_window(front: SideReading) -> SideReading:
     if front.card_image is None:
         return front
     return front.model_copy(update={"material_window": detect_material_window(front.card_image)})
+
+
+def _rank_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> list[Hypothesis]:
+    return rank_hypotheses(evidence, _load_cards(session, evidence, index), index)
 
 
 def _load_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> list[ListedCard]:

@@ -9,7 +9,7 @@ from waxfolio.catalog.vocabulary.wording import (
     is_rookie_name,
     is_short_print_name,
 )
-from waxfolio.identification.lines import Line, Role, join_keys
+from waxfolio.identification.lines import Line, join_keys
 from waxfolio.identification.schemas import CardFlag, FlagSource, MemorabiliaKind
 from waxfolio.identification.sides import CardText
 
@@ -53,7 +53,7 @@ MAX_HEADING_WORD_COUNT = 4
 def find_worded_flags(text: CardText) -> dict[CardFlag, FlagSource]:
     label = expand_label_words(text.label_lines)
     key = PRODUCT_NAME_PATTERN.sub("", join_keys(text.lines))
-    headings = [line.text for line in text.display_lines if _is_heading(line, text)]
+    headings = [line.text for line in text.display_lines if _is_heading(line)]
     flags = {}
     for flag, is_flag_name in NAME_TESTS.items():
         pattern = GUARANTEE_PATTERNS.get(flag)
@@ -83,18 +83,11 @@ def expand_label_words(lines: Sequence[Line]) -> str:
     return " ".join(LABEL_ABBREVIATIONS.get(word, word) for line in lines for word in line.words)
 
 
-def _is_heading(line: Line, text: CardText) -> bool:
+def _is_heading(line: Line) -> bool:
     """Return whether `line` can be a subset name or a logo rather than part of a sentence."""
-    has_capital_prose = any(
-        other.role is Role.PROSE
-        and other.text.isupper()
-        and abs(other.center_y - line.center_y) < 2 * line.height
-        for other in (text.back if line in text.back else text.front)
-    )
     return (
         len(line.words) <= MAX_HEADING_WORD_COUNT
         and line.text[0].isupper()
         and not PRODUCT_NAME_PATTERN.search(line.key)
         and "signed" not in line.key
-        and not has_capital_prose
     )

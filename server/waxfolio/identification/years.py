@@ -48,7 +48,11 @@ def find_year_clues(text: CardText, sport: Sport) -> Iterator[Clue[int]]:
         year = max(copyright_years, key=lambda year: (copyright_years.count(year), year))
         if year < LATE_PRINTING_FIRST_YEAR:
             previous_share /= 2
-        yield {year: 0.9 * (1 - previous_share), year - 1: 0.9 * previous_share, year + 1: 0.02}
+        yield {
+            year: 0.92 * (1 - previous_share),
+            year - 1: 0.92 * previous_share,
+            year + 1: 0.06 if year % 10 == 5 else 0.02,
+        }
     if last_year := _find_last_statistics_year(text.back):
         # A retired player's table ends long before the card was made.
         if not copyright_years or 0 <= max(copyright_years) - last_year <= 2:
