@@ -5,12 +5,14 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from waxfolio.recognition.geometry import Image, Quad, measure_quad, rotate_corners
+from waxfolio.recognition.geometry import Image, Quad, measure_quad, rotate_corners, slice_quad
 from waxfolio.recognition.ocr_engine import LINE_HEIGHT, OcrEngine
 from waxfolio.recognition.page import Page
 
 MIN_LINE_WIDTH, MAX_LINE_WIDTH = 16, 3200
 RELIABLE_CONFIDENCE = 0.88
+RELIABLE_NUMBER_CONFIDENCE = 0.97
+MAX_RETRY_WIDTH = 420
 # The recogniser drops characters that are narrower than about 12 px.
 CROWDED_CHARACTER_WIDTH = 12.8
 IDEAL_CHARACTER_WIDTH = 15.5
@@ -72,6 +74,17 @@ class LineRecognizer:
             if other.quality > best.quality + 0.05:
                 best = other
         return best
+
+    def retry_if_doubtful(self, line: Line) -> Line:
+        """Read a short line again with more contrast and with room for clipped characters."""
+        has_digits = any(character.isdigit() for character in line.text)
+        threshold = RELIABLE_NUMBER_CONFIDENCE if has_digits else RELIABLE_CONFIDENCE
+        natural_width = get_natural_width(line.quad)
+        if line.confidence >= threshold or natural_width > MAX_RETRY_WIDTH:
+            return line
+        padding = 0.4 * LINE_HEIGHT / natural_width
+        retried = self.recognize(slice_quad(line.quad, -padding, 1 + padding), 1.15, enhance=True)
+        return retried if retried.quality > line.quality else line
 
     def widen_if_crowded(self, line: Line) -> Line:
         if (

@@ -33,7 +33,7 @@ def recognize_layout(recognizer: LineRecognizer, layout: Layout, cross_turns: in
     for quad in sorted(layout.single_lines, key=_rank_single_line):
         if recognizer.cost < ESSENTIAL_BUDGET:
             line = recognizer.recognize_any_direction(quad, _list_directions(quad, cross_turns))
-            lines.append(recognizer.widen_if_crowded(line))
+            lines.append(recognizer.retry_if_doubtful(recognizer.widen_if_crowded(line)))
 
     deferred: list[tuple[Quad, float]] = []
     # Legal notices are at the bottom.

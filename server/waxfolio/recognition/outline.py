@@ -20,6 +20,7 @@ from waxfolio.recognition.outline_refinement import refine_corners
 WORKING_SIZE = 512
 MIN_AREA_SHARE = 0.05
 MIN_QUALITY = 0.55
+CERTAIN_QUALITY = 0.75
 MIN_EDGE_SHARE = 0.6
 CROPPED_ASPECT_TOLERANCE = 0.022
 
@@ -29,6 +30,8 @@ class CardOutline:
     corners: Quad
     # False when no card edge was seen; `corners` are then those of the photo.
     is_found: bool
+    # False when `corners` may enclose only a panel of the design.
+    is_certain: bool = False
 
 
 class _Match(NamedTuple):
@@ -45,7 +48,7 @@ def locate_card(image: Image) -> CardOutline:
         return CardOutline(get_image_quad(image), is_found=False)
     scale = max(image.shape[:2]) / WORKING_SIZE
     corners = refine_corners(image, (match.corners + 0.5) * scale, round(2 * scale) + 2)
-    return CardOutline(corners, is_found=True)
+    return CardOutline(corners, is_found=True, is_certain=match.quality > CERTAIN_QUALITY)
 
 
 def rectify_card(image: Image, corners: Quad) -> Image:

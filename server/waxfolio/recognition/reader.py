@@ -2,6 +2,7 @@
 
 import math
 
+import cv2
 import numpy as np
 
 from waxfolio.recognition.border_color import measure_border_colors
@@ -13,14 +14,16 @@ from waxfolio.recognition.ocr_engine import OcrEngine
 from waxfolio.recognition.orientation import estimate_orientation
 from waxfolio.recognition.outline import locate_card, rectify_card
 from waxfolio.recognition.page import Page
-from waxfolio.recognition.reading import SideReading, TextLine, Verdict
+from waxfolio.recognition.reading import SideReading, TextLine
 from waxfolio.recognition.region import find_text_region
 from waxfolio.recognition.small_print import read_small_print
+from waxfolio.recognition.verdict import judge_photo
 
 # Detector pixels per page unit, and the cap for a page that is much larger than its card.
 DETECTION_SCALE = 0.85
 MAX_DETECTION_PIXEL_COUNT = 700_000
 MIN_CONFIDENCE = 0.5
+CONTRAST_LIMIT = 2.5
 MIN_BACK_CHARACTER_COUNT = 70
 
 
@@ -42,7 +45,7 @@ class CardReader:
             if line.text and line.confidence >= MIN_CONFIDENCE
         ]
         return SideReading(
-            verdict=Verdict.READABLE if text_lines else Verdict.NO_CARD,
+            verdict=judge_photo(card_image, text_lines, is_outline_found=outline.is_found),
             lines=sorted(text_lines, key=lambda line: (line.box.top, line.box.left)),
             is_outline_found=outline.is_found,
             card_box=page.get_box(page.card_quad),
@@ -69,10 +72,17 @@ class CardReader:
         return upright, lines
 
     def _detect_lines(self, page: Page) -> list[Quad]:
-        page_image = rectify_card(page.photo, page.region_corners)
+        page_image = _brighten_shadows(rectify_card(page.photo, page.region_corners))
         pixel_count = min(math.prod(page.size) * DETECTION_SCALE**2, MAX_DETECTION_PIXEL_COUNT)
         scale = np.array(page.size, np.float32) / np.array(page_image.shape[1::-1], np.float32)
         return [quad * scale for quad in self._engine.detect_lines(page_image, round(pixel_count))]
+
+
+def _brighten_shadows(image: Image) -> Image:
+    """Foil lettering and serial stamps are nearly as dark as their background in a scan."""
+    converted = cv2.cvtColor(image, cv2.COLOR_BGR2YCrCb)
+    converted[..., 0] = cv2.createCLAHE(CONTRAST_LIMIT, (6, 6)).apply(converted[..., 0])
+    return cv2.cvtColor(converted, cv2.COLOR_YCrCb2BGR)
 
 
 def _describe_line(page: Page, line: Line) -> TextLine:

@@ -20,6 +20,7 @@ MIN_CORNER_RESPONSE = 0.0008
 MIN_DETAIL_POINT_COUNT = 50
 # In fractions of the card: how far a slab label lies beyond its long and its short sides.
 LABEL_REACH = (0.14, 0.55)
+UNCERTAIN_REACH = 1
 STRIP_WIDTH = 0.02
 MIN_DETAIL_DENSITY = 0.08
 MARGIN = 0.03
@@ -34,6 +35,8 @@ def find_text_region(image: Image, outline: CardOutline) -> Quad:
 
     width, height = measure_quad(outline.corners)
     reach = np.array(LABEL_REACH if width < height else LABEL_REACH[::-1])
+    if not outline.is_certain:
+        reach = np.maximum(reach, UNCERTAIN_REACH)
     points = transform_points(detail_points, to_card)
     points = points[((points > -reach) & (points < 1 + reach)).all(axis=1)]
     if len(points) < MIN_DETAIL_POINT_COUNT:
@@ -44,7 +47,7 @@ def find_text_region(image: Image, outline: CardOutline) -> Quad:
         [_find_dense_range(points[:, axis], width * height / spacing**2) for axis in (0, 1)]
     ).T
     if outline.is_found:
-        low, high = np.minimum(low, 0), np.maximum(high, 1)
+        low, high = np.minimum(low, -MARGIN), np.maximum(high, 1 + MARGIN)
     photo = transform_points(get_image_quad(image), to_card)
     low, high = np.maximum(low, photo.min(axis=0)), np.minimum(high, photo.max(axis=0))
     return transform_points(make_rectangle(*low, *high), np.linalg.inv(to_card))
