@@ -6,6 +6,10 @@ import { launchApp, setDeviceState, showSample } from './phone';
 export const tapButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
+/** Screens that are covered stay in the page, so only visible text counts. */
+export const findText = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).first();
+
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 

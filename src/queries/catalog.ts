@@ -54,9 +54,11 @@ export const useReleaseSearch = (text: string) => {
   });
 };
 
-export const useResolveCard = () => {
+/** `editedCardId` names the card that prefilled the details, so that a cleared field stays cleared. */
+export const useResolveCard = (editedCardId: string | undefined) => {
   const { api } = useStores();
   return useMutation({
-    mutationFn: (body: CardDetails) => api.post('/cards/resolve', { body }),
+    mutationFn: (body: CardDetails) =>
+      api.post('/cards/resolve', { body, query: { editedCardId } }),
   });
 };

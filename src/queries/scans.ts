@@ -1,12 +1,16 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { retryOnce } from '../services/api/retryOnce';
 import type { Scan } from '../services/api/types';
-import { useStores } from '../stores/hooks';
+import { useIsPro, useStores } from '../stores/hooks';
 
 /** The server's current view of a scan, which gains its condition estimate after a Pro purchase. */
 export const useScan = (scanId: string, storedScan?: Scan | null) => {
   const { api } = useStores();
+  const isPro = useIsPro();
+  const lacksEstimate =
+    storedScan?.hasConditionEstimate && storedScan.conditionEstimate === null;
   const { data } = useQuery({
+    enabled: !storedScan || (isPro && lacksEstimate),
     queryKey: ['scans', scanId, storedScan?.backImageUrl],
     queryFn: ({ signal }) =>
       api.get('/scans/{scan_id}', { path: { scan_id: scanId }, signal }),

@@ -1,6 +1,8 @@
 import type { Stores } from './createStores';
 import { watchAccount } from './watchers/watchAccount';
 import { watchConnectivity } from './watchers/watchConnectivity';
+import { watchScanCleanup } from './watchers/watchScanCleanup';
+import { watchProExpiry } from './watchers/watchProExpiry';
 import { watchScanQueue } from './watchers/watchScanQueue';
 import { watchServer } from './watchers/watchServer';
 import { watchVault } from './watchers/watchVault';
@@ -8,8 +10,10 @@ import { watchVault } from './watchers/watchVault';
 const WATCHERS = [
   watchConnectivity,
   watchAccount,
+  watchProExpiry,
   watchVault,
   watchServer,
+  watchScanCleanup,
   watchScanQueue,
 ];
 

@@ -12,7 +12,7 @@ import { Button } from '../Button';
 import { FilterChipRow } from '../FilterChip';
 import { DiscardGuard } from '../form/DiscardGuard';
 import { FormTextField } from '../form/FormTextField';
-import { SwitchRow } from '../form/SwitchRow';
+import { CheckboxRow } from '../form/CheckboxRow';
 import { Header } from '../Header';
 import { RowGroup } from '../RowGroup';
 import { Screen } from '../Screen';
@@ -51,7 +51,7 @@ export const CardDetailsForm = ({
     data: resolvedCard,
     error,
     isPending,
-  } = useResolveCard();
+  } = useResolveCard(card.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createCardDetailsSchema(t)),
     defaultValues: toCardDetailsFields(card),
@@ -178,9 +178,9 @@ export const CardDetailsForm = ({
             control={control}
             name={flag}
             render={({ field }) => (
-              <SwitchRow
+              <CheckboxRow
                 label={t(`result.details.flags.${flag}`)}
-                value={field.value}
+                isChecked={field.value}
                 onChange={field.onChange}
               />
             )}

@@ -53,7 +53,9 @@ export const CardHeader = ({
             .join(' · ')}
         </Text>
       </View>
-      <Text variant="bodyStrong">{describeCard(card)}</Text>
+      <Text variant="bodyStrong">
+        {describeCard(card) || t('common.unknownSet')}
+      </Text>
       <AttributeChips card={card}>{children}</AttributeChips>
     </PhotoHeader>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   View,
@@ -83,16 +84,19 @@ interface CardRowProps extends Omit<
   chips?: ReactNode;
 }
 
-export const CardRow = ({ card, chips, ...rowProps }: CardRowProps) => (
-  <PhotoRow
-    title={card.player}
-    subtitle={describeCard(card)}
-    sport={card.sport}
-    {...rowProps}
-  >
-    <AttributeChips card={card}>{chips}</AttributeChips>
-  </PhotoRow>
-);
+export const CardRow = ({ card, chips, ...rowProps }: CardRowProps) => {
+  const { t } = useTranslation();
+  return (
+    <PhotoRow
+      title={card.player}
+      subtitle={describeCard(card) || t('common.unknownSet')}
+      sport={card.sport}
+      {...rowProps}
+    >
+      <AttributeChips card={card}>{chips}</AttributeChips>
+    </PhotoRow>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -5,8 +5,9 @@ export const joinWords = (
 ): string => words.filter(Boolean).join(' ');
 
 /** Such as "2023-24 Panini Prizm". */
-export const describeRelease = (card: CardRef): string =>
-  joinWords(card.season || card.year, card.set);
+export const describeRelease = (
+  card: Pick<CardRef, 'season' | 'year' | 'set'>,
+): string => joinWords(card.season || card.year, card.set);
 
 /** Such as "2015-16 Upper Deck Young Guns #201". */
 export const describeCard = (card: CardRef): string =>

@@ -26,7 +26,7 @@ export const LockedGradedRows = () => {
           preserveAspectRatio="none"
         >
           <Defs>
-            <Filter id={filterId}>
+            <Filter id={filterId} x="-10%" y="-20%" width="120%" height="140%">
               <FeGaussianBlur stdDeviation={4} />
             </Filter>
           </Defs>

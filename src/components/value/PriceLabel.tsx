@@ -38,7 +38,7 @@ export const PriceLabel = ({ price }: { price: PriceSummary | null }) => {
       value={{ amount: price.mid, currency: price.currency }}
       caption={
         price.isSample
-          ? t('result.value.sampleData')
+          ? t('result.value.sample')
           : t('result.value.saleCount', { count: price.saleCount })
       }
     />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import type { Money } from '../../services/api/types';
 import { spacing, typography } from '../../theme';
+import type { ChartPoint } from '../chart/chartGeometry';
 import { Text } from '../Text';
 
 /** Longer amounts do not fit a small phone at the display size. */
@@ -11,6 +12,8 @@ const MAX_DISPLAY_LENGTH = 12;
 interface ValueHeadingProps {
   caption: string;
   value: Money;
+  /** Replaces the caption and the value while the user scrubs a chart. */
+  scrubbedPoint?: (ChartPoint & Pick<Money, 'currency'>) | null;
   /** A link at the end of the caption's line. */
   action?: ReactNode;
   /** Chips after the amount. */
@@ -20,26 +23,37 @@ interface ValueHeadingProps {
 export const ValueHeading = ({
   caption,
   value,
+  scrubbedPoint,
   action,
   children,
 }: ValueHeadingProps) => {
-  const amount = useFormatters().formatMoney(value);
+  const { formatDate, formatMoney } = useFormatters();
+  const amount = formatMoney(value);
+  const variant = amount.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
   return (
     <View>
       <View style={styles.captionRow}>
         <Text variant="caption" color="textSecondary" style={styles.caption}>
-          {caption}
+          {scrubbedPoint ? formatDate(scrubbedPoint.time) : caption}
         </Text>
         {action}
       </View>
-      <View style={styles.amountRow}>
-        <Text
-          testID="headline-amount"
-          variant={amount.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-        >
-          {amount}
-        </Text>
-        {children}
+      <View>
+        {/* Stays in the layout while scrubbing, or the chart would move under the finger. */}
+        <View style={[styles.amountRow, scrubbedPoint && styles.hidden]}>
+          <Text testID="headline-amount" variant={variant}>
+            {amount}
+          </Text>
+          {children}
+        </View>
+        {scrubbedPoint && (
+          <Text variant={variant} style={StyleSheet.absoluteFill}>
+            {formatMoney({
+              amount: scrubbedPoint.value,
+              currency: scrubbedPoint.currency,
+            })}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -53,6 +67,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   caption: { flex: 1 },
+  hidden: { opacity: 0 },
   amountRow: {
     minHeight: typography.display.lineHeight,
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  describeRelease,
   IconButton,
   OptionList,
   Row,
@@ -50,7 +51,7 @@ export const BatchOptionsSheet = ({
         <RowGroup>
           <Row
             icon={SPORT_ICONS[batchRelease.sport]}
-            label={`${batchRelease.season} ${batchRelease.set}`}
+            label={describeRelease(batchRelease)}
             description={t('batch.options.releaseChosen')}
             trailing={
               <IconButton

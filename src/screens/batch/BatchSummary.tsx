@@ -43,7 +43,7 @@ export const BatchSummary = ({ batch, onRemove }: BatchSummaryProps) => {
         >
           {batch.hasSampleData && <SampleDataChip />}
         </ValueHeading>
-        {batch.unpricedCount > 0 && (
+        {batch.unpricedCount > 0 && !batch.isPricing && (
           <Text variant="caption" color="textSecondary">
             {t('batch.review.unpriced', { count: batch.unpricedCount })}
           </Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
+  describeRelease,
   Row,
   RowGroup,
   SearchField,
@@ -47,7 +48,7 @@ export const ReleasePicker = ({
           <Row
             key={release.id}
             icon={SPORT_ICONS[release.sport]}
-            label={`${release.season} ${release.set}`}
+            label={describeRelease(release)}
             description={t(`common.sports.${release.sport}`)}
             onPress={() => onSelect(release)}
           />

@@ -23,6 +23,7 @@ export const useBatch = () => {
     ...batch,
     ...sumBatch(batch.groups, unitValues, conversion),
     entries,
+    isPricing: quotes.some(quote => quote.isPending),
     hasSampleData: quotes.some(quote => quote.data?.isSample),
   };
 };

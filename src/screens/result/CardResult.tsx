@@ -7,10 +7,8 @@ import {
   Chip,
   ConditionPanel,
   GradedTable,
-  Header,
   Row,
   RowGroup,
-  Screen,
   Sheet,
   Text,
   useDescribeCondition,
@@ -27,10 +25,10 @@ import {
 } from '../../stores/scans/scanEntry';
 import { useSaveCards } from '../../stores/scans/useSaveCards';
 import { applyParallel } from './applyParallel';
+import { CardFacts } from './CardFacts';
 import { ConfidenceChip } from './ConfidenceChip';
-import { FlagReasons } from './FlagReasons';
 import { ParallelList } from './ParallelList';
-import { ResultFooter } from './ResultFooter';
+import { ResultLayout } from './ResultLayout';
 import { ScanBackBanner } from './ScanBackBanner';
 import { ShortPrintOffer } from './ShortPrintOffer';
 
@@ -107,20 +105,14 @@ export const CardResult = ({
   };
 
   return (
-    <Screen
-      header={<Header title={t('result.title')} />}
-      footer={
-        <ResultFooter
-          onEditDetails={editDetails}
-          onReject={() =>
-            navigation.navigate('FindCard', {
-              scanId: entry?.id,
-              query: card.player,
-            })
-          }
-        >
-          {renderMainAction()}
-        </ResultFooter>
+    <ResultLayout
+      mainAction={renderMainAction()}
+      onEditDetails={editDetails}
+      onReject={() =>
+        navigation.navigate('FindCard', {
+          scanId: entry?.id,
+          query: card.player,
+        })
       }
     >
       <CardHeader card={card} imageSource={useScanImage(entry)}>
@@ -128,12 +120,22 @@ export const CardResult = ({
         {candidate && <ConfidenceChip confidence={candidate.confidence} />}
       </CardHeader>
       {isConfirmed ? (
-        <ValuePanel
-          card={card}
-          slab={slab}
-          ownValue={ownValue}
-          onOwnValueChange={onOwnValueChange}
-        />
+        <>
+          <ValuePanel
+            card={card}
+            slab={slab}
+            ownValue={ownValue}
+            onOwnValueChange={onOwnValueChange}
+          />
+          <RowGroup>
+            <Row
+              icon="palette-swatch-outline"
+              label={t('common.attributes.parallel')}
+              value={card.parallel ?? t('common.attributes.base')}
+              onPress={openParallels}
+            />
+          </RowGroup>
+        </>
       ) : (
         <>
           <Text role="heading" variant="subheading">
@@ -168,25 +170,9 @@ export const CardResult = ({
               storedScan={scan}
             />
           )}
-          <RowGroup>
-            <Row
-              label={t('common.attributes.parallel')}
-              value={card.parallel ?? t('common.attributes.base')}
-              onPress={openParallels}
-            />
-            {card.manufacturer !== '' && (
-              <Row
-                label={t('result.details.manufacturer')}
-                value={card.manufacturer}
-              />
-            )}
-            {slab?.certNumber ? (
-              <Row label={t('result.certNumber')} value={slab.certNumber} />
-            ) : null}
-          </RowGroup>
         </>
       )}
-      {candidate && <FlagReasons candidate={candidate} />}
+      <CardFacts card={card} slab={slab} candidate={candidate} />
       <Sheet
         isVisible={isChoosingParallel}
         title={t('result.parallel.question')}
@@ -194,6 +180,6 @@ export const CardResult = ({
       >
         <ParallelList {...parallelListProps} />
       </Sheet>
-    </Screen>
+    </ResultLayout>
   );
 };

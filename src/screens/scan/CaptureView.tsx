@@ -7,6 +7,7 @@ import { ScreenStatusBar, useBottomInset } from '../../components';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { usePlatform, type OutlineState } from '../../services/platform';
 import { createStyles, spacing } from '../../theme';
+import { CameraShade } from './CameraShade';
 import { CameraUnavailable } from './CameraUnavailable';
 import { CardFrame } from './CardFrame';
 import { OverlayButton, Pill } from './OverlayControls';
@@ -82,6 +83,7 @@ export const CaptureView = ({
           onError={() => setHasFailed(true)}
         />
       )}
+      {hasCamera && <CameraShade />}
       <View style={styles.row}>
         {topControls}
         {hasCamera && (

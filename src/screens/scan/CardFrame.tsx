@@ -4,11 +4,12 @@ import Svg, { Path } from 'react-native-svg';
 import { CARD_ASPECT_RATIO, spacing, useTheme } from '../../theme';
 
 const STROKE_WIDTH = 4;
+const OUTLINE_WIDTH = STROKE_WIDTH + 2;
 const CORNER_RADIUS = 18;
 const ARM_LENGTH = 26;
 
 const buildCornersPath = (width: number, height: number): string => {
-  const inset = STROKE_WIDTH / 2;
+  const inset = OUTLINE_WIDTH / 2;
   const corners = [
     [inset, inset, 1, 1],
     [width - inset, inset, -1, 1],
@@ -30,6 +31,11 @@ export const CardFrame = ({ isSteady }: { isSteady: boolean }) => {
   const [space, setSpace] = useState({ width: 0, height: 0 });
   const width = Math.min(space.width, space.height * CARD_ASPECT_RATIO);
   const height = width / CARD_ASPECT_RATIO;
+  const corners = {
+    d: buildCornersPath(width, height),
+    fill: 'none',
+    strokeLinecap: 'round',
+  } as const;
   return (
     <View
       aria-hidden
@@ -38,12 +44,17 @@ export const CardFrame = ({ isSteady }: { isSteady: boolean }) => {
     >
       {width > 0 && (
         <Svg width={width} height={height} style={styles.frame}>
+          {/* The dark outline keeps the frame visible on a white table. */}
           <Path
-            d={buildCornersPath(width, height)}
-            fill="none"
+            {...corners}
+            stroke={colors.scrim}
+            strokeOpacity={0.5}
+            strokeWidth={OUTLINE_WIDTH}
+          />
+          <Path
+            {...corners}
             stroke={isSteady ? colors.positive : colors.text}
             strokeWidth={STROKE_WIDTH}
-            strokeLinecap="round"
           />
         </Svg>
       )}

@@ -22,8 +22,6 @@ interface PillProps {
   icon?: IconName;
   iconColor?: ColorName;
   isAccent?: boolean;
-  /** Ends the pill with a chevron. */
-  isLink?: boolean;
   onPress?(): void;
 }
 
@@ -33,7 +31,6 @@ export const Pill = ({
   icon,
   iconColor,
   isAccent = false,
-  isLink = false,
   onPress,
 }: PillProps) => {
   const styles = useStyles();
@@ -54,7 +51,6 @@ export const Pill = ({
       >
         {label}
       </Text>
-      {isLink && <Icon name="chevron-right" size={16} color={color} />}
     </View>
   );
   return onPress ? (

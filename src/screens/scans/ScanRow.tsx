@@ -7,7 +7,6 @@ import {
   PhotoRow,
   QuoteLabel,
   useDescribeCondition,
-  ValueLabel,
 } from '../../components';
 import { useScanImage } from '../../stores/scans/hooks';
 import { getConfirmedCard, type ScanEntry } from '../../stores/scans/scanEntry';
@@ -65,11 +64,12 @@ export const ScanRow = ({
         </>
       }
       trailing={
-        entry.ownValue ? (
-          <ValueLabel value={entry.ownValue} />
-        ) : (
-          <QuoteLabel cardId={card.id} slab={slab} />
-        )
+        <QuoteLabel
+          cardId={card.id}
+          slab={slab}
+          ownValue={entry.ownValue}
+          quantity={quantity}
+        />
       }
     />
   );

@@ -82,3 +82,20 @@ export const sumBatch = (
     unpricedCount,
   };
 };
+
+/**
+ * The scans that are already in the Vault, which happens when the app is killed between a save and
+ * the removal of its scans. A merged item names only the first scan of its group.
+ */
+export const listSavedScanIds = (
+  entries: ScanEntry[],
+  vaultScanIds: ReadonlySet<string | null>,
+): string[] => {
+  const { groups } = summarizeBatch(entries.filter(entry => entry.isInBatch));
+  return [
+    ...groups.map(group => group.entries),
+    ...entries.filter(entry => !entry.isInBatch).map(entry => [entry]),
+  ]
+    .filter(([first]) => vaultScanIds.has(first.id))
+    .flatMap(copies => copies.map(entry => entry.id));
+};

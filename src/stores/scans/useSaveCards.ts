@@ -31,7 +31,7 @@ export const useSaveCards = (onSaved: () => void) => {
       ownValue: ownValue && createOwnValue(ownValue),
       quantity: Math.max(1, entries.length),
       unitValue: getHeadlineValue(queryClient.getQueryData(queryKey)),
-      scanId: entry?.scan?.id,
+      scanId: entry?.id,
       imageUrl: entry?.scan?.imageUrl,
       photoUri: entry && platform.photoFiles.getUri(getImageFileName(entry)),
     };

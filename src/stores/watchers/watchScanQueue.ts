@@ -18,12 +18,11 @@ const isPostponed = (error: unknown): error is ApiError =>
 export const watchScanQueue = ({
   platform,
   api,
-  session,
   connectivity,
   quota,
   scanQueue,
 }: Stores) => {
-  const { updateEntry, removeEntries } = scanQueue.getState();
+  const { updateEntry } = scanQueue.getState();
   let isUploading = false;
   let isStopped = false;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -59,12 +58,9 @@ export const watchScanQueue = ({
         () => uploadScan(api, platform.photoFiles, entry),
         error => !isPostponed(error),
       );
-      // A back that was read replaces the evidence on which the user corrected the card.
-      const chosenCard = scan.backErrorCode ? entry.chosenCard : null;
       await updateEntry(entry.id, {
         uploadState: 'settled',
         scan,
-        chosenCard,
         isSeen: false,
       });
       quota.getState().setQuota(scan.quota);
@@ -125,11 +121,6 @@ export const watchScanQueue = ({
         selectRemainingScans(state)
       ) {
         resume();
-      }
-    }),
-    session.subscribe(({ account }, previous) => {
-      if (previous.account !== null && account?.id !== previous.account.id) {
-        removeEntries(scanQueue.getState().entries.map(entry => entry.id));
       }
     }),
   ];

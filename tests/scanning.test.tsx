@@ -1,0 +1,126 @@
+import { act, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { createQuote } from '../dev/fakeServer/fixtures';
+import type { Scan } from '../src/services/api/types';
+import type { CameraProps } from '../src/services/platform';
+import { createFakeScanServer } from './support/fakeScanServer';
+import { renderApp } from './support/renderApp';
+import { createCandidate } from './support/scanFixtures';
+import { CARD } from './support/vaultFixtures';
+
+const SERVER_ERROR = { status: 500, code: 'internal_error' } as const;
+const GOLD_CARD = { ...CARD, id: 'gold', parallel: 'Gold', serialTotal: 50 };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const launchApp = async (result: Partial<Scan> = {}) => {
+  const server = createFakeScanServer();
+  server.result = result;
+  server.responses.set('/cards/gold/price', {
+    ...createQuote('gold'),
+    rawMid: 900,
+    rawHigh: 1000,
+  });
+  const app = await renderApp({ network: server.network });
+  const tap = async (name: string | RegExp, role = 'button') =>
+    app.user.press(await screen.findByRole(role, { name }));
+  return { ...app, server, tap };
+};
+
+test('a scan that fails twice can be tried again with the same photo', async () => {
+  const { server, tap } = await launchApp();
+  server.faults.push(SERVER_ERROR, SERVER_ERROR);
+  await tap('Capture');
+  expect(
+    await screen.findByText("Couldn't identify; try again"),
+  ).toBeOnTheScreen();
+  await tap('Try again');
+  expect(await screen.findByText('Mike Trout')).toBeOnTheScreen();
+});
+
+test('a blurry photo gets advice', async () => {
+  const { tap } = await launchApp({
+    status: 'failed',
+    errorCode: 'blurry_image',
+    candidates: [],
+  });
+  await tap('Capture');
+  expect(
+    await screen.findByText('Hold steady, avoid glare.'),
+  ).toBeOnTheScreen();
+});
+
+test('an unsure parallel has no value until the user picks one', async () => {
+  const { server, tap } = await launchApp({
+    candidates: [createCandidate({ isParallelUnsure: true })],
+  });
+  server.responses.set(`/cards/${CARD.id}/parallels`, {
+    results: [CARD, GOLD_CARD].map(card => ({ card, price: null })),
+  });
+  await tap('Capture');
+  await screen.findByText('Which parallel is it?');
+  expect(screen.queryByTestId('headline-amount')).toBeNull();
+  await tap(/Gold/, 'radio');
+  expect(await screen.findByText('$900.00')).toBeOnTheScreen();
+});
+
+test('choosing the short-print variation reprices the card', async () => {
+  const shortPrintVariation = { ...GOLD_CARD, shortPrint: true };
+  const { tap } = await launchApp({
+    candidates: [createCandidate({ shortPrintVariation })],
+  });
+  await tap('Capture');
+  await tap(/Could it be the short print/);
+  expect(await screen.findByText('$900.00')).toBeOnTheScreen();
+});
+
+test('Result says why a flag is set', async () => {
+  const candidate = createCandidate({
+    memorabiliaKind: 'swatch',
+    flagReasons: [{ flag: 'memorabilia', reason: 'material_window' }],
+  });
+  const { tap } = await launchApp({ candidates: [candidate] });
+  await tap('Capture');
+  expect(
+    await screen.findByText('Material window in the photo'),
+  ).toBeOnTheScreen();
+});
+
+test('a refused back keeps the result and can be scanned again', async () => {
+  const { server, tap } = await launchApp({ isBackHelpful: true });
+  await tap('Capture');
+  await tap(/Scan the back/);
+  server.result = {
+    isBackHelpful: true,
+    backImageUrl: null,
+    backErrorCode: 'blurry_image',
+  };
+  await tap('Capture');
+  expect(await screen.findByText('Scan the back again')).toBeOnTheScreen();
+  expect(screen.getByText('Mike Trout')).toBeOnTheScreen();
+});
+
+test('a full queue refuses the next photo with a message', async () => {
+  const { controls, tap } = await launchApp();
+  act(() => controls.setOnline(false));
+  await tap('Batch', 'radio');
+  for (let index = 0; index < 21; index++) {
+    await tap('Capture');
+  }
+  expect(
+    await screen.findByText(/The queue is full: it holds 20 scans/),
+  ).toBeOnTheScreen();
+}, 60_000);
+
+test('the camera stops while another tab is shown', async () => {
+  const Camera = ({ isActive }: CameraProps) => (
+    <Text>{isActive ? 'running' : 'stopped'}</Text>
+  );
+  const { user } = await renderApp({ Camera });
+  await screen.findByText('running');
+  await user.press(screen.getByRole('tab', { name: 'Search' }));
+  expect(
+    screen.getByText('stopped', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
