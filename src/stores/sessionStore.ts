@@ -78,9 +78,5 @@ export const createSessionStore = ({
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
-/** Checks the expiry too, because an offline device does not learn that Pro has ended. */
 export const selectIsPro = ({ account }: SessionState): boolean =>
-  account !== null &&
-  account.isPro &&
-  (account.proExpiresAt === null ||
-    Date.parse(account.proExpiresAt) > Date.now());
+  account?.isPro ?? false;

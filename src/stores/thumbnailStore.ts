@@ -42,11 +42,25 @@ export const createThumbnailStore = ({
 }: Dependencies) =>
   createStore<ThumbnailState>()((set, get) => {
     const runExclusively = createSerialQueue();
+    const attemptedIds = new Set<string>();
 
     const addFileNames = (names: string[]) =>
       set(({ fileNames }) => ({
         fileNames: new Set([...fileNames, ...names]),
       }));
+
+    // Earlier failures come last, so that a few broken images cannot block the others.
+    const listMissingItems = () =>
+      [...vault.getState().itemsById.values()]
+        .filter(
+          ({ id, thumbnailUrl }) =>
+            thumbnailUrl && !get().fileNames.has(getThumbnailName(id)),
+        )
+        .sort(
+          (first, second) =>
+            Number(attemptedIds.has(first.id)) -
+            Number(attemptedIds.has(second.id)),
+        );
 
     const downloadThumbnail = async ({ id, thumbnailUrl }: LocalItem) => {
       const { uri, headers } = api.getImageSource(thumbnailUrl ?? '');
@@ -87,13 +101,12 @@ export const createThumbnailStore = ({
 
       downloadMissingThumbnails: () =>
         runExclusively(async () => {
-          const missingItems = [...vault.getState().itemsById.values()].filter(
-            ({ id, thumbnailUrl }) =>
-              thumbnailUrl && !get().fileNames.has(getThumbnailName(id)),
-          );
+          const missingItems = listMissingItems();
           while (missingItems.length > 0) {
+            const batch = missingItems.splice(0, DOWNLOAD_BATCH_SIZE);
+            batch.forEach(({ id }) => attemptedIds.add(id));
             const results = await Promise.allSettled(
-              missingItems.splice(-DOWNLOAD_BATCH_SIZE).map(downloadThumbnail),
+              batch.map(downloadThumbnail),
             );
             const names = results.flatMap(result =>
               result.status === 'fulfilled' ? result.value : [],

@@ -135,15 +135,13 @@ it('ignores a page that arrives after the account has changed', async () => {
 
 it('marks the value as stale after an offline change of condition', async () => {
   const { vault, items } = await createFilledVault(1);
-  await vault
-    .getState()
-    .commitChanges([
-      createUpdate(items[0].id, {
-        condition: 'graded',
-        grader: 'PSA',
-        grade: 9,
-      }),
-    ]);
+  await vault.getState().commitChanges([
+    createUpdate(items[0].id, {
+      condition: 'graded',
+      grader: 'PSA',
+      grade: 9,
+    }),
+  ]);
   expect(vault.getState().itemsById.get(items[0].id)?.isValuationStale).toBe(
     true,
   );

@@ -63,7 +63,10 @@ const Chart = ({
   const scrub = ({ nativeEvent }: GestureResponderEvent) => {
     const index = findNearestIndex(line, nativeEvent.locationX);
     if (index !== scrubIndex) {
-      haptics.trigger('selection');
+      // A first touch may turn out to be a scroll.
+      if (scrubIndex !== null) {
+        haptics.trigger('selection');
+      }
       setScrubIndex(index);
       onScrub?.(points[index]);
     }

@@ -104,10 +104,6 @@ const CardDetail = ({
       </CardHeader>
       <ItemValuePanel item={item} />
       <OwnershipRows item={item} onEdit={openEditor} />
-      <GradedTable card={card} slab={slab} />
-      {scanId !== null && slab === null && (
-        <ConditionPanel scanId={scanId} cardId={card.id} />
-      )}
       <RowGroup>
         <Row
           icon="cash-check"
@@ -132,6 +128,10 @@ const CardDetail = ({
           onPress={() => navigation.navigate('CorrectCard', { itemId })}
         />
       </RowGroup>
+      <GradedTable card={card} slab={slab} />
+      {scanId !== null && slab === null && (
+        <ConditionPanel scanId={scanId} cardId={card.id} />
+      )}
       <Disclaimer />
       {dialog === 'sale' && (
         <SaleSheet item={item} onClose={() => setDialog(null)} />

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
-  GroupedItem,
+  GroupedList,
   Header,
   Screen,
   Surface,
@@ -61,10 +60,9 @@ export const SoldCardsScreen = ({
 
   return (
     <Screen header={header} isScrollable={false}>
-      <FlashList
-        data={items}
+      <GroupedList
+        items={items}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Surface style={styles.summary}>
             <ValueHeading
@@ -82,26 +80,21 @@ export const SoldCardsScreen = ({
             </Text>
           </Surface>
         }
-        renderItem={({ item, index }) => {
+        renderRow={item => {
           const gain = getGain(item, conversion);
           return (
-            <GroupedItem
-              isFirst={index === 0}
-              isLast={index === items.length - 1}
-            >
-              <ItemRow
-                item={item}
-                trailing={
-                  <>
-                    <ValueLabel
-                      value={getItemValue(item, conversion)}
-                      caption={formatDate(item.sale.date)}
-                    />
-                    {gain && <TrendText gain={gain} show="amount" />}
-                  </>
-                }
-              />
-            </GroupedItem>
+            <ItemRow
+              item={item}
+              trailing={
+                <>
+                  <ValueLabel
+                    value={getItemValue(item, conversion)}
+                    caption={formatDate(item.sale.date)}
+                  />
+                  {gain && <TrendText gain={gain} show="amount" />}
+                </>
+              }
+            />
           );
         }}
       />
@@ -110,6 +103,5 @@ export const SoldCardsScreen = ({
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  summary: { marginTop: spacing.xs, marginBottom: spacing.md },
+  summary: { marginBottom: spacing.md },
 });

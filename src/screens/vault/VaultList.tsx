@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
-  GroupedItem,
+  GroupedList,
   SearchField,
   Text,
 } from '../../components';
@@ -27,9 +26,6 @@ import { useDescribeGroup } from './useDescribeGroup';
 import { VaultFilters } from './VaultFilters';
 import { VaultNotices } from './VaultNotices';
 import { VaultSummary } from './VaultSummary';
-
-// FlashList would otherwise follow the first visible row to its new position after a sort.
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 interface VaultListProps {
   items: LocalItem[];
@@ -78,22 +74,17 @@ export const VaultList = ({
           containerStyle={styles.search}
         />
       )}
-      <FlashList
+      <GroupedList
         // Opening or closing the search starts again from the top.
         key={String(isSearching)}
-        data={visibleItems}
+        items={visibleItems}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <GroupedItem
-            isFirst={index === 0}
-            isLast={index === visibleItems.length - 1}
-          >
-            <HeldItemRow
-              item={item}
-              periodDays={periodDays}
-              onShowActions={setActionItem}
-            />
-          </GroupedItem>
+        renderRow={item => (
+          <HeldItemRow
+            item={item}
+            periodDays={periodDays}
+            onShowActions={setActionItem}
+          />
         )}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -139,10 +130,7 @@ export const VaultList = ({
         }
         refreshing={isRefreshing}
         onRefresh={onRefresh}
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       />
       {!isPro && !isSearching && (
         <View style={styles.ad}>
@@ -158,10 +146,8 @@ export const VaultList = ({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: {
     gap: spacing.md,
-    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
   subtotal: { paddingHorizontal: spacing.xs },

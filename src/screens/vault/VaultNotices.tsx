@@ -14,6 +14,9 @@ export const VaultNotices = () => {
   const isExpired = useSession(session => session.isExpired);
   const isOnline = useConnectivity(state => state.isOnline);
   const unsentCount = useVault(({ outbox }) => outbox.length);
+  const isPartial = useVault(
+    ({ replica }) => !replica.isComplete && replica.cursor > 0,
+  );
   const { errorCode, rejectedCount, syncVault, dismissRejections } = useSync(
     state => state,
   );
@@ -38,6 +41,13 @@ export const VaultNotices = () => {
           tone="accent"
           icon="cloud-upload-outline"
           message={t('vault.notices.unsent', { count: unsentCount })}
+        />
+      )}
+      {isPartial && (
+        <Banner
+          tone="accent"
+          icon="cloud-download-outline"
+          message={t('vault.notices.downloading')}
         />
       )}
       {hasFailed && (

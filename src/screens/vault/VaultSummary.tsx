@@ -64,12 +64,11 @@ export const VaultSummary = ({
     <Surface style={styles.summary}>
       <View>
         <ValueHeading
-          caption={
-            scrubbedPoint
-              ? formatDate(scrubbedPoint.time)
-              : t('vault.summary.total', { count: cardCount })
+          caption={t('vault.summary.total', { count: cardCount })}
+          value={value}
+          scrubbedPoint={
+            scrubbedPoint && { ...scrubbedPoint, currency: value.currency }
           }
-          value={{ ...value, amount: scrubbedPoint?.value ?? value.amount }}
           action={
             <InlineLink
               label={t('vault.insights.title')}
@@ -77,7 +76,7 @@ export const VaultSummary = ({
             />
           }
         >
-          {change && !scrubbedPoint && <TrendChip gain={change} />}
+          {change && <TrendChip gain={change} />}
         </ValueHeading>
         {notes.length > 0 && (
           <Text variant="caption" color="textSecondary">

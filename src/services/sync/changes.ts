@@ -21,7 +21,7 @@ export interface NewCard extends Pick<
 
 const createInsertion = (item: Omit<LocalItem, 'id'>): LocalChange => {
   const draft = { ...item, id: uuid.v4() };
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- the server derives these fields
+  /* eslint-disable @typescript-eslint/no-unused-vars -- the server derives these fields */
   const {
     id,
     card,
@@ -32,6 +32,7 @@ const createInsertion = (item: Omit<LocalItem, 'id'>): LocalChange => {
     isValuationStale,
     ...fields
   } = draft;
+  /* eslint-enable @typescript-eslint/no-unused-vars */
   return { kind: 'create', itemId: id, fields, draft };
 };
 

@@ -38,6 +38,11 @@ export const watchVault = ({
     }
   });
 
+  // Finishes a sign-out that a kill interrupted.
+  if (vault.getState().accountId === null) {
+    removeUnusedFiles();
+  }
+
   return () => {
     backoff.reset();
     unsubscribeVault();

@@ -1,0 +1,27 @@
+// These tests are ES modules, and Playwright compiles the app to CommonJS, whose named exports
+// Node cannot import.
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+export const {
+  createApiClient,
+}: typeof import('../../src/services/api/client') = require('../../src/services/api/client');
+export const {
+  createAddition,
+  createDeletion,
+  createUpdate,
+}: typeof import('../../src/services/sync/changes') = require('../../src/services/sync/changes');
+export const {
+  createSessionStore,
+}: typeof import('../../src/stores/sessionStore') = require('../../src/stores/sessionStore');
+export const {
+  createSyncStore,
+}: typeof import('../../src/stores/syncStore') = require('../../src/stores/syncStore');
+export const {
+  createVaultStore,
+}: typeof import('../../src/stores/vaultStore') = require('../../src/stores/vaultStore');
+export const {
+  createMemoryKeychain,
+  createMemoryStorage,
+}: typeof import('../../tests/support/memoryStorage') = require('../../tests/support/memoryStorage');
