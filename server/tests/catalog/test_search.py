@@ -1,6 +1,7 @@
 import pytest
 from hypothesis import HealthCheck, given, settings, strategies
 
+from tests.catalog.checklists import import_checklist
 from waxfolio.schemas import Sport
 
 pytestmark = pytest.mark.usefixtures("seed_catalog")
@@ -45,6 +46,12 @@ def test_named_parallel_replaces_the_base_card(client):
 def test_filters_narrow_the_results(client):
     assert [card["year"] for card in search_cards(client, "bo jackson", sport="football")] == [1988]
     assert [card["sport"] for card in search_cards(client, "bo jackson", year=1987)] == ["baseball"]
+
+
+def test_last_name_does_not_prefer_a_name_with_an_initial(client, session):
+    import_checklist(session, "Hockey,2019,SP Game Used,All-Stars,2,C. McDavid,,")
+
+    assert search_cards(client, "mcdavid young guns")[0]["player"] == "Connor McDavid"
 
 
 def test_unknown_player_gives_no_results(client):

@@ -14,12 +14,14 @@ from waxfolio.catalog.normalization import compact_text, split_terms
 from waxfolio.catalog.players import KnownPlayer, PlayerIndex
 from waxfolio.catalog.vocabulary.phrases import Match, PhraseIndex
 from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_set_key
-from waxfolio.catalog.vocabulary.teams import TEAMS_BY_KEY
+from waxfolio.catalog.vocabulary.teams import is_team_name
 from waxfolio.catalog.vocabulary.wording import is_hobby_term
 from waxfolio.schemas import Sport
 
 MAX_NAME_WORD_COUNT = 5
-TITLE_TERMS = frozenset({"checklist", "team", "logo", "leader", "rookie", "card", "game", "vs"})
+TITLE_TERMS = frozenset(
+    {"checklist", "team", "logo", "leader", "rookie", "card", "game", "topp", "vs"}
+)
 
 
 class KnownRelease(NamedTuple):
@@ -60,7 +62,7 @@ class CatalogIndex:
 def is_person_name(key: str, name: str) -> bool:
     """Return False for the teams, checklists and titles that checklists list as players."""
     terms = split_terms(name)
-    if len(key) < 4 or key in TEAMS_BY_KEY or key in PRODUCTS_BY_KEY or ":" in name:
+    if len(key) < 4 or is_team_name(key) or key in PRODUCTS_BY_KEY or ":" in name:
         return False
     is_title = len(terms) > MAX_NAME_WORD_COUNT or not TITLE_TERMS.isdisjoint(terms)
     return not is_title and not all(map(is_hobby_term, terms)) and key.isalpha()
@@ -88,16 +90,26 @@ def load_releases(session: Session) -> list[KnownRelease]:
     return [KnownRelease._make(row) for row in session.execute(select(*columns).order_by("id"))]
 
 
-index_lock = Lock()
-index_by_revision: dict[str | None, CatalogIndex] = {}
+class IndexCache:
+    def __init__(self) -> None:
+        self.lock = Lock()
+        self.loaded: tuple[str | None, CatalogIndex] | None = None
+
+    def get_index(self, session: Session) -> CatalogIndex:
+        revision = session.scalar(select(CatalogRevision.id))
+        # While one thread reloads, the others go on with the previous index instead of waiting.
+        if self.loaded and (self.loaded[0] == revision or self.lock.locked()):
+            return self.loaded[1]
+        with self.lock:
+            if self.loaded is None or self.loaded[0] != revision:
+                players = list(load_players(session))
+                self.loaded = revision, CatalogIndex(players, load_releases(session))
+            return self.loaded[1]
+
+
+index_cache = IndexCache()
 
 
 def get_catalog_index(session: Session) -> CatalogIndex:
     """Return this process's index, reloading it if an import has finished since the last call."""
-    revision = session.scalar(select(CatalogRevision.id))
-    with index_lock:
-        if revision not in index_by_revision:
-            index_by_revision.clear()
-            players = list(load_players(session))
-            index_by_revision[revision] = CatalogIndex(players, load_releases(session))
-        return index_by_revision[revision]
+    return index_cache.get_index(session)

@@ -46,15 +46,23 @@ class PlayerIndex:
         # Two edits can spoil both, so a text that is only a name is compared with more keys.
         self.long_keys_by_start: dict[str, list[str]] = defaultdict(list)
         for key, player in self.players_by_key.items():
+            words = player.words
+            for word in set(words):
+                self.players_by_word[word].append(player)
+            # With one edit allowed, "C. McDavid" would match every "McDavid".
+            if len(words[0]) == 1:
+                continue
             if len(key) >= MIN_TWO_EDIT_LENGTH:
                 self.long_keys_by_start[key[:3]].append(key)
-            for word in set(player.words):
-                self.players_by_word[word].append(player)
             if len(key) >= MIN_ONE_EDIT_LENGTH:
                 anchor_length = min(len(key) // 2, ANCHOR_LENGTHS[-1])
                 self.keys_by_head[key[:anchor_length]].append(key)
                 self.keys_by_tail[key[-anchor_length:]].append(key)
-        self.sorted_words = sorted(self.players_by_word)
+        self.words_by_initial: dict[str, list[str]] = defaultdict(list)
+        self.words_by_ending: dict[str, list[str]] = defaultdict(list)
+        for word in self.players_by_word:
+            self.words_by_initial[word[0]].append(word)
+            self.words_by_ending[word[-2:]].append(word)
 
     def get(self, name: str) -> KnownPlayer | None:
         return self.players_by_key.get(get_player_key(name))

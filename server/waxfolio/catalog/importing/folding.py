@@ -79,7 +79,7 @@ class SubsetFolder:
             return Placement(listing, self.base)
         if listing.autograph > self.base.autograph or listing.memorabilia > self.base.memorabilia:
             return None
-        is_variation = wording.is_variation_name(name) or wording.is_short_print_name(name)
+        is_variation = listing.variation or listing.short_print
         base_numbers = {number_key for number_key, _ in self.base.identities} - {""}
         shared_count = len(listing.number_keys & base_numbers)
         has_base_numbers = shared_count >= MIN_OVERLAP * len(listing.number_keys)
@@ -90,7 +90,7 @@ class SubsetFolder:
                 return Placement(listing, self.base, section=name)
             return Placement(listing, self.base, remove_section_name(listing.words))
         if listing.has_base_prefix and (
-            wording.is_variation_name(name) or (is_variation and has_base_numbers)
+            listing.variation or (listing.short_print and has_base_numbers)
         ):
             return Placement(listing, self.base, name)
         if has_base_numbers:

@@ -34,6 +34,17 @@ def has_color_or_finish(words: list[str]) -> bool:
     return any(term in wording.COLOR_WORDS or term in wording.FINISH_WORDS for term in terms)
 
 
+def count_stem_words(words: list[str]) -> int:
+    """Return the number of words before the colours and finishes that end a name."""
+    count = len(words)
+    while count and is_parallel_word(words[count - 1]):
+        count -= 1
+    # "Rookie Stars Gold" and "Rookie Ink Gold" keep their second word.
+    while 0 < count < len(words) and get_term(words[count]) in ("star", "ink", "diamond"):
+        count += 1
+    return count if has_color_or_finish(words[count:]) else len(words)
+
+
 def move_parallel_to_end(words: list[str]) -> list[str]:
     """Reorder "Radiance Purple Autographs" as "Radiance Autographs Purple"."""
     if len(words) < 3 or not wording.is_autograph_name(words[-1]) or is_parallel_word(words[-1]):
@@ -96,14 +107,10 @@ class Listing:
         self.terms = tuple(map(get_term, self.words))
         self.autograph = wording.is_autograph_name(self.name) or self.has_mostly("autograph")
         self.memorabilia = wording.is_memorabilia_name(self.name) or self.has_mostly("memorabilia")
-        self.stem_length = len(self.words)
-        while self.stem_length and is_parallel_word(self.words[self.stem_length - 1]):
-            self.stem_length -= 1
-        # "Rookie Stars Gold" and "Rookie Ink Gold" keep their second word.
-        while self.stem_length and get_term("".join(self.tail[:1])) in ("star", "ink", "diamond"):
-            self.stem_length += 1
-        if not has_color_or_finish(self.tail):
-            self.stem_length = len(self.words)
+        self.rookie = wording.is_rookie_name(self.name)
+        self.short_print = wording.is_short_print_name(self.name)
+        self.variation = wording.is_variation_name(self.name)
+        self.stem_length = count_stem_words(self.words)
 
     @property
     def tail(self) -> list[str]:

@@ -24,6 +24,15 @@ def get_entry_order(entry: Entry) -> tuple[bool, bool]:
     return bool(entry.parallel), entry.flags.variation or entry.flags.short_print
 
 
+def get_parallel_name(placement: Placement, entry: Entry, listed_card: Record | None) -> str:
+    name = f"{placement.parallel} {entry.parallel}".strip()
+    if name or listed_card is None:
+        return name
+    if entry.flags.short_print and not listed_card["short_print"]:
+        return "Short Print"
+    return "Variation" if entry.flags.variation else ""
+
+
 class ReleaseRecords:
     def __init__(self, checklist: Checklist) -> None:
         product = get_product(checklist.product, checklist.year)
@@ -49,38 +58,28 @@ class ReleaseRecords:
 
     def add_placement(self, placement: Placement) -> None:
         subset = self.add_subset(placement)
-        name = placement.listing.name
-        is_rookie = wording.is_rookie_name(name)
-        is_short_print = wording.is_short_print_name(name)
-        is_variation = wording.is_variation_name(name)
-        for entry in sorted(placement.listing.entries, key=get_entry_order):
-            flags = entry.flags
+        listing = placement.listing
+        for entry in sorted(listing.entries, key=get_entry_order):
             number_key, player_keys = entry.identity
             card = self.cards.get((subset["key"], number_key, player_keys))
-            parallel = f"{placement.parallel} {entry.parallel}".strip()
-            if (
-                not parallel
-                and card
-                and (flags.variation or flags.short_print > card["short_print"])
-            ):
-                parallel = "Short Print" if flags.short_print else "Variation"
-            if card is None:
-                is_rarity = is_short_print or is_variation or flags.short_print or flags.variation
-                is_number_taken = (subset["key"], number_key) in self.listed_numbers
-                if parallel and is_rarity and is_number_taken:
-                    # Another player under a listed number is a card of its own.
-                    self.add_card(subset, placement, entry)["short_print"] = True
+            parallel = get_parallel_name(placement, entry, card)
+            short_print = entry.flags.short_print or listing.short_print
+            is_number_listed = (subset["key"], number_key) in self.listed_numbers
+            if card is None and parallel and is_number_listed:
+                if not (short_print or entry.flags.variation or listing.variation):
+                    # A parallel's row only spells the name differently.
+                    self.add_parallel(subset, parallel, entry, number_key)
                     continue
-                if not (parallel and is_number_taken):
-                    card = self.add_card(subset, placement, entry)
-            if card:
-                card["rookie"] |= flags.rookie or is_rookie
-                card["section"] = card["section"] or placement.section
+                # A variation that shows another player is a short-printed card of its own.
+                parallel, short_print = "", True
+            card = card or self.add_card(subset, placement, entry)
+            card["rookie"] |= entry.flags.rookie or listing.rookie
+            card["section"] = card["section"] or placement.section
             if get_parallel_key(parallel):
                 self.add_parallel(subset, parallel, entry, number_key)
-            elif card:
-                card["short_print"] |= flags.short_print or is_short_print
-                card["print_run"] = card["print_run"] or flags.print_run
+            else:
+                card["short_print"] |= short_print
+                card["print_run"] = card["print_run"] or entry.flags.print_run
                 card["back_code"] = card["back_code"] or entry.back_code or None
 
     def add_subset(self, placement: Placement) -> Record:

@@ -2,8 +2,8 @@
 
 import heapq
 import math
-from bisect import bisect_left
-from collections import Counter
+from collections import defaultdict
+from functools import partial
 from typing import NamedTuple
 
 from rapidfuzz import process
@@ -12,7 +12,13 @@ from rapidfuzz.distance import OSA
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import split_terms
 from waxfolio.catalog.players import KnownPlayer, PlayerIndex
-from waxfolio.catalog.search.query import SearchQuery, get_edit_limit, match_words
+from waxfolio.catalog.search.query import (
+    TYPO_SIMILARITY,
+    SearchQuery,
+    compare_words,
+    get_edit_limit,
+    match_words,
+)
 from waxfolio.catalog.vocabulary.phrases import remove_matches
 from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY
 from waxfolio.catalog.vocabulary.teams import find_teams
@@ -20,7 +26,7 @@ from waxfolio.catalog.vocabulary.wording import is_hobby_term
 from waxfolio.schemas import Sport
 
 MAX_PLAYER_COUNT = 8
-MAX_SCORED_COUNT = 200
+MAX_SCORED_COUNT = 60
 MAX_SCORE_GAP = 0.75
 # A word that also names a product, team or finish ("Bowman", "Green") is weak evidence of a name.
 WEAK_WORD_WEIGHT = 0.4
@@ -35,6 +41,12 @@ class PlayerHit(NamedTuple):
     other_words: tuple[str, ...]
 
 
+def get_popularity(player: KnownPlayer) -> float:
+    """Return a small bonus for many cards, and for cards long after a career has ended."""
+    year_count = player.last_year - player.first_year + 1
+    return POPULARITY_WEIGHT * math.log(player.card_count * year_count)
+
+
 def get_name_words(index: CatalogIndex, query: SearchQuery) -> set[str]:
     """Return the words of `query` that are likely to be part of a name."""
     text = " ".join(query.words)
@@ -43,26 +55,27 @@ def get_name_words(index: CatalogIndex, query: SearchQuery) -> set[str]:
 
 
 def find_similar_words(players: PlayerIndex, typed: str) -> set[str]:
-    words = players.sorted_words
-    similar = (
-        words[bisect_left(words, typed) : bisect_left(words, f"{typed}~")] if typed[1:] else []
-    )
+    """Return the words of names that start with `typed`, or that it misspells."""
+    words = players.words_by_initial.get(typed[0], [])
+    similar = {word for word in words if word.startswith(typed)} if len(typed) > 1 else set()
     if edit_limit := get_edit_limit(typed):
+        # A typo rarely changes both ends of a word.
+        words = words + players.words_by_ending.get(typed[-2:], [])
         results = process.extract(
             typed, words, scorer=OSA.distance, score_cutoff=edit_limit, limit=None
         )
-        similar += [word for word, _, _ in results]
-    return set(similar)
+        similar.update(word for word, _, _ in results)
+    return similar
 
 
 def score_player(player: KnownPlayer, query: SearchQuery, name_words: set[str]) -> PlayerHit:
     similarities = match_words(query.words, player.words)
     is_full_name = len(similarities) == len(player.words) > 1
-    score = sum(
-        similarity * (1 if word in name_words or similarity == is_full_name else WEAK_WORD_WEIGHT)
-        for word, similarity in similarities.items()
-    )
-    score += FULL_NAME_BONUS * is_full_name + POPULARITY_WEIGHT * math.log(player.card_count)
+    score = 0.0
+    for word, similarity in similarities.items():
+        is_strong = word in name_words or (is_full_name and word in player.words)
+        score += similarity * (1 if is_strong else WEAK_WORD_WEIGHT)
+    score += FULL_NAME_BONUS * is_full_name + get_popularity(player)
     score += LAST_NAME_BONUS * (player.words[-1] in query.words)
     other_words = list(query.words)
     for word in similarities:
@@ -70,23 +83,24 @@ def score_player(player: KnownPlayer, query: SearchQuery, name_words: set[str]) 
     return PlayerHit(player, score, tuple(other_words))
 
 
-def find_players(index: CatalogIndex, query: SearchQuery, sport: Sport | None) -> list[PlayerHit]:
+def find_full_names(index: CatalogIndex, query: SearchQuery) -> list[PlayerHit]:
+    """Return the players named in full, whatever the spaces ("de la cruz", "delacruz")."""
     text = " ".join(query.words)
-    name_words = get_name_words(index, query)
     hits = []
     for match in index.players.find(text):
-        # This finds a name whatever its spaces ("de la cruz", "delacruz").
-        if match.is_whole_words and " " in match.value.name:
-            score = (
-                len(match.value.words) + FULL_NAME_BONUS + LAST_NAME_BONUS - 0.3 * match.edit_count
-            )
-            score += POPULARITY_WEIGHT * math.log(match.value.card_count)
-            hits.append(PlayerHit(match.value, score, tuple(remove_matches(text, [match]).split())))
-    if (
-        not hits
-        or any(set(hit.other_words) & name_words for hit in hits)
-        or not hits[0].other_words
-    ):
+        player = match.value
+        if match.is_whole_words and len(player.words) > 1:
+            score = len(player.words) - (1 - TYPO_SIMILARITY) * match.edit_count
+            score += FULL_NAME_BONUS + LAST_NAME_BONUS + get_popularity(player)
+            hits.append(PlayerHit(player, score, tuple(remove_matches(text, [match]).split())))
+    return hits
+
+
+def find_players(index: CatalogIndex, query: SearchQuery, sport: Sport | None) -> list[PlayerHit]:
+    name_words = get_name_words(index, query)
+    hits = find_full_names(index, query)
+    # An unexplained word, or a name that is still being typed, may point to another player.
+    if not any(hit.other_words and name_words.isdisjoint(hit.other_words) for hit in hits):
         candidates = find_candidates(index.players, query, name_words, sport)
         hits += [score_player(player, query, name_words) for player in candidates]
     best_hits = {hit.player.key: hit for hit in sorted(hits, key=lambda hit: hit.score)}
@@ -101,19 +115,23 @@ def find_candidates(
     if not name_words and len(query.words) == 1 and query.words[0] not in PRODUCTS_BY_KEY:
         # A lone word such as "Green" may be a last name.
         return players.find_by_last_name(query.words[0])[:MAX_SCORED_COUNT]
-    word_counts: Counter[str] = Counter()
+    similarities: dict[str, float] = defaultdict(float)
     for typed in name_words:
-        similar_words = find_similar_words(players, typed)
-        word_counts.update({p.key for word in similar_words for p in players.players_by_word[word]})
-        word_counts.update(player.key for player in players.players_by_word.get(typed, ()))
+        similarity_by_key: dict[str, float] = {}
+        # A player who has several similar words counts once, with the best, which comes last.
+        for word in sorted(find_similar_words(players, typed), key=partial(compare_words, typed)):
+            keys = (player.key for player in players.players_by_word[word])
+            similarity_by_key |= dict.fromkeys(keys, compare_words(typed, word))
+        for key, similarity in similarity_by_key.items():
+            similarities[key] += similarity
     candidates = (
         player
-        for player in map(players.players_by_key.__getitem__, word_counts)
+        for player in map(players.players_by_key.__getitem__, similarities)
         if sport in (None, *player.sports)
         and (query.year is None or player.first_year <= query.year <= player.last_year)
     )
     return heapq.nlargest(
         MAX_SCORED_COUNT,
         candidates,
-        key=lambda player: (word_counts[player.key], player.card_count),
+        key=lambda player: similarities[player.key] + get_popularity(player),
     )

@@ -25,6 +25,18 @@ def load_teams() -> dict[str, tuple[Team, ...]]:
 
 TEAMS_BY_KEY = load_teams()
 TEAM_INDEX = PhraseIndex(TEAMS_BY_KEY)
+# The leading words of full names: "Seattle", "New York", "Toronto Blue".
+TEAM_PREFIX_KEYS = frozenset(
+    compact_text("".join(team.name.split()[:word_count]))
+    for teams in TEAMS_BY_KEY.values()
+    for team in teams
+    for word_count in (1, 2)
+)
+
+
+def is_team_name(key: str) -> bool:
+    """Return whether the compact text `key` is a team, in the plural or not, or its city."""
+    return key in TEAMS_BY_KEY or f"{key}s" in TEAMS_BY_KEY or key in TEAM_PREFIX_KEYS
 
 
 def find_teams(text: str) -> list[Match[tuple[Team, ...]]]:
