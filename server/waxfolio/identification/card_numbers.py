@@ -10,7 +10,11 @@ from waxfolio.identification.slab_labels import SlabLabel
 
 NUMBER = r"[A-Z0-9]{1,7}(?: ?- ?[A-Z0-9]{1,6}){0,2}"
 PREFIXED_PATTERN = re.compile(
-    rf"(?:CARD ?(?:N[O0]\.?|#|NUMBER)|N[O0º°]\.|N[OA] |NO(?=\d))[ :-]*({NUMBER})"
+    rf"(?:CARD ?(?:N[O0]\.?|#|NUMBER)|N[O0º°]\.|N[OA] |N[O0](?=\d|\w+-)|#(?=[A-Z]))[ :-]*({NUMBER})"
+)
+# A number that OCR joined to the heading beside it.
+RUN_IN_PATTERN = re.compile(
+    rf"N[O0]\. ?({NUMBER}) .*|([1-9]\d{{0,2}}) [A-Z][A-Z .'-]{{8,}}|[A-Z][A-Z .'-]{{8,}} ([1-9]\d{{0,2}})"
 )
 PREFIX_PATTERN = re.compile(r"(?:CARD ?)?N[O0º°]\.?")
 LABEL_PATTERN = re.compile(r"#\s?([A-Z]{0,6}-?\d+[A-Z]?(?![A-Z])|\d+|[A-Z0-9-]+)")
@@ -28,7 +32,7 @@ UPSIDE_DOWN_DIGITS = str.maketrans("69", "96")
 def find_label_number_clues(label: SlabLabel) -> Iterator[Clue[str]]:
     for line in label.lines:
         if match := LABEL_PATTERN.search(line.text.upper()):
-            yield {match[1]: 0.95}
+            yield {match[1]: 0.99}
 
 
 def find_front_number_clues(lines: Sequence[Line]) -> Iterator[Clue[str]]:
@@ -48,7 +52,9 @@ def find_back_number_clues(lines: Sequence[Line], front: Sequence[Line]) -> Iter
         if any(measure_gap(line, prefix) < 1 for prefix in prefixes):
             prominence = 1.0
         if match := PREFIXED_PATTERN.fullmatch(text):
-            yield _build_clue(match[1], 0.985)
+            yield _build_clue(match[1], 0.996 * line.confidence**0.5)
+        elif match := RUN_IN_PATTERN.fullmatch(text):
+            yield _build_clue(match[1] or match[2] or match[3], 0.6 * prominence**2)
         elif match := INSERT_COUNT_PATTERN.fullmatch(text):
             yield {match[1]: 0.9}
         elif HYPHENATED_PATTERN.fullmatch(text):

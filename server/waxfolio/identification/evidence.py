@@ -17,10 +17,10 @@ from waxfolio.identification.card_numbers import (
 from waxfolio.identification.clues import Clue, Estimate, combine_clues
 from waxfolio.identification.players import PlayerMention, find_players
 from waxfolio.identification.products import (
-    ProductMention,
     find_manufacturer,
     find_product_mentions,
 )
+from waxfolio.identification.release_lines import ProductMention
 from waxfolio.identification.schemas import CardFlag, FlagSource
 from waxfolio.identification.serials import Serial, read_serial
 from waxfolio.identification.sides import CardText
@@ -44,6 +44,7 @@ class Evidence:
     sport: Sport
     team: str
     manufacturer: str | None
+    is_release_named: bool
     years: Estimate[int]
     sets: Estimate[str]
     numbers: Estimate[str]
@@ -89,6 +90,7 @@ def gather_evidence(
         sport=sport,
         team=read_team(text, sport),
         manufacturer=manufacturer,
+        is_release_named=bool(seasons),
         years=combine_clues(year_clues or find_year_clues(text, sport), get_year_prior),
         sets=combine_clues(set_clues, lambda _: SET_PRIOR),
         numbers=combine_clues(map(_key_numbers, number_clues), get_number_prior),

@@ -7,8 +7,8 @@ from waxfolio.identification.hypotheses import Hypothesis
 from waxfolio.identification.schemas import CardFlag, FlagSource, MemorabiliaKind
 from waxfolio.identification.wording import find_memorabilia_kind
 
-# Below this probability the card is a guess, and its checklist flags would be guesses too.
-MIN_CHECKLIST_PROBABILITY = 0.3
+MAX_PROSPECT_YEARS = 6
+MIN_YEAR_CONFIDENCE = 0.15
 MIN_WINDOW_PROBABILITY = 0.7
 # A back nearly always certifies its material, so a window without that wording needs more.
 MIN_UNCERTIFIED_WINDOW_PROBABILITY = 0.93
@@ -56,5 +56,9 @@ def _has_material_window(evidence: Evidence) -> bool:
 def _is_rookie_year(hypothesis: Hypothesis) -> bool:
     known = hypothesis.players[0].known if hypothesis.players else None
     return (
-        known is not None and hypothesis.year is not None and known.rookie_year == hypothesis.year
+        known is not None
+        and hypothesis.year is not None
+        and known.rookie_year == hypothesis.year
+        and hypothesis.year - known.first_year <= MAX_PROSPECT_YEARS
+        and hypothesis.confidence >= MIN_YEAR_CONFIDENCE
     )

@@ -9,9 +9,10 @@ from itertools import product
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.normalization import get_player_keys
+from waxfolio.catalog.schemas import is_valid_year
 from waxfolio.identification.clues import Estimate, Value
 from waxfolio.identification.evidence import Evidence
-from waxfolio.identification.likelihood import CardLikelihood
+from waxfolio.identification.likelihood import CardLikelihood, remove_league
 from waxfolio.identification.players import PlayerMention, select_featured_players
 
 # Checklists hold about two thirds of real cards.
@@ -19,11 +20,17 @@ LISTED_SHARE = 0.65
 # The listed share is half of that for a player with this much listed weight, as in a small catalog.
 HALF_COVERAGE_WEIGHT = 40
 # Relative odds that a card is unlisted although its release is listed.
-LISTED_RELEASE_GAP = 0.15
+LISTED_RELEASE_GAP = 0.4
+# Another base card has the number that was read, which only an insert can repeat.
+TAKEN_NUMBER_FACTOR = 0.4
+COMMON_PRINT_RUN = 300
 UNREAD_PLAYER_ODDS = 1e-4
 UNREAD_CARD_ODDS = 1.0
 # Rank factor for each of year, set and number that an unlisted card lacks.
 MISSING_FIELD_FACTOR = 0.35
+PLAYER_ONLY_FACTOR = 0.001
+# Inserts repeat the numbers of the base set, so a number alone never identifies a card.
+UNREAD_PLAYER_FACTOR = 0.55
 
 
 @dataclass(frozen=True)
@@ -40,11 +47,15 @@ class Hypothesis:
     @property
     def identity(self) -> tuple[str | None, int | None, str | None, str | None]:
         player_key = self.players[0].key if self.players else None
-        return player_key, self.year, self.set_key, self.number_key
+        return player_key, self.year, self.set_key and remove_league(self.set_key), self.number_key
 
     @property
     def confidence(self) -> float:
         """The probability that the card is exactly right, which an unread field rarely is."""
+        if not self.players:
+            return self.probability * UNREAD_PLAYER_FACTOR
+        if self.year is None and self.set_key is None:
+            return self.probability * PLAYER_ONLY_FACTOR
         return self.probability * MISSING_FIELD_FACTOR ** self.identity[1:].count(None)
 
 
@@ -52,7 +63,10 @@ def rank_hypotheses(
     evidence: Evidence, cards: Sequence[ListedCard], index: CatalogIndex
 ) -> list[Hypothesis]:
     """Return one hypothesis for each player, year, set and number, the best first."""
-    hypotheses = [*_weigh_listed_cards(evidence, cards), *_weigh_unlisted_cards(evidence, index)]
+    hypotheses = [
+        *_weigh_listed_cards(evidence, cards),
+        *_weigh_unlisted_cards(evidence, cards, index),
+    ]
     total = sum(hypothesis.probability for hypothesis in hypotheses) + UNREAD_CARD_ODDS
     groups = defaultdict(list)
     for hypothesis in hypotheses:
@@ -104,11 +118,19 @@ def _weigh_listed_cards(evidence: Evidence, cards: Sequence[ListedCard]) -> Iter
 
 def _get_print_weight(card: ListedCard) -> float:
     """Base cards are printed, and so scanned, far more often than inserts."""
-    return 1.0 if card.is_base else 0.3
+    rarity = min(card.print_run / COMMON_PRINT_RUN, 1) ** 0.5 if card.print_run else 1
+    return rarity * (1.0 if card.is_base else 0.3)
 
 
-def _weigh_unlisted_cards(evidence: Evidence, index: CatalogIndex) -> Iterator[Hypothesis]:
+def _weigh_unlisted_cards(
+    evidence: Evidence, cards: Sequence[ListedCard], index: CatalogIndex
+) -> Iterator[Hypothesis]:
     featured = select_featured_players(evidence.players)
+    taken_numbers = {
+        (card.year, card.set_key, card.number_key)
+        for card in cards
+        if card.is_base and card.sport == evidence.sport
+    }
     others = [(mention,) for mention in evidence.players if mention not in featured]
     for players, (year, year_odds), (set_key, set_odds), (number_key, number_odds) in product(
         [tuple(featured), *others[:2]] if featured else [],
@@ -116,12 +138,16 @@ def _weigh_unlisted_cards(evidence: Evidence, index: CatalogIndex) -> Iterator[H
         _list_options(evidence.sets),
         _list_options(evidence.numbers),
     ):
+        if year and not is_valid_year(year):
+            continue
         known = players[0].known
         prior = 1 - LISTED_SHARE if known and known.card_count > HALF_COVERAGE_WEIGHT else 0.9
         if known and year and set_key:
             releases = index.get_releases(year=year, set_key=set_key)
             is_release_listed = any(release.sport == evidence.sport for release in releases)
             prior *= LISTED_RELEASE_GAP if is_release_listed else 1.5
+        if (year, set_key, number_key) in taken_numbers:
+            prior *= TAKEN_NUMBER_FACTOR
         probability = math.exp(players[0].score) * prior * year_odds * set_odds * number_odds
         yield Hypothesis(probability, players, year, set_key, number_key)
 

@@ -1,6 +1,6 @@
 """How well a listed card explains the evidence, as factors on its prior probability."""
 
-from functools import cache
+from functools import cache, lru_cache
 
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
@@ -8,7 +8,8 @@ from rapidfuzz.distance import Levenshtein
 from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.normalization import compact_text, get_subset_key, split_terms
 from waxfolio.identification.evidence import SET_PRIOR, Evidence
-from waxfolio.identification.lines import join_keys
+from waxfolio.identification.lines import Role
+from waxfolio.identification.products import is_other_manufacturer
 from waxfolio.identification.schemas import CardFlag
 
 # Cards print "Topps Chrome" whichever league or competition the catalog adds to the set's name.
@@ -23,7 +24,13 @@ GENERIC_SUBSET_TERMS = frozenset(
 )
 # A box of one release holds mostly base cards.
 RELEASE_BASE_FACTOR = 5
+ROOKIE_LOGO_FIRST_YEAR = 2006
 CONFUSABLE_CHARACTERS = str.maketrans("oqdilszbg", "000115286")
+
+
+@lru_cache(maxsize=4096)
+def remove_league(set_key: str) -> str:
+    return " ".join(term for term in set_key.split() if term not in LEAGUE_TERMS)
 
 
 class CardLikelihood:
@@ -32,7 +39,12 @@ class CardLikelihood:
     def __init__(self, evidence: Evidence) -> None:
         self.evidence = evidence
         self.display_key = evidence.text.display_key
-        self.full_key = join_keys([*evidence.text.label_lines, *evidence.text.lines])
+        headings = [line for line in evidence.text.lines if line.role is not Role.PROSE]
+        self.heading_words = {
+            term
+            for line in [*evidence.text.label_lines, *headings]
+            for term in split_terms(line.text)
+        }
         self.weigh_set = cache(self._weigh_set)
         self.weigh_number = cache(self._weigh_number)
         self.weigh_subset = cache(self._weigh_subset)
@@ -53,24 +65,28 @@ class CardLikelihood:
         )
 
     def _weigh_set(self, set_key: str, manufacturer: str) -> float:
+        """A card often prints only its family's name: "Topps Chrome" for "Topps Chrome Update"."""
         sets = self.evidence.sets
         ratio = sets.get_likelihood_ratio(set_key)
-        terms = set(set_key.split())
+        terms = set(remove_league(set_key).split())
+        relative_share = 0.002 if self.evidence.is_release_named else 0.1
         for read_key, probability in sets.probabilities.items():
-            if terms > (read_terms := set(read_key.split())):
-                unseen_terms = {
-                    term for term in terms - read_terms - LEAGUE_TERMS if term not in self.full_key
-                }
-                is_release_named = sets.unknown_probability < 0.025
-                share = 1.5 if not unseen_terms else 0.002 if is_release_named else 0.1
-                ratio += share * probability / SET_PRIOR
-        if manufacturer and self.evidence.manufacturer not in (None, manufacturer):
-            ratio *= 0.05
-        return ratio
+            read_terms = set(remove_league(read_key).split())
+            if read_key != set_key and terms >= read_terms:
+                is_printed = all(term in self.heading_words for term in terms - read_terms)
+                ratio += (1 if is_printed else relative_share) * probability / SET_PRIOR
+            elif terms < read_terms and "bowman" in terms:
+                # Bowman's packs include cards that call themselves Bowman Chrome.
+                ratio += relative_share * probability / SET_PRIOR
+        return ratio * (
+            0.05 if is_other_manufacturer(self.evidence.manufacturer, manufacturer) else 1
+        )
 
     def _weigh_number(self, number_key: str) -> float:
         numbers = self.evidence.numbers
         ratio = numbers.get_likelihood_ratio(number_key)
+        if len(number_key) >= 4 and not number_key.isdecimal() and number_key in self.display_key:
+            ratio = max(ratio, 100)
         for read_key, probability in numbers.probabilities.items():
             if read_key != number_key:
                 share = _get_misreading_probability(read_key, number_key)
@@ -126,8 +142,14 @@ class CardLikelihood:
             ratio *= (0.1 + 4 * window) * (0.3 if has_back else 1)
         else:
             ratio *= 1.2 - window
+        if CardFlag.ROOKIE in evidence.worded_flags:
+            ratio *= 2.0 if card.rookie else 0.6
+        elif card.rookie and card.year >= ROOKIE_LOGO_FIRST_YEAR:
+            ratio *= 0.5
         if evidence.serial and card.print_run:
-            ratio *= 5.0 if card.print_run == evidence.serial.total else 0.7
+            ratio *= 5.0 if card.print_run == evidence.serial.total else 0.5
+        elif card.print_run:
+            ratio *= 0.5
         return ratio
 
 
@@ -137,6 +159,6 @@ def _get_misreading_probability(read_key: str, number_key: str) -> float:
         return 0.3
     if Levenshtein.distance(read_key, number_key, score_cutoff=1) > 1:
         return 0.0
-    if number_key.isdecimal():
-        return 0.02 if read_key in number_key else 0.003
-    return 0.02 if len(number_key) >= 4 else 0.003
+    if len(read_key) < len(number_key):
+        return 0.01
+    return 0.01 if len(number_key) >= 4 and not number_key.isdecimal() else 0.0005

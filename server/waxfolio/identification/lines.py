@@ -78,10 +78,7 @@ def classify_lines(text_lines: Sequence[TextLine]) -> list[Line]:
                     confidence=line.confidence,
                 )
             )
-    for index, line in enumerate(lines):
-        if line.role is Role.DISPLAY and any(_is_next_line(line, other) for other in lines[:index]):
-            lines[index] = replace(line, role=Role.PROSE)
-    return lines
+    return _extend_paragraphs(lines)
 
 
 def measure_gap(first: Line, second: Line) -> float:
@@ -100,6 +97,17 @@ def list_neighbors(lines: Sequence[Line]) -> list[tuple[Line, Line]]:
 def join_keys(lines: Sequence[Line]) -> str:
     """Return the text of `lines` as one key, to find a phrase that wraps."""
     return "".join(line.key for line in lines)
+
+
+def _extend_paragraphs(lines: Sequence[Line]) -> list[Line]:
+    """A short line of a narrow paragraph is prose too, although it may hold only a name."""
+    extended: list[Line] = []
+    for line in lines:
+        is_prose = line.role is Role.DISPLAY and any(
+            _is_next_line(line, other) for other in extended
+        )
+        extended.append(replace(line, role=Role.PROSE) if is_prose else line)
+    return extended
 
 
 def _is_next_line(line: Line, previous: Line) -> bool:

@@ -4,6 +4,8 @@ import re
 import tomllib
 from importlib.resources import files
 
+from rapidfuzz import fuzz, process
+
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import NAME_SUFFIXES, compact_text, split_terms, split_words
 from waxfolio.catalog.vocabulary.teams import TEAMS_BY_KEY, find_teams
@@ -60,7 +62,9 @@ def parse_name(phrase: str, index: CatalogIndex) -> str | None:
 def is_place_or_title(name: str) -> bool:
     """Checklists also list teams, cities and titles in the player column."""
     terms = split_terms(name)
-    is_team = any(match.end - match.start > 9 for match in find_teams(name))
+    is_team = process.extractOne(
+        compact_text(name), TEAMS_BY_KEY.keys(), scorer=fuzz.ratio, score_cutoff=88
+    ) is not None or any(match.end - match.start > 9 for match in find_teams(name))
     return (
         is_team
         or compact_text(name) in CITY_KEYS

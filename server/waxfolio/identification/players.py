@@ -1,10 +1,12 @@
 """Find the players that a card shows, whether or not the catalog knows them."""
 
+import math
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import permutations
 
-from rapidfuzz import fuzz
+from rapidfuzz import fuzz, process
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import NAME_SUFFIXES, compact_text, get_player_key, split_words
@@ -23,6 +25,8 @@ MIN_COMPANION_SCORE = 3.5
 MAX_PLAYER_COUNT = 4
 MAX_MENTION_COUNT = 6
 LABEL_SCORE = 6.0
+RECOVERED_SCORE = 2.3
+MAX_RECOVERY_PHRASE_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -54,6 +58,10 @@ def find_players(text: CardText, index: CatalogIndex) -> list[PlayerMention]:
         for key, (name, score) in best_scores.items():
             names.setdefault(key, name)
             scores[key] = scores.get(key, 0) + score
+    if not any(index.players.get(names[key]) and score > 2.5 for key, score in scores.items()):
+        for name in _recover_names(text, index):
+            names[get_player_key(name)] = name
+            scores[get_player_key(name)] = RECOVERED_SCORE
     mentions = [
         PlayerMention(name, index.players.get(name), scores[key] + _score_support(name, text))
         for key, name in names.items()
@@ -108,7 +116,11 @@ def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float
         score = (4.0 if match.end - match.start >= length - 2 else 2.5) - 0.8 * match.edit_count
         # A name with very few cards is as often a checklist's typo or a chance match.
         score -= 1.5 / match.value.card_count if match.edit_count else 0
-        yield match.value.name, score - (0 if is_full_name(match.value.name) else 2)
+        if not is_full_name(match.value.name):
+            score -= (
+                2 if match.value.card_count >= 20 and not has_first_name(match.value.name) else 4
+            )
+        yield match.value.name, score
     if not name or any(match.end - match.start >= length for match in matches):
         return
     if is_full_name(name):
@@ -117,12 +129,27 @@ def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float
         yield from _score_last_name(name, index)
 
 
+def _recover_names(text: CardText, index: CatalogIndex) -> Iterator[str]:
+    """Find known names that are badly misread, or whose two halves stand far apart."""
+    names = [name for line in text.display_lines if (name := parse_name(line.text, index))]
+    words = [name for name in names if not is_full_name(name)]
+    for first, last in permutations(words[:MAX_RECOVERY_PHRASE_COUNT], 2):
+        if player := index.players.get(f"{first} {last}"):
+            yield player.name
+    keys = [key for key in map(get_player_key, names) if len(key) >= 9]
+    for key in keys[:MAX_RECOVERY_PHRASE_COUNT]:
+        known_keys = index.players.players_by_key.keys()
+        if nearest := process.extractOne(key, known_keys, scorer=fuzz.ratio, score_cutoff=81):
+            player = index.players.players_by_key[nearest[0]]
+            if player.card_count >= 20:
+                yield player.name
+
+
 def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
     players = index.players.find_by_last_name(word) if len(word) > 3 else []
     total_count = sum(player.card_count for player in players) + 50
-    for player in players:
-        if player.card_count > 0.2 * total_count:
-            yield player.name, player.card_count / total_count - 1.5
+    for player in players[:3]:
+        yield player.name, 1.5 + math.log(player.card_count / total_count)
 
 
 def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:

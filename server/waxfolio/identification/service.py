@@ -74,9 +74,9 @@ def identify_readings(
     is_settled = hypotheses and hypotheses[0].confidence >= MIN_SETTLED_CONFIDENCE
     # Matching the design takes longer than all other steps, so it runs only when it can help.
     if not is_settled and front.card_image is not None:
-        if matches := find_design_matches(session, card_image=front.card_image):
-            evidence = add_design_clues(evidence, matches)
-            hypotheses = _rank_cards(session, evidence, index)
+        matches = find_design_matches(session, card_image=front.card_image)
+        evidence = add_design_clues(evidence, matches)
+        hypotheses = _rank_cards(session, evidence, index) if matches else hypotheses
     if hypotheses and (release := evidence.release):
         hypotheses = _narrow_to_release(hypotheses, release)
     candidates = [

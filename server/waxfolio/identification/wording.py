@@ -30,7 +30,7 @@ GUARANTEE_PATTERNS = {
 }
 # Products whose names would otherwise read as a claim about the card.
 PRODUCT_NAME_PATTERN = re.compile(
-    r"spgameused|gameused(?=edition|hockey(?!mem|jer|sti)|e.ition)|(absolute|ultimate)memorabilia"
+    r"spgameused|gameused(?=e\wit|hockey(?!mem|jer|sti|pat|equ))|(absolute|ultimate)memorabilia"
     r"|rookieanthology|rookies(and)?stars|(triple|panini)threads|platesa?n?d?patches"
     r"|signature(class|edition|series)"
 )

@@ -3,8 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 
-from waxfolio.catalog.normalization import parse_season
-from waxfolio.catalog.schemas import is_valid_year
+from waxfolio.catalog.schemas import MIN_YEAR, is_valid_year
 from waxfolio.identification.clues import Clue
 from waxfolio.identification.lines import Line, Role
 from waxfolio.identification.sides import CardText
@@ -13,6 +12,9 @@ from waxfolio.schemas import Sport
 SEASON_SPORTS = frozenset({Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER})
 YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|2[0OoQa])[\dOoSsIlB]{2}(?![\d/])")
 DIGIT_REPAIRS = str.maketrans("OoQaSsIlB", "000055118")
+FRONT_YEAR_PATTERN = re.compile(
+    r"(\d{4})(?:-\d\d)?|(?:'|(?:fleer|donruss|topps|score|leaf) ?'?)(\d\d)", re.IGNORECASE
+)
 STATISTICS_ROW_PATTERN = re.compile(r"(?:(19\d\d|20\d\d)|(\d\d))(-\d\d)?( ?[A-Za-z]{3}.*)?")
 # The probability that a card's year is one less than its copyright year: a season spans two
 # calendar years, and many football sets are printed after the season.
@@ -41,29 +43,48 @@ def repair_years(text: str) -> str:
     return YEAR_PATTERN.sub(repair, text)
 
 
+def find_copyright_year(text: CardText) -> int | None:
+    years = _find_years([line for line in text.lines if line.role is Role.LEGAL])
+    return max(years, key=lambda year: (years.count(year), year), default=None)
+
+
 def find_year_clues(text: CardText, sport: Sport) -> Iterator[Clue[int]]:
-    copyright_years = _find_years([line for line in text.lines if line.role is Role.LEGAL])
-    previous_share = PREVIOUS_YEAR_SHARES.get(sport, 0.08)
-    if copyright_years:
-        year = max(copyright_years, key=lambda year: (copyright_years.count(year), year))
-        if year < LATE_PRINTING_FIRST_YEAR:
-            previous_share /= 2
-        yield {
-            year: 0.92 * (1 - previous_share),
-            year - 1: 0.92 * previous_share,
-            year + 1: 0.06 if year % 10 == 5 else 0.02,
-        }
-    if last_year := _find_last_statistics_year(text.back):
-        # A retired player's table ends long before the card was made.
-        if not copyright_years or 0 <= max(copyright_years) - last_year <= 2:
-            yield {last_year + 1: 0.78, last_year: 0.08}
-    elif years := _find_years([line for line in text.back if line.role is Role.PROSE]):
-        year = max(years)
-        yield {year: 0.15, year + 1: 0.35}
+    copyright_year = find_copyright_year(text)
+    if copyright_year:
+        yield _build_copyright_clue(copyright_year, sport)
+    statistics_year = _find_last_statistics_year(text.back)
+    prose_year = max(
+        _find_years([line for line in text.back if line.role is Role.PROSE]), default=0
+    )
+    # The table and the biography of a retired player end long before the card was made.
+    earliest_year = (copyright_year or MIN_YEAR) - 2
+    if statistics_year and statistics_year >= max(earliest_year, prose_year - 1):
+        yield {statistics_year + 1: 0.72, statistics_year: 0.06, statistics_year + 2: 0.04}
+    elif prose_year >= earliest_year:
+        yield {prose_year: 0.2, prose_year + 1: 0.3}
     for line in text.front:
-        season = parse_season(line.text)
-        if season and len(line.key) <= 6 and is_valid_year(season[0]):
-            yield {season[0]: 0.8}
+        if match := FRONT_YEAR_PATTERN.fullmatch(line.text):
+            year = _expand_year(int(match[1] or match[2]))
+            yield {year: 0.8} if is_valid_year(year) else {}
+
+
+def _build_copyright_clue(year: int, sport: Sport) -> Clue[int]:
+    previous_share = PREVIOUS_YEAR_SHARES.get(sport, 0.08)
+    if year < LATE_PRINTING_FIRST_YEAR:
+        previous_share /= 2
+    # In small print a 6 is often read as a 5.
+    next_probability = 0.06 if year % 10 == 5 else 0.02
+    return {
+        year: 0.92 * (1 - previous_share),
+        year - 1: 0.92 * previous_share,
+        year + 1: next_probability,
+    }
+
+
+def _expand_year(year: int) -> int:
+    if year >= 100:
+        return year
+    return year + (2000 if is_valid_year(2000 + year) else 1900)
 
 
 def _find_years(lines: Sequence[Line]) -> list[int]:
@@ -84,8 +105,5 @@ def _find_last_statistics_year(lines: Sequence[Line]) -> int | None:
             for header in headers
         )
         if is_below_header or (line.is_table_cell and (match[3] or match[4])):
-            year = int(match[1] or match[2])
-            if year < 100:
-                year += 2000 if is_valid_year(2000 + year) else 1900
-            years.append(year)
+            years.append(_expand_year(int(match[1] or match[2])))
     return max(filter(is_valid_year, years), default=None)

@@ -1,0 +1,115 @@
+"""Read the lines that name a whole release: a slab's title and a card's product line."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from waxfolio.catalog.index import CatalogIndex
+from waxfolio.catalog.normalization import parse_season
+from waxfolio.catalog.schemas import is_valid_year
+from waxfolio.catalog.vocabulary.products import Product, get_product
+from waxfolio.identification.lines import Line, Role, measure_gap
+from waxfolio.identification.product_names import is_known_product, parse_product, strip_variety
+from waxfolio.identification.sides import CardText
+from waxfolio.identification.slab_labels import SlabLabel
+from waxfolio.identification.years import find_copyright_year, repair_years
+
+RELEASE_PATTERN = re.compile(
+    r"(?P<lead>.*?)(?P<season>(?:18|19|20)\d\d(?: ?[-/] ?(?:\d{4}|\d\d))?) ?(?P<name>[a-z].*)",
+    re.IGNORECASE,
+)
+INTRODUCTION_PATTERN = re.compile(r"(from|received an?)( the)? ?$", re.IGNORECASE)
+SPORT_PATTERN = re.compile(
+    r" ?(bas[ek]\w{0,3}ba|f[o0]{1,2}tba|h[o0]ckey|s[o0]ccer|racing|nascar|wrestling|golf|tennis).*",
+    re.IGNORECASE,
+)
+ZEROS_IN_WORD_PATTERN = re.compile(r"(?<=[A-Z])0+(?=[A-Z])|(?<= )0(?=[A-Z]{3})")
+MAX_NAME_LENGTH = 70
+
+
+@dataclass(frozen=True)
+class ProductMention:
+    """`season` is the first year and the label, when the text names the whole release."""
+
+    product: Product
+    probability: float
+    season: tuple[int, str] | None = None
+
+
+def find_release_mentions(
+    text: CardText, index: CatalogIndex, manufacturer: str | None
+) -> list[ProductMention]:
+    copyright_year = find_copyright_year(text) or 0
+    mentions = [
+        mention
+        for side in (text.front, text.back)
+        for line in side
+        if (mention := _read_product_line(line, side, index, manufacturer))
+        # An anniversary insert names the old release whose design it repeats.
+        and mention.season
+        and not 3 <= copyright_year - mention.season[0] <= 100
+        # On a front, "1993 Topps All-Stars" is a subset's title.
+        and (side is text.back or is_known_product(mention.product, index))
+    ]
+    for title in _read_label_title(text.label, index) if text.label else ():
+        # A label shortens the name that the card prints in full.
+        if not any(other.product.name.startswith(f"{title.product.name} ") for other in mentions):
+            mentions.append(title)
+    return mentions
+
+
+def _read_label_title(label: SlabLabel, index: CatalogIndex) -> Iterator[ProductMention]:
+    match = RELEASE_PATTERN.fullmatch(label.title.text.partition("#")[0])
+    season = parse_season(label.title.text)
+    if not match or not season:
+        return
+    name = SPORT_PATTERN.sub("", match["name"]) or match["name"]
+    product = strip_variety(parse_product(name, label.year, index), label.year, index)
+    for line in label.description:
+        continued = get_product(f"{product.name} {line.text}", label.year)
+        if line.key.endswith(("edition", "picks", "liga", "league", "sapphire", "update")):
+            product = continued if is_known_product(continued, index) else product
+    yield ProductMention(product, 0.99 if is_known_product(product, index) else 0.9, season)
+
+
+def _read_product_line(
+    line: Line, side: Sequence[Line], index: CatalogIndex, manufacturer: str | None
+) -> ProductMention | None:
+    match = RELEASE_PATTERN.fullmatch(repair_years(line.text))
+    season = parse_season(re.sub(r" ?[-/] ?", "-", match["season"])) if match else None
+    if not match or not season or not is_valid_year(season[0]):
+        return None
+    is_introduced = INTRODUCTION_PATTERN.search(match["lead"]) is not None
+    if "©" in match["lead"] or (len(match["lead"]) > 6 and not is_introduced):
+        return None
+    name = ZEROS_IN_WORD_PATTERN.sub(lambda zeros: "O" * len(zeros[0]), match["name"])
+    name = re.split(r"[®™©]", name)[0].removeprefix("NHL ")
+    if not SPORT_PATTERN.search(name):
+        name = _append_wrapped_line(name, line, side, index)
+    has_sport = SPORT_PATTERN.search(name) is not None
+    name = SPORT_PATTERN.sub("", name)
+    if not 0 < len(name) <= MAX_NAME_LENGTH or re.search(r"(?i)\b(inc|company|america)\b", name):
+        return None
+    product = parse_product(name, season[0], index)
+    if has_sport and manufacturer and not product.manufacturer and line.role is Role.DISPLAY:
+        product = parse_product(f"{manufacturer} {name}", season[0], index)
+    if not product.manufacturer:
+        return None
+    is_known = is_known_product(product, index)
+    if has_sport or is_introduced or ("panini" in line.key and line.role is Role.DISPLAY):
+        return ProductMention(product, 0.997 if is_known else 0.9, season)
+    if line.role is Role.LEGAL or (product.is_short_name and line.role is not Role.DISPLAY):
+        return None
+    is_only_maker = product.name == product.manufacturer
+    return None if is_only_maker else ProductMention(product, 0.98 if is_known else 0.8, season)
+
+
+def _append_wrapped_line(name: str, line: Line, side: Sequence[Line], index: CatalogIndex) -> str:
+    for other in side:
+        is_next = other.center_y > line.center_y + line.height / 2 or other.box.left > line.center_x
+        if other is not line and is_next and measure_gap(line, other) < 0.8:
+            joined = f"{name} {other.text}"
+            is_sport_end = other.role is Role.DISPLAY and SPORT_PATTERN.search(other.text)
+            if is_sport_end or is_known_product(get_product(joined), index):
+                return joined
+    return name
