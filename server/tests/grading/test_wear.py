@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 
 from dev.card_images.design import CardDesign
+from dev.card_images.samples import COMPLETE_FRONTS
 from dev.card_images.wear import add_corner_wear, add_edge_wear, add_scratches
 from tests.card_photos import scan_front
 from waxfolio.grading.schemas import CardPosition, ConditionNoteCode
@@ -58,3 +59,9 @@ def test_patterned_print_is_not_scored_as_wear():
 
     assert (estimate.corners, estimate.edges, estimate.surface) == (None, None, None)
     assert {note.code for note in estimate.notes[1:]} == {ConditionNoteCode.BUSY_DESIGN}
+
+
+def test_line_work_on_an_off_center_card_is_not_a_scratch():
+    estimate = estimate_condition(scan_front(COMPLETE_FRONTS["vintage"]))
+
+    assert estimate.notes[3].code == ConditionNoteCode.SURFACE_CLEAN

@@ -52,8 +52,8 @@ def grade_surface(view: CardView) -> Subgrade:
 
 def _measure_mark_length(is_line: Image, is_plain: Image) -> float:
     """Sum the straight lines that are not part of the design."""
-    # Printed line work is usually symmetric about the card's vertical axis.
-    mirrored = cv2.dilate(cv2.flip(is_line.astype(np.uint8), 1), np.ones((5, 21), np.uint8))
+    # Printed line work is usually symmetric about the vertical axis, give or take a miscut.
+    mirrored = cv2.dilate(cv2.flip(is_line.astype(np.uint8), 1), np.ones((5, 41), np.uint8))
     marks = (is_line & is_plain).astype(np.uint8)
     segments = cv2.HoughLinesP(
         marks, 1, np.pi / 90, MIN_MARK_LENGTH, minLineLength=MIN_MARK_LENGTH, maxLineGap=2
