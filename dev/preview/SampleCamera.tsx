@@ -49,9 +49,10 @@ export const SampleCamera = (props: CameraProps) => {
 
   useImperativeHandle(ref, () => ({
     capturePhoto: async () => {
+      const uri = SAMPLE_URLS[deviceState.getState().cameraImage];
       finishSwap();
       markCaptured(await getCurrentAnalysis());
-      return { uri: SAMPLE_URLS[deviceState.getState().cameraImage] };
+      return { uri };
     },
   }));
 

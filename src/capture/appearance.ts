@@ -5,7 +5,7 @@ import type { Outline } from './outlineDetector';
 export type Appearance = number[];
 
 const CELLS_PER_SIDE = 6;
-const SAMPLES_PER_CELL_SIDE = 3;
+const SAMPLES_PER_CELL_SIDE = 4;
 const SAMPLES_PER_SIDE = CELLS_PER_SIDE * SAMPLES_PER_CELL_SIDE;
 
 const sum = (values: number[]): number =>

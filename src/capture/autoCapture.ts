@@ -41,13 +41,15 @@ type StateOf<Phase> = Extract<AutoCaptureState, { phase: Phase }>;
 
 export const SEARCHING: AutoCaptureState = { phase: 'searching' };
 
-const getDrift = (first: Outline, second: Outline): number =>
-  Math.max(
-    Math.abs(first.left - second.left),
-    Math.abs(first.right - second.right),
-    Math.abs(first.top - second.top),
-    Math.abs(first.bottom - second.bottom),
+/** A moving card shifts both sides of a pair; when only one differs, another edge was chosen for it. */
+const getDrift = (first: Outline, second: Outline): number => {
+  const getShift = (side: keyof Outline) =>
+    Math.abs(first[side] - second[side]);
+  return Math.max(
+    Math.min(getShift('left'), getShift('right')),
+    Math.min(getShift('top'), getShift('bottom')),
   );
+};
 
 const describeCard = ({ grid }: FrameAnalysis, outline: Outline): CardView => ({
   outline,

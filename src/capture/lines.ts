@@ -30,7 +30,7 @@ interface Votes {
 /** Up to 11 degrees either way. */
 const SLOPES = [-0.2, -0.15, -0.1, -0.05, 0, 0.05, 0.1, 0.15, 0.2];
 const MIN_GRADIENT = 7;
-const MAX_GRADIENT_THRESHOLD = 40;
+const MAX_GRADIENT_THRESHOLD = 24;
 const TEXTURE_FACTOR = 2;
 const LINES_PER_SIDE = 4;
 const MIN_VOTES = 6;
@@ -63,6 +63,8 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
   const { alongLength, acrossLength, alongStride, acrossStride } = axes;
   const threshold = Math.round(getGradientThreshold(pixels, axes));
   const slopeCount = SLOPES.length;
+  const rowLimit = (acrossLength - 2) * slopeCount;
+  const gradientStride = 2 * acrossStride;
   const edges = new Uint8Array(pixels.length);
   // Separate counts keep a line from drifting between the two edges of a card's border.
   const [rising, falling] = [0, 1].map(() => ({
@@ -84,11 +86,9 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
     let index = along * alongStride;
     let previous = 0;
     let current = 0;
-    for (let across = 0; across < acrossLength - 2; across++) {
-      let next = pixels[index + 2 * acrossStride] - pixels[index];
-      if (next < 0) {
-        next = -next;
-      }
+    for (let row = 0; row < rowLimit; row += slopeCount) {
+      const difference = pixels[index + gradientStride] - pixels[index];
+      const next = difference < 0 ? -difference : difference;
       if (current >= threshold && current > previous && current >= next) {
         const tangent =
           pixels[index + alongStride] - pixels[index - alongStride];
@@ -97,7 +97,6 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
           const isRising =
             pixels[index + acrossStride] > pixels[index - acrossStride];
           const votes = isRising ? risingVotes : fallingVotes;
-          const row = across * slopeCount;
           for (let slopeIndex = 0; slopeIndex < slopeCount; slopeIndex++) {
             // A typed array ignores the votes for offsets outside the grid.
             votes[row + voteOffsets[slopeIndex]]++;

@@ -37,7 +37,7 @@ const MIN_SIDE_FRACTION = 0.3;
 const MAX_SLOPE_DIFFERENCE = 0.11;
 const MIN_SIDE_COVERAGE = 0.5;
 const MIN_MEAN_COVERAGE = 0.75;
-const MAX_OVERRUN_RATIO = 0.35;
+const MAX_OVERRUN_RATIO = 0.3;
 const MAX_OUTLINE_COUNT = 12;
 const OVERRUN_LENGTH = 8;
 
@@ -76,21 +76,23 @@ const hasCardShape = (vertical: LinePair, horizontal: LinePair): boolean => {
   );
 };
 
-/** The four sides, each with its start and end along its line. */
+/** The part of `line` between the two lines of `ends`. */
+const getSide = (line: Line, ends: LinePair, acrossLength: number): Side => {
+  'worklet';
+  const distance = line.offset - acrossLength / 2;
+  return {
+    line,
+    start: ends.first.offset + ends.first.slope * distance,
+    end: ends.second.offset + ends.second.slope * distance,
+  };
+};
+
 const getSides = (
   vertical: LinePair,
   horizontal: LinePair,
   grid: LumaGrid,
 ): Side[] => {
   'worklet';
-  const getSide = (line: Line, ends: LinePair, acrossLength: number) => {
-    const distance = line.offset - acrossLength / 2;
-    return {
-      line,
-      start: ends.first.offset + ends.first.slope * distance,
-      end: ends.second.offset + ends.second.slope * distance,
-    };
-  };
   return [
     getSide(vertical.first, horizontal, grid.width),
     getSide(vertical.second, horizontal, grid.width),
