@@ -30,6 +30,22 @@ def test_players_are_found_in_noisy_text(index, text, expected):
     assert [match.value.name for match in index.players.find(text)] == expected
 
 
+@pytest.mark.parametrize(
+    ("name", "card_count", "is_player"),
+    [
+        ("Magic Johnson", 1, True),
+        ("Maxx Crosby", 30, True),
+        ("Select Concourse", 1, False),
+        ("Seattle Mariners Team", 30, False),
+    ],
+)
+def test_titles_in_the_player_column_are_not_players(session, name, card_count, is_player):
+    rows = (f"Baseball,1989,Topps,Base,{number},{name},," for number in range(card_count))
+    import_checklist(session, *rows)
+
+    assert bool(get_catalog_index(session).players.get(name)) == is_player
+
+
 def test_longest_product_name_wins(index):
     [match] = index.find_products("2023PANINIDONRUSSOPTICFOOTBALL")
 

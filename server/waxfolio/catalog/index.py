@@ -4,24 +4,24 @@ from collections import defaultdict
 from collections.abc import Iterator
 from itertools import groupby
 from threading import Lock
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.models import CatalogRevision, Player, Release
-from waxfolio.catalog.normalization import compact_text, split_terms
+from waxfolio.catalog.normalization import NAME_SUFFIXES, compact_text, split_terms, split_words
 from waxfolio.catalog.players import KnownPlayer, PlayerIndex
 from waxfolio.catalog.vocabulary.phrases import Match, PhraseIndex
 from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_set_key
-from waxfolio.catalog.vocabulary.teams import is_team_name
+from waxfolio.catalog.vocabulary.teams import find_teams, is_team_name
 from waxfolio.catalog.vocabulary.wording import is_hobby_term
 from waxfolio.schemas import Sport
 
 MAX_NAME_WORD_COUNT = 5
-TITLE_TERMS = frozenset(
-    {"checklist", "team", "logo", "leader", "rookie", "card", "game", "topp", "vs"}
-)
+MAX_TITLE_CARD_COUNT = 20
+MAX_YEARS_BEFORE_ROOKIE_CARD = 10
+TITLE_TERMS = frozenset({"checklist", "team", "logo", "leader", "rookie", "game", "topp", "vs"})
 
 
 class KnownRelease(NamedTuple):
@@ -59,13 +59,27 @@ class CatalogIndex:
         return self.releases_by_set.get((year, set_key), [])
 
 
-def is_person_name(key: str, name: str) -> bool:
+def is_person_name(key: str, name: str, card_count: int) -> bool:
     """Return False for the teams, checklists and titles that checklists list as players."""
-    terms = split_terms(name)
-    if len(key) < 4 or is_team_name(key) or key in PRODUCTS_BY_KEY or ":" in name:
+    if len(key) < 4 or not key.isalpha() or key in PRODUCTS_BY_KEY or is_team_name(key):
         return False
-    is_title = len(terms) > MAX_NAME_WORD_COUNT or not TITLE_TERMS.isdisjoint(terms)
-    return not is_title and not all(map(is_hobby_term, terms)) and key.isalpha()
+    words, terms = split_words(name), split_terms(name)
+    if ":" in name or not TITLE_TERMS.isdisjoint(terms) or all(map(is_hobby_term, terms)):
+        return False
+    # Maxx Crosby and Jazz Chisholm Jr. share a word with a product or team, but have many cards.
+    if card_count > MAX_TITLE_CARD_COUNT:
+        return True
+    has_team = len(words) > 2 and any(match.is_whole_words for match in find_teams(name))
+    return not has_team and words[0] not in PRODUCTS_BY_KEY and len(words) <= MAX_NAME_WORD_COUNT
+
+
+def get_rookie_year(player: Row[Any]) -> int | None:
+    """Return the rookie year, unless it comes so late that only reprints carry the flag."""
+    # A son shares his father's key, and with it the father's first year.
+    is_son = split_words(player.name)[-1] in NAME_SUFFIXES
+    year: int | None = player.rookie_year
+    is_late = year is not None and year - player.first_year > MAX_YEARS_BEFORE_ROOKIE_CARD
+    return None if is_late and not is_son else year
 
 
 def load_players(session: Session) -> Iterator[KnownPlayer]:
@@ -73,7 +87,7 @@ def load_players(session: Session) -> Iterator[KnownPlayer]:
     for key, group in groupby(session.execute(statement), key=lambda row: row.key):
         rows = list(group)
         main_row = rows[0]
-        if is_person_name(key, main_row.name):
+        if is_person_name(key, main_row.name, main_row.card_count):
             yield KnownPlayer(
                 key=key,
                 name=main_row.name,
@@ -81,7 +95,7 @@ def load_players(session: Session) -> Iterator[KnownPlayer]:
                 card_count=sum(row.card_count for row in rows),
                 first_year=min(row.first_year for row in rows),
                 last_year=max(row.last_year for row in rows),
-                rookie_year=main_row.rookie_year,
+                rookie_year=get_rookie_year(main_row),
             )
 
 

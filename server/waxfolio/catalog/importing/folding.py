@@ -89,9 +89,8 @@ class SubsetFolder:
             if wording.is_base_section(name) and not is_variation:
                 return Placement(listing, self.base, section=name)
             return Placement(listing, self.base, remove_section_name(listing.words))
-        if listing.has_base_prefix and (
-            listing.variation or (listing.short_print and has_base_numbers)
-        ):
+        varies_base = listing.has_base_prefix or listing.terms[0] in ("image", "variation")
+        if varies_base and (listing.variation or (listing.short_print and has_base_numbers)):
             return Placement(listing, self.base, name)
         if has_base_numbers:
             return None
@@ -112,7 +111,9 @@ class SubsetFolder:
         name, parallel = self.split_stem(listing)
         parent = Parent(
             name=f"Base {name}" if listing.has_base_prefix else name,
-            is_insert=not listing.has_base_prefix and not is_continuation(listing),
+            is_insert=not (
+                listing.has_base_prefix or "base" in listing.terms or is_continuation(listing)
+            ),
             autograph=listing.autograph,
             memorabilia=listing.memorabilia,
         )

@@ -1,5 +1,6 @@
 """Turns a checklist into the rows of the catalog's tables."""
 
+import re
 from typing import Any
 
 from waxfolio.catalog.identity import get_card_id, hash_identity
@@ -31,6 +32,12 @@ def get_parallel_name(placement: Placement, entry: Entry, listed_card: Record | 
     if entry.flags.short_print and not listed_card["short_print"]:
         return "Short Print"
     return "Variation" if entry.flags.variation else ""
+
+
+def format_parallel_name(name: str) -> str:
+    """Return the name of one copy: "Prizms Gold" is "Gold Prizm"."""
+    singular = re.sub(r"(?<=[Ff]ractor)s\b|(?<=Prizm)s\b", "", name)
+    return re.sub(r"^Prizm (.+)", r"\1 Prizm", singular)
 
 
 class ReleaseRecords:
@@ -139,7 +146,7 @@ class ReleaseRecords:
                 "id": hash_identity(*identity),
                 "subset_id": subset["id"],
                 "key": identity[1],
-                "name": name,
+                "name": format_parallel_name(name),
                 "print_run": flags.print_run,
                 "is_variation": is_variation or wording.is_short_print_name(name),
                 "short_print": wording.is_short_print_name(name)

@@ -11,12 +11,13 @@ from waxfolio.catalog.vocabulary.phrases import load_vocabulary
 PANINI_FIRST_YEAR = 2009
 YEAR_PATTERN = re.compile(r"^\s*((18|19|20)\d\d([-/](\d{4}|\d\d))?(\s+|$))+")
 SPORT_PATTERN = re.compile(
-    r"(\s+(baseball|basketball|football|hockey|soccer|racing|wrestling|golf|tennis|boxing|mma"
+    r"(\s+(baseball|basketball|football|hockey|soccer|racing|wrestling|golf|tennis|boxing|mma|nascar"
     r"|multi(ple)?[- ]sport|trading|cards?))+\s*$",
     re.IGNORECASE,
 )
 REDUNDANT_PATTERN = re.compile(
-    r"\s+series\s+(1|2|one|two|i|ii)\b|(?<=update)\s+series|(?<=uefa)\s+club\s+competitions?",
+    r"\s+series\s+(1|2|one|two|i|ii)\b|(?<=update)\s+series|(?<=uefa)\s+club\s+competitions?"
+    r"|\bmma\s+(?=ufc)|(?<=mls)\s+major league|(?<=topps)\s+flagship|(?<=sapphire)\s+edition",
     re.IGNORECASE,
 )
 SET_STOP_WORDS = frozenset(
