@@ -28,6 +28,7 @@ from waxfolio.pricing.titles.grades import parse_grade
         ("cgc 9.5 like psa 10", ("CGC", 9.5)),
         ("gma gem mt 10", ("other", 10)),
         ("graded 10 gem mint", ("other", 10)),
+        ("mint 9", ("other", 9)),
         ("psa/dna auto 10", ("PSA", None)),
         ("psa authentic", ("PSA", None)),
         ("psa 10?", (None, None)),

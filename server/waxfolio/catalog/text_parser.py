@@ -2,17 +2,25 @@
 
 import re
 from itertools import groupby
+from typing import Any
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import SEASON_PATTERN, parse_season, split_terms
 from waxfolio.catalog.parsed_card import ParsedCard
+from waxfolio.catalog.players import KnownPlayer
+from waxfolio.catalog.text_products import cut_product
 from waxfolio.catalog.vocabulary import wording
-from waxfolio.catalog.vocabulary.phrases import remove_matches
-from waxfolio.catalog.vocabulary.products import Product, get_set_key
+from waxfolio.catalog.vocabulary.phrases import Match, remove_matches
 from waxfolio.catalog.vocabulary.teams import find_teams
 
-NUMBER_PATTERN = re.compile(r"(?:#|\bno\.)\s*([a-z0-9]+(?:-[a-z0-9]+)*)(?![\w/])", re.IGNORECASE)
-CODE_PATTERN = re.compile(r"\b([A-Z][A-Z0-9]{0,5}-\d{1,3}|[A-Z]{2,4}\d{1,3}(?<!PSA\d)(?<!\D10))\b")
+NUMBER_PATTERN = re.compile(
+    r"(?:#|(?:# |\bno\. ?)(?=\S*[\d-]))([a-z0-9]+(?:-[a-z0-9]+)*)(?![\w/])", re.IGNORECASE
+)
+CODE_PATTERN = re.compile(
+    r"\b([A-Z][A-Z0-9]{0,5}-[A-Z]{0,3}\d{1,3}|[A-Z]{2,4}\d{1,3}(?<!PSA\d)(?<!\D10))\b"
+)
+# Checklists list some card titles as players. Those have few cards; most real players have many.
+MIN_TRUSTED_CARD_COUNT = 25
 
 
 def cut_pattern(pattern: re.Pattern[str], text: str) -> tuple[str | None, str]:
@@ -21,36 +29,35 @@ def cut_pattern(pattern: re.Pattern[str], text: str) -> tuple[str | None, str]:
     return (match[1], pattern.sub(" ", text, count=1)) if match else (None, text)
 
 
-def cut_product(index: CatalogIndex, text: str) -> tuple[Product | None, list[str]]:
-    """Return the most specific product whose words are all in `text`, and the other words."""
-    matches = index.find_products(text)
-    if not matches:
-        return None, text.split()
-    named_keys = [frozenset(get_set_key(match.value.name).split()) for match in matches]
-    words = text.split()
-    # In "Topps Chrome Black Refractor", the colour belongs to the parallel.
-    has_finish = any(
-        first in wording.COLOR_WORDS - {"sapphire"} and second in wording.FINISH_WORDS
-        for first, second in zip(words, split_terms(text)[1:], strict=False)
-    )
-    other_terms = set(split_terms(text)) - (wording.PARALLEL_WORDS - {"sapphire"})
-    terms = other_terms.union(*named_keys)
-    if has_finish:
-        terms -= wording.COLOR_WORDS - {"sapphire"}
-    first_key = (
-        min(zip(matches, named_keys, strict=True), key=lambda pair: pair[0].start)[1] & terms
-    )
-    keys = [key for key in index.products_by_terms if first_key <= key <= terms]
-    best_key = max(keys, key=lambda key: (len(key), key in named_keys), default=named_keys[0])
-    product = index.products_by_terms.get(best_key, matches[0].value)
-    product_terms = {*split_terms(product.name), *split_terms(product.manufacturer)}
-    other_words = []
-    for word, term in zip(words, split_terms(text), strict=True):
-        if term in product_terms:
-            product_terms.remove(term)
-        else:
-            other_words.append(word)
-    return product, other_words
+def overlaps_any(match: Match[Any], others: list[Match[Any]]) -> bool:
+    return any(match.start < other.end and other.start < match.end for other in others)
+
+
+def find_trusted_players(index: CatalogIndex, text: str) -> list[Match[KnownPlayer]]:
+    """Return the correctly spelled names of well-known players, in the order of `text`."""
+    products = [match for match in index.find_products(text) if match.is_whole_words]
+    matches = [
+        match
+        for match in index.players.find(text, allow_typos=False)
+        if match.is_whole_words
+        and " " in match.value.name
+        and match.value.card_count >= MIN_TRUSTED_CARD_COUNT
+        and not any(match.start == item.start and item.end <= match.end for item in products)
+    ]
+    return sorted(matches, key=lambda match: match.start)
+
+
+def find_other_players(index: CatalogIndex, text: str) -> list[Match[KnownPlayer]]:
+    """Return full names in the order of `text`, or else the best misspelled or one-word name."""
+    matches = [match for match in index.players.find(text) if match.is_whole_words]
+    full_names = [match for match in matches if " " in match.value.name and not match.edit_count]
+    if full_names:
+        return sorted(full_names, key=lambda match: match.start)
+    return [
+        match
+        for match in matches
+        if " " in match.value.name or match.value.card_count >= MIN_TRUSTED_CARD_COUNT
+    ][:1]
 
 
 def cut_parallel(words: list[str]) -> tuple[str | None, list[str]]:
@@ -71,23 +78,30 @@ def parse_card_text(index: CatalogIndex, text: str) -> ParsedCard:
     """
     card_number, text = cut_pattern(NUMBER_PATTERN, text)
     season = parse_season(text)
+    year = season[0] if season else None
     text = SEASON_PATTERN.sub(" ", text, count=1)
     if card_number is None:
         card_number, text = cut_pattern(CODE_PATTERN, text)
-    players = [
-        match for match in index.players.find(text, allow_typos=False) if " " in match.value.name
-    ] or index.players.find(text)[:1]
+    players = find_trusted_players(index, text)
     text = remove_matches(text, players)
-    team_matches = [match for match in find_teams(text) if match.is_whole_words]
+    products = index.find_products(text)
+    team_matches = [
+        match
+        for match in find_teams(text)
+        if match.is_whole_words and not overlaps_any(match, products)
+    ]
     teams = team_matches[0].value if team_matches else ()
-    product, words = cut_product(index, remove_matches(text, team_matches))
+    product, words = cut_product(index, remove_matches(text, team_matches), year)
+    if not players:
+        players = find_other_players(index, " ".join(words))
+        words = remove_matches(" ".join(words), players).split()
     parallel, words = cut_parallel(words)
     description = " ".join(words)
     return ParsedCard(
-        players=tuple(match.value.name for match in players),
+        players=tuple(dict.fromkeys(match.value.name for match in players)),
         team=teams[0].name if len(teams) == 1 else None,
         sport=wording.find_sport(text),
-        year=season[0] if season else None,
+        year=year,
         product=product.name if product else None,
         card_number=card_number,
         parallel=parallel,

@@ -10,7 +10,7 @@ from waxfolio.catalog.identity import get_card_ref_id, get_unlisted_card_ref_id
 from waxfolio.catalog.listed_card import ListedCard, ListedParallel
 from waxfolio.catalog.normalization import PLAYER_SEPARATOR, get_parallel_key
 from waxfolio.catalog.parsed_card import ParsedCard
-from waxfolio.catalog.ranking import match_parallel
+from waxfolio.catalog.ranking import get_terms, match_parallel
 from waxfolio.catalog.schemas import CardDetails, is_valid_year
 from waxfolio.pricing.conditions import Condition
 from waxfolio.pricing.grade_ratios import get_era
@@ -52,6 +52,9 @@ def choose_parallel(
 ) -> tuple[str, bool]:
     """Return the parallel's name, "" for the card itself, and whether the catalog lists it."""
     key, print_run = get_parallel_key(name), parsed.print_run
+    # Sellers write a bare "Prizm" both for the silver parallel and for the product.
+    if name == "prizm" and not print_run:
+        raise UnsafeSaleError(Reason.AMBIGUOUS_PARALLEL)
     if card and not key and print_run == card.print_run is not None:
         return "", True
     if print_run:
@@ -67,8 +70,18 @@ def choose_parallel(
     return (parallel.name, True) if parallel else (name, not key)
 
 
+def is_unmentioned_insert(parsed: ParsedCard, card: ListedCard) -> bool:
+    """Return whether only a plain number, which many subsets share, points to this insert."""
+    if card.is_base or parsed.autograph or parsed.memorabilia or not card.number_key.isdigit():
+        return False
+    stated_terms = get_terms(f"{parsed.other_text} {parsed.parallel or ''} {parsed.product}")
+    return stated_terms.isdisjoint(get_terms(card.subset))
+
+
 def get_unlisted_id(parsed: ParsedCard, parallel: str) -> str:
-    if not parsed.card_number or len(parsed.card_number) > MAX_NUMBER_LENGTH:
+    # Letters without a hyphen or digit are the end of a number ("#YKN"), or no number at all.
+    number = parsed.card_number
+    if not number or number.isalpha() or len(number) > MAX_NUMBER_LENGTH:
         raise UnsafeSaleError(Reason.NO_NUMBER)
     if len(parsed.players) > 1:
         raise UnsafeSaleError(Reason.AMBIGUOUS_CARD)
@@ -77,7 +90,7 @@ def get_unlisted_id(parsed: ParsedCard, parallel: str) -> str:
             player=PLAYER_SEPARATOR.join(parsed.players),
             year=parsed.year,
             set=parsed.product,
-            card_number=parsed.card_number,
+            card_number=number,
             autograph=bool(parsed.autograph),
             memorabilia=bool(parsed.memorabilia),
             parallel=parallel,
@@ -96,6 +109,8 @@ def assign_reading(reading: TitleReading) -> Assignment:
     if parsed.grader and not parsed.grade:
         raise UnsafeSaleError(Reason.NO_GRADE)
     if card is None and reading.match.candidates:
+        raise UnsafeSaleError(Reason.AMBIGUOUS_CARD)
+    if card and is_unmentioned_insert(parsed, card):
         raise UnsafeSaleError(Reason.AMBIGUOUS_CARD)
     if reading.wording.unknown_terms:
         raise UnsafeSaleError(Reason.UNKNOWN_WORDING)

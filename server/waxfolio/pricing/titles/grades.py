@@ -38,7 +38,9 @@ SGC_SCORE = re.compile(rf"\bsgc{GAP}(?P<score>{'|'.join(map(str, SGC_GRADES_BY_S
 GRADE_BEFORE_GRADER = re.compile(
     rf"\b(?:{GRADE_WORDS}{GAP})+{GRADE}(?:{GAP}{GRADE_WORDS})*{GAP}{MAJOR_GRADER}\b"
 )
-UNKNOWN_GRADER = re.compile(rf"\b(?:graded|gem{GAP}(?:mint|mt))(?:{GAP}{GRADE_WORDS})*{GAP}{GRADE}")
+UNKNOWN_GRADER = re.compile(
+    rf"\b(?:graded|mint|gem{GAP}mt|nm-mt)(?:{GAP}{GRADE_WORDS})*{GAP}{GRADE}"
+)
 GRADER_ALONE = re.compile(rf"{MAJOR_GRADER}(?![a-z])")
 SPECULATION = re.compile(
     rf"(?:possible|potential|likely|easy|future|like|same as|not|no|ready for|send to|for){GAP}"

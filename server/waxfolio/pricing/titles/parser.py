@@ -13,6 +13,7 @@ from waxfolio.catalog.text_parser import parse_card_text
 from waxfolio.pricing.titles.exclusions import NON_SPORT_TERM, Exclusion, find_exclusion
 from waxfolio.pricing.titles.grades import parse_grade
 from waxfolio.pricing.titles.print_runs import parse_print_run
+from waxfolio.pricing.titles.shorthand import complete_number, complete_player
 
 MAX_TITLE_LENGTH = 300
 
@@ -22,6 +23,7 @@ SALES_TALK = re.compile(
     r"|#\d+ (?:overall|draft|pick|prospect)\b|\bjersey (?:#\d*|number(?:ed)?|match)"
     r"|\b(?:gold|silver|platinum) (?:glove|slugger|medal|boot)s?\b|\b(?:black|gold|silver) label\b"
     r"|\b(?:red )?hot(?! pink| box)\b|\bcolou?r match\b|\bnon[ -]?(?:auto|refractor)\w*"
+    r"|(?:#|\bnumber) match\b|\b(?:ultra|super|very) rare\b|\bfast (?:free )?ship\w*"
     r"|\b\d[ -]?(?:colou?r|clr)s?\b|\bpack fresh\b|\bset[ -]?break\w*|\bcase hit\b"
 )
 # Sellers end titles with their own stock code.
@@ -32,6 +34,14 @@ SPELLINGS = {
     re.compile(r"\b(?:ref|refrac|refactor|refracter|reflector)\b"): "refractor",
     re.compile(r"\bray wave\b"): "raywave",
     re.compile(r"\brwb\b"): "red white blue",
+    re.compile(r"\bgeo\b"): "geometric",
+    re.compile(r"\bbowman's (?=draft|chrome)"): "bowman ",
+    re.compile(r"\bucl\b"): "uefa champions league",
+    re.compile(r"\bucc\b"): "uefa club competitions",
+    re.compile(r"\bepl\b"): "premier league",
+    re.compile(r"\bprizm dp\b"): "prizm draft picks",
+    re.compile(r"\bice hockey\b"): "hockey",
+    re.compile(r"\bseries (?:one|two)\b"): "series",
     re.compile(r"\bjsy\b"): "jersey",
     re.compile(r"(?<![#-])\bau\b"): "auto",
     re.compile(r"(?<=[a-z])(?=(?:19|20)\d\d\b)|(?<=\b(?:19|20)\d\d)(?=[a-z]{4})"): " ",
@@ -66,23 +76,31 @@ def expand_short_season(text: str) -> str:
 
 def is_non_sport(card: ParsedCard, text: str) -> bool:
     """Judge a title that names no known franchise by what it lacks."""
-    if card.sport or (card.players and card.product):
+    if card.sport or card.team:
         return False
-    return bool(NON_SPORT_TERM.search(text)) or not (card.players or card.product or card.team)
+    has_full_name = any(" " in name for name in card.players)
+    if NON_SPORT_TERM.search(text):
+        return not (has_full_name and card.product)
+    return not has_full_name and not card.product
 
 
 def parse_title(index: CatalogIndex, title: str) -> ParsedTitle:
     grade = parse_grade(normalize_title(title))
-    exclusion = find_exclusion(" ".join(grade.remaining_text.split()))
+    if exclusion := find_exclusion(" ".join(grade.remaining_text.split())):
+        return ParsedTitle(ParsedCard(), exclusion)
     print_run, text = parse_print_run(grade.remaining_text)
     text = expand_short_season(SALES_TALK.sub(" ", STOCK_CODE.sub(" ", text)))
     for pattern, spelling in SPELLINGS.items():
         text = pattern.sub(spelling, text)
     # The catalog's parser recognises a number without "#" only in upper case.
     card = parse_card_text(index, text.upper())
-    if exclusion is None and is_non_sport(card, grade.remaining_text):
+    if not card.players:
+        card = complete_player(index, card)
+    if card.players and not card.card_number:
+        card = complete_number(card, text)
+    if is_non_sport(card, grade.remaining_text):
         exclusion = Exclusion.NOT_SPORTS
-    if exclusion is None and grade.has_several_grades:
+    elif grade.has_several_grades:
         exclusion = Exclusion.LOT
     card = replace(card, print_run=print_run, grader=grade.grader, grade=grade.grade)
     return ParsedTitle(card, exclusion)

@@ -29,7 +29,7 @@ def is_season(copy: str | None, total: str) -> bool:
 
 
 def is_short_season(match: re.Match[str], text: str) -> bool:
-    """Return whether "23/24" is a season, which it is only when nothing else in the title gives the year."""
+    """Read "23/24" as a season only when nothing else in the title gives the year."""
     copy, total = match["copy"], match["total"]
     if copy is None or len(copy) != 2 or len(total) != 2 or (int(copy) + 1) % 100 != int(total):
         return False

@@ -21,10 +21,12 @@ def load_filler_terms() -> frozenset[str]:
     team_names = {team.name for teams in TEAMS_BY_KEY.values() for team in teams}
     phrases = [*(line for line in lines if not line.startswith("#")), *team_names]
     terms = set(split_terms(" ".join([*phrases, *wording.SPORTS_BY_WORD])))
-    return frozenset(terms | wording.AUTOGRAPH_WORDS | wording.MEMORABILIA_WORDS)
+    terms |= wording.AUTOGRAPH_WORDS | wording.MEMORABILIA_WORDS
+    return frozenset(terms - wording.PARALLEL_WORDS | {"and"})
 
 
 FILLER_TERMS = load_filler_terms()
+SECTION_TERMS = [set(key.split()) for key in wording.SECTION_KEYS]
 
 
 class Wording(NamedTuple):
@@ -40,8 +42,15 @@ def explain_wording(
     if card:
         card_terms = split_terms(f"{card.subset or ''} {card.player} {card.card_number}")
         stated_parallel = [term for term in stated_parallel if term not in card_terms]
-        card_terms += split_terms(f"{card.set_name} {card.manufacturer} {card.team}")
+        card_terms += split_terms(f"{card.manufacturer} {card.team}")
         other_terms = [term for term in other_terms if term not in card_terms]
+    # A repeated word of the set's name adds nothing, unless it also names a parallel ("Mosaic").
+    set_terms = set(split_terms(f"{parsed.product or ''} {card.set_name if card else ''}"))
+    other_terms = [term for term in other_terms if term not in set_terms - wording.PARALLEL_WORDS]
+    # A named part of the base set ("Young Guns") is the base card, if the number says which.
+    if parsed.card_number and (card is None or card.is_base):
+        sections = [terms for terms in SECTION_TERMS if terms <= set(other_terms)]
+        other_terms = [term for term in other_terms if term not in set().union(*sections)]
 
     # The card's own parallels have names that no general vocabulary holds.
     available_terms = {*stated_parallel, *other_terms}
@@ -51,9 +60,15 @@ def explain_wording(
         key=len,
         default=set(),
     )
+    # "Stars" is a team, and also a parallel of cards from other teams.
+    nickname = split_terms(parsed.team or "")[-1:]
+    is_own_team = card is not None and nickname == split_terms(card.team)[-1:]
+    is_parallel_name = set(nickname) in listed_names and not is_own_team
+    doubtful_terms = [t for t in nickname if is_parallel_name and t not in wording.COLOR_WORDS]
     return Wording(
         parallel_terms=stated_parallel + [term for term in other_terms if term in listed_terms],
-        unknown_terms=[
+        unknown_terms=doubtful_terms
+        + [
             term
             for term in other_terms
             if term.isalpha()
