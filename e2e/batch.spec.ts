@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import {
-  findText,
-  openTab,
-  signIn,
-  startApp,
-  tapButton,
-} from './support/flows';
+import { findText, signInAsPro, startApp, tapButton } from './support/flows';
 import { launchApp, setAirplaneMode, showSample } from './support/phone';
 
 const SAMPLE_NAMES = [
@@ -45,14 +39,13 @@ test.beforeEach(async ({ page }) => {
 test('ten sample cards are scanned without a tap and saved with one confirmation', async ({
   page,
 }) => {
-  await signIn(page, 'pro@example.com');
-  await openTab(page, 'Scan');
+  await signInAsPro(page);
   for (const [index, name] of SAMPLE_NAMES.entries()) {
     await showSample(page, name);
     await expect(getReviewButton(page, index + 1)).toBeVisible();
   }
   await getReviewButton(page, 10).click();
-  await tapButton(page, /^.?Folder/u);
+  await tapButton(page, /^Folder/);
   await page.getByRole('textbox', { name: 'New folder' }).fill('Box 1');
   await tapButton(page, 'Create folder');
   await tapButton(page, 'Save 10 cards to Vault');

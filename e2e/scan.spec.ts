@@ -3,6 +3,7 @@ import {
   findText,
   scanSample,
   signIn,
+  signInAsPro,
   startApp,
   tapButton,
 } from './support/flows';
@@ -144,7 +145,7 @@ test('the result of an offline scan is announced after reconnecting', async ({
 });
 
 test('the grading gain follows the fee', async ({ page }) => {
-  await signIn(page, 'pro@example.com');
+  await signInAsPro(page);
   await scanSample(page, 'base');
   await expect(findText(page, '+$85.00')).toBeVisible();
   await tapButton(page, /Grading fee/);

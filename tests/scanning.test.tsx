@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import { createQuote } from '../dev/fakeServer/fixtures';
 import type { Scan } from '../src/services/api/types';
 import type { CameraProps } from '../src/services/platform';
+import { EMAIL, SIGN_IN_CODE } from './support/fakeAccountServer';
 import { createFakeScanServer } from './support/fakeScanServer';
 import { renderApp } from './support/renderApp';
 import { createCandidate } from './support/scanFixtures';
@@ -123,4 +124,39 @@ test('the camera stops while another tab is shown', async () => {
   expect(
     screen.getByText('stopped', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+test('a Pro user past the limit is told to wait, without a Paywall', async () => {
+  const { server, user, tap } = await launchApp();
+  server.limit = 0;
+  server.getUser().account.isPro = true;
+  await tap('Settings', 'tab');
+  await tap('Sign in');
+  await user.type(await screen.findByLabelText('Email'), EMAIL);
+  await tap('Send code');
+  await user.type(await screen.findByLabelText('Six-digit code'), SIGN_IN_CODE);
+  await tap('Scan', 'tab');
+  await screen.findByText('Daily limit reached; resumes tomorrow.');
+  await tap('Capture');
+  expect(screen.queryByText('Waxfolio Pro')).toBeNull();
+  expect(server.uploads).toEqual([]);
+});
+
+test('the app recovers from a render error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  let isBroken = true;
+  const Camera = () => {
+    if (isBroken) {
+      throw new Error('Render failed.');
+    }
+    return null;
+  };
+  const { user } = await renderApp({ Camera });
+  const restartButton = await screen.findByRole('button', {
+    name: 'Restart Waxfolio',
+  });
+  isBroken = false;
+  await user.press(restartButton);
+  expect(await screen.findByText('3 scans left')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { PermissionStatus } from '../../src/services/platform';
 import { createEmail, receiveSignInCode } from './mail';
 import { launchApp, setDeviceState, showSample } from './phone';
+import { runServerCommand } from './server';
 
 export const tapButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
@@ -39,6 +40,15 @@ export const signIn = async (page: Page, email?: string) => {
   await openTab(page, 'Settings');
   await tapButton(page, 'Sign in');
   return enterCredentials(page, email);
+};
+
+/** Signs in to a new Pro account, whose Vault and quota no other test shares. Ends on the Scan tab. */
+export const signInAsPro = async (page: Page) => {
+  await runServerCommand('waxfolio', 'grant-pro', await signIn(page));
+  await launchApp(page);
+  await openTab(page, 'Settings');
+  await expect(page.getByText(/^Pro/).first()).toBeVisible();
+  await openTab(page, 'Scan');
 };
 
 /** Photographs a sample card with the shutter, from any tab. */

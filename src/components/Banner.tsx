@@ -9,6 +9,8 @@ interface BannerProps {
   message: string;
   title?: string;
   tone?: Tone;
+  /** Limits the text's growth where the banner cannot scroll away. */
+  maxFontSizeMultiplier?: number;
   onPress?(): void;
 }
 
@@ -17,6 +19,7 @@ export const Banner = ({
   message,
   title,
   tone = 'highlight',
+  maxFontSizeMultiplier,
   onPress,
 }: BannerProps) => {
   const { colors } = useTheme();
@@ -37,6 +40,7 @@ export const Banner = ({
           </Text>
         )}
         <Text
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           variant={hasTitle ? 'caption' : 'captionStrong'}
           color={hasTitle ? 'textSecondary' : foreground}
         >

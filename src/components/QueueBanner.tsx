@@ -15,7 +15,7 @@ export const WAIT_ICONS = {
 } as const;
 
 /** Says that the device is offline, that scans are waiting, or that their results are ready. */
-export const QueueBanner = () => {
+export const QueueBanner = (props: { maxFontSizeMultiplier?: number }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const waitReason = useWaitReason();
@@ -26,6 +26,7 @@ export const QueueBanner = () => {
   if (waitReason !== null && waitingCount > 0) {
     return (
       <Banner
+        {...props}
         icon={WAIT_ICONS[waitReason]}
         message={t(`scan.queue.${waitReason}`, { count: waitingCount })}
         onPress={openScans}
@@ -35,6 +36,7 @@ export const QueueBanner = () => {
   if (unseenCount > 0) {
     return (
       <Banner
+        {...props}
         tone="positive"
         icon="check-decagram"
         message={t('scan.queue.ready', { count: unseenCount })}
@@ -43,6 +45,10 @@ export const QueueBanner = () => {
     );
   }
   return waitReason === 'offline' ? (
-    <Banner icon={WAIT_ICONS.offline} message={t('common.offline')} />
+    <Banner
+      {...props}
+      icon={WAIT_ICONS.offline}
+      message={t('common.offline')}
+    />
   ) : null;
 };

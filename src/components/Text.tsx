@@ -17,6 +17,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Gives all digits one width, so that figures line up in a list. */
   isTabular?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 // Text that is already large stops growing here, or one word would exceed the screen's width.
@@ -27,6 +28,7 @@ export const Text = ({
   color = 'text',
   align,
   isTabular = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: TextProps) => {
@@ -35,7 +37,7 @@ export const Text = ({
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(
-        MAX_FONT_SCALE,
+        maxFontSizeMultiplier,
         MAX_SCALED_FONT_SIZE / font.fontSize,
       )}
       style={[

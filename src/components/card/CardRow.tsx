@@ -50,22 +50,21 @@ export const PhotoRow = ({
       >
         <CardImage sport={sport} source={imageSource} width={IMAGE_WIDTH} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={hasLargeText ? 4 : 2}
-          >
-            {subtitle}
-          </Text>
+          <View style={!hasLargeText && styles.columns}>
+            <View style={!hasLargeText && styles.names}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {title}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            </View>
+            {trailing ? (
+              <View style={!hasLargeText && styles.trailing}>{trailing}</View>
+            ) : null}
+          </View>
           {children}
-          {hasLargeText && trailing}
         </View>
-        {!hasLargeText && trailing ? (
-          <View style={styles.trailing}>{trailing}</View>
-        ) : null}
         {hasChevron && (
           <Icon name="chevron-right" size={20} color="textSecondary" />
         )}
@@ -109,6 +108,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   beforeAction: { paddingRight: 0 },
-  texts: { flex: 1, gap: spacing.xxs },
-  trailing: { maxWidth: '38%', alignItems: 'flex-end' },
+  texts: { flex: 1, gap: spacing.xs },
+  columns: { flexDirection: 'row', gap: spacing.sm },
+  names: { flex: 1 },
+  trailing: { maxWidth: '42%', alignItems: 'flex-end' },
 });

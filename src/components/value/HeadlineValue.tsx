@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import type { Headline } from '../../pricing/headline';
-import { spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 import { Chip } from '../Chip';
 import { InlineLink } from '../InlineLink';
 import { Text } from '../Text';
@@ -26,6 +26,18 @@ export const HeadlineValue = ({
   const format = useFormatters();
   const describeCondition = useDescribeCondition();
   const { low, mid, high, currency, condition, basis } = headline;
+  const hasLargeText = useHasLargeText();
+  const lastSold = (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      style={!hasLargeText && styles.lastSold}
+    >
+      {t('result.value.lastSold', {
+        time: format.formatRelativeTime(headline.lastSoldAt),
+      })}
+    </Text>
+  );
 
   return (
     <View style={styles.container}>
@@ -57,22 +69,14 @@ export const HeadlineValue = ({
             amount: format.formatRoundedMoney({ amount: low, currency }),
           })}
         </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          style={styles.lastSold}
-        >
-          {t('result.value.lastSold', {
-            time: format.formatRelativeTime(headline.lastSoldAt),
-          })}
-        </Text>
+        {!hasLargeText && lastSold}
         <Text variant="caption" color="textSecondary">
           {t('result.value.high', {
             amount: format.formatRoundedMoney({ amount: high, currency }),
           })}
         </Text>
       </View>
+      {hasLargeText && lastSold}
       {headline.isEstimate && (
         <Text variant="caption" color="textSecondary">
           {basis
@@ -88,7 +92,7 @@ export const HeadlineValue = ({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  lastSold: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  lastSold: { flex: 1, textAlign: 'center' },
   rangeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
 import type { Money, PriceSummary } from '../../services/api/types';
+import { useHasLargeText } from '../../theme';
 import { Text } from '../Text';
 
 interface ValueLabelProps {
@@ -12,6 +13,7 @@ interface ValueLabelProps {
 export const ValueLabel = ({ value, caption }: ValueLabelProps) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const note = value === null ? t('result.value.noSales') : caption;
   return (
     <>
@@ -21,7 +23,11 @@ export const ValueLabel = ({ value, caption }: ValueLabelProps) => {
         </Text>
       )}
       {note !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align={hasLargeText ? 'left' : 'right'}
+        >
           {note}
         </Text>
       )}

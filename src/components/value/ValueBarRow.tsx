@@ -107,6 +107,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   rawBar: { backgroundColor: colors.textSecondary },
   estimatedBar: { opacity: 0.35 },
-  value: { minWidth: 64, alignItems: 'flex-end' },
+  value: { minWidth: 76, alignItems: 'flex-end' },
   chevron: { width: 18, marginHorizontal: -spacing.xs },
 }));

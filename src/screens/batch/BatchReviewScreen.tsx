@@ -103,11 +103,13 @@ export const BatchReviewScreen = ({
             onRemove={scanId => setRemovedIds([scanId])}
           />
         }
-        renderRow={({ entries }) => (
+        renderRow={group => (
           <ScanRow
-            entry={entries[0]}
-            quantity={entries.length}
-            onRemove={() => setRemovedIds([entries[entries.length - 1].id])}
+            entry={group.entries[0]}
+            group={group}
+            onRemove={() =>
+              setRemovedIds(group.entries.slice(-1).map(entry => entry.id))
+            }
           />
         )}
       />

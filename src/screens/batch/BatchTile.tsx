@@ -73,7 +73,7 @@ const TileValue = ({ card, entry }: { card: CardRef; entry: ScanEntry }) => {
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    maxWidth: 230,
+    maxWidth: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -95,7 +95,7 @@ export const CaptureView = ({
           />
         )}
       </View>
-      {banner}
+      <View style={styles.banner}>{banner}</View>
       {hasCamera && (
         <>
           <CardFrame isSteady={isSteadying} />
@@ -147,6 +147,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  banner: { gap: spacing.xs, zIndex: 1 },
   centered: { justifyContent: 'center' },
   shutterSide: { flex: 1, flexDirection: 'row' },
   accessory: { justifyContent: 'flex-end' },

@@ -7,6 +7,9 @@ const STROKE_WIDTH = 4;
 const OUTLINE_WIDTH = STROKE_WIDTH + 2;
 const CORNER_RADIUS = 18;
 const ARM_LENGTH = 26;
+// A smaller frame would have the user hold the card too far away to be read, so on a short screen
+// the frame extends behind the controls.
+const MIN_WIDTH_SHARE = 0.72;
 
 const buildCornersPath = (width: number, height: number): string => {
   const inset = OUTLINE_WIDTH / 2;
@@ -29,7 +32,10 @@ const buildCornersPath = (width: number, height: number): string => {
 export const CardFrame = ({ isSteady }: { isSteady: boolean }) => {
   const { colors } = useTheme();
   const [space, setSpace] = useState({ width: 0, height: 0 });
-  const width = Math.min(space.width, space.height * CARD_ASPECT_RATIO);
+  const width = Math.min(
+    space.width,
+    Math.max(space.height * CARD_ASPECT_RATIO, space.width * MIN_WIDTH_SHARE),
+  );
   const height = width / CARD_ASPECT_RATIO;
   const corners = {
     d: buildCornersPath(width, height),
@@ -65,6 +71,7 @@ export const CardFrame = ({ isSteady }: { isSteady: boolean }) => {
 const styles = StyleSheet.create({
   space: {
     flex: 1,
+    pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.xl,

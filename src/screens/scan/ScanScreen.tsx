@@ -13,7 +13,7 @@ import { BatchOptionsSheet } from '../batch/BatchOptionsSheet';
 import { BatchStrip } from '../batch/BatchStrip';
 import { BatchTotalPill } from '../batch/BatchTotalPill';
 import { CaptureView } from './CaptureView';
-import { OverlayButton, Pill } from './OverlayControls';
+import { MAX_OVERLAY_FONT_SCALE, OverlayButton, Pill } from './OverlayControls';
 import { QuotaBadge } from './QuotaBadge';
 import { ScanModeRow } from './ScanModeRow';
 import { useScanHandlers } from './useScanHandlers';
@@ -36,7 +36,7 @@ export const ScanScreen = () => {
       isAutoCapture={captureMode === 'auto' && !areOptionsOpen}
       banner={
         <>
-          <QueueBanner />
+          <QueueBanner maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} />
           {isBatch && batchRelease && (
             <View style={styles.release}>
               <Pill

@@ -8,14 +8,15 @@ import {
   QuoteLabel,
   useDescribeCondition,
 } from '../../components';
+import type { BatchGroup } from '../../stores/scans/batch';
 import { useScanImage } from '../../stores/scans/hooks';
 import { getConfirmedCard, type ScanEntry } from '../../stores/scans/scanEntry';
 import { useDescribeScan } from './useDescribeScan';
 
 interface ScanRowProps {
   entry: ScanEntry;
-  /** The number of identical cards that the row stands for. */
-  quantity?: number;
+  /** The identical cards that the row stands for, `entry` among them. */
+  group?: BatchGroup;
   isNew?: boolean;
   onRemove(): void;
 }
@@ -23,7 +24,7 @@ interface ScanRowProps {
 /** A scan in any state. It opens Result. */
 export const ScanRow = ({
   entry,
-  quantity = 1,
+  group,
   isNew = false,
   onRemove,
 }: ScanRowProps) => {
@@ -32,6 +33,7 @@ export const ScanRow = ({
   const describeCondition = useDescribeCondition();
   const { title, status } = useDescribeScan(entry);
   const card = getConfirmedCard(entry);
+  const quantity = group?.entries.length ?? 1;
   const slab = entry.scan?.slab;
   const rowProps = {
     imageSource: useScanImage(entry),
@@ -67,7 +69,7 @@ export const ScanRow = ({
         <QuoteLabel
           cardId={card.id}
           slab={slab}
-          ownValue={entry.ownValue}
+          ownValue={(group ?? entry).ownValue}
           quantity={quantity}
         />
       }

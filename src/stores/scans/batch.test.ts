@@ -66,6 +66,14 @@ test("the user's value counts only without a market value", () => {
   );
 });
 
+test("the user's value for one copy applies to its duplicates", () => {
+  const { groups } = summarizeBatch([
+    createEntry(),
+    createEntry({ ownValue: createDollars(5) }),
+  ]);
+  expect(sumBatch(groups, [null], TO_DOLLARS).total.amount).toBe(10);
+});
+
 test('cards without a value are counted, not summed', () => {
   const { groups } = summarizeBatch([createEntry(), createEntry()]);
   expect(sumBatch(groups, [null], TO_DOLLARS)).toEqual({

@@ -19,18 +19,13 @@ export interface Batch {
 }
 
 // Serial numbers and slab certificates belong to one copy, so such copies stay apart.
-const getGroupKey = ({
-  card,
-  slab,
-  ownValue,
-}: Omit<BatchGroup, 'entries'>): string =>
+const getGroupKey = (card: CardRef, slab: Scan['slab']): string =>
   JSON.stringify([
     card.id,
     card.autograph,
     card.memorabilia,
     card.serialNumber,
     slab,
-    ownValue,
   ]);
 
 export const summarizeBatch = (batchEntries: ScanEntry[]): Batch => {
@@ -44,13 +39,15 @@ export const summarizeBatch = (batchEntries: ScanEntry[]): Batch => {
       (isWaiting(entry) ? waitingEntries : unsureEntries).push(entry);
       continue;
     }
-    const copy = {
+    const slab = entry.scan?.slab ?? null;
+    const key = getGroupKey(card, slab);
+    const group: BatchGroup = groupsByKey.get(key) ?? {
       card,
-      slab: entry.scan?.slab ?? null,
-      ownValue: entry.ownValue,
+      slab,
+      ownValue: null,
+      entries: [],
     };
-    const key = getGroupKey(copy);
-    const group = groupsByKey.get(key) ?? { ...copy, entries: [] };
+    group.ownValue ??= entry.ownValue;
     group.entries.push(entry);
     groupsByKey.set(key, group);
   }

@@ -9,10 +9,13 @@ import { downloadThumbnail, uploadScan } from '../scans/uploadScan';
 const BUSY_PAUSE_SECONDS = 5;
 const QUOTA_PAUSE_SECONDS = 15 * 60;
 
-/** The scan is not at fault, so it stays queued. A 401 has dropped the token that caused it. */
+// A 401 has dropped the token that caused it; 502 and 504 come from a proxy while the API is down.
+const POSTPONED_STATUSES = [401, 429, 502, 503, 504];
+
+/** The scan is not at fault, so it stays queued. */
 const isPostponed = (error: unknown): error is ApiError =>
   error instanceof ApiError &&
-  (error.isConnectionFailure || [401, 429, 503].includes(error.status ?? 0));
+  (error.isConnectionFailure || POSTPONED_STATUSES.includes(error.status ?? 0));
 
 /** Uploads queued scans one at a time, oldest first, whenever the server can take them. */
 export const watchScanQueue = ({
