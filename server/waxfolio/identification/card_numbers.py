@@ -7,6 +7,7 @@ from collections.abc import Iterator, Sequence
 from waxfolio.identification.clues import Clue
 from waxfolio.identification.lines import Line, Role, measure_gap
 from waxfolio.identification.slab_labels import SlabLabel
+from waxfolio.schemas import Grader
 
 NUMBER = r"[A-Z0-9]{1,7}(?: ?- ?[A-Z0-9]{1,6}){0,2}"
 PREFIXED_PATTERN = re.compile(
@@ -14,10 +15,14 @@ PREFIXED_PATTERN = re.compile(
 )
 # A number that OCR joined to the heading beside it.
 RUN_IN_PATTERN = re.compile(
-    rf"N[O0]\. ?({NUMBER}) .*|([1-9]\d{{0,2}}) [A-Z][A-Z .'-]{{8,}}|[A-Z][A-Z .'-]{{8,}} ([1-9]\d{{0,2}})"
+    rf"N[O0]\. ?({NUMBER}) .*"
+    r"|([1-9]\d{0,2}) [A-Z][A-Z .'-]{8,}|[A-Z][A-Z .'-]{8,} ([1-9]\d{0,2})"
 )
 PREFIX_PATTERN = re.compile(r"(?:CARD ?)?N[O0º°]\.?")
-LABEL_PATTERN = re.compile(r"#\s?([A-Z]{0,6}-?\d+[A-Z]?(?![A-Z])|\d+|[A-Z0-9-]+)")
+# The name may follow without a space, and SGC omits the # before a lettered number.
+LABEL_PATTERN = re.compile(
+    r"# ?(\d+(?=[A-Z]{5}[A-Z .]*$)|[A-Z0-9]+(?:-[A-Z0-9]+)*)|^([A-Z0-9]{1,4}-[A-Z0-9]{1,4}) [A-Z]{2}"
+)
 HYPHENATED_PATTERN = re.compile(r"(?=.*[A-Z])[A-Z0-9]{1,6} ?- ?[A-Z0-9]{1,4}")
 LETTERED_PATTERN = re.compile(r"[A-Z]{1,4} ?\d{1,3}|[A-Z]{2}II")
 INSERT_COUNT_PATTERN = re.compile(r"(\d{1,3}) ?OF ?\d{1,3}(?: ?[A-Z]{1,3})?")
@@ -30,9 +35,14 @@ UPSIDE_DOWN_DIGITS = str.maketrans("69", "96")
 
 
 def find_label_number_clues(label: SlabLabel) -> Iterator[Clue[str]]:
+    """A grader sometimes numbers a card by its checklist position, so the back counts for more."""
     for line in label.lines:
-        if match := LABEL_PATTERN.search(line.text.upper()):
-            yield {match[1]: 0.99}
+        match = LABEL_PATTERN.search(line.text.upper())
+        if match and (
+            match[1]
+            or (line in label.description[:2] and label.slab and label.slab.grader is Grader.SGC)
+        ):
+            yield {match[1] or match[2]: 0.97}
 
 
 def find_front_number_clues(lines: Sequence[Line]) -> Iterator[Clue[str]]:

@@ -4,6 +4,7 @@ import math
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
+from heapq import nlargest
 from itertools import product
 
 from waxfolio.catalog.index import CatalogIndex
@@ -24,6 +25,8 @@ LISTED_RELEASE_GAP = 0.4
 # Another base card has the number that was read, which only an insert can repeat.
 TAKEN_NUMBER_FACTOR = 0.4
 COMMON_PRINT_RUN = 300
+MEAN_PRINT_WEIGHT = 0.3
+MAX_HYPOTHESIS_COUNT = 150
 UNREAD_PLAYER_ODDS = 1e-4
 UNREAD_CARD_ODDS = 1.0
 # Rank factor for each of year, set and number that an unlisted card lacks.
@@ -69,7 +72,7 @@ def rank_hypotheses(
     ]
     total = sum(hypothesis.probability for hypothesis in hypotheses) + UNREAD_CARD_ODDS
     groups = defaultdict(list)
-    for hypothesis in hypotheses:
+    for hypothesis in nlargest(MAX_HYPOTHESIS_COUNT, hypotheses, key=lambda item: item.probability):
         groups[hypothesis.identity].append(hypothesis)
     merged = [
         replace(
@@ -98,22 +101,29 @@ def _is_part_of(part: Hypothesis, whole: Hypothesis) -> bool:
 def _weigh_listed_cards(evidence: Evidence, cards: Sequence[ListedCard]) -> Iterator[Hypothesis]:
     likelihood = CardLikelihood(evidence)
     featured_keys = {mention.key for mention in select_featured_players(evidence.players)}
-    total_weights: dict[str, float] = defaultdict(float)
+    priors = {
+        player: _weigh_players(player, evidence, featured_keys)
+        for player in {card.player for card in cards}
+    }
     for card in cards:
-        for key in get_player_keys(card.player):
-            total_weights[key] += _get_print_weight(card)
-    for card in cards:
-        keys = get_player_keys(card.player)
-        players = tuple(mention for mention in evidence.players if mention.key in keys)
-        if players:
-            player_odds = math.exp(players[0].score) * 0.1 ** len(featured_keys - set(keys))
-            player_odds *= 0.2 ** min(len(keys) - len(players), 2) * 5 ** (len(players) - 1)
-            total_weight = total_weights[players[0].key] + HALF_COVERAGE_WEIGHT
-            prior = LISTED_SHARE * _get_print_weight(card) / total_weight
-        else:
-            player_odds, prior = 0.1 ** len(featured_keys), UNREAD_PLAYER_ODDS
-        probability = player_odds * prior * likelihood.weigh_card(card)
+        players, prior = priors[card.player]
+        probability = prior * _get_print_weight(card) * likelihood.weigh_card(card)
         yield Hypothesis(probability, players, card.year, card.set_key, card.number_key, card)
+
+
+def _weigh_players(
+    card_players: str, evidence: Evidence, featured_keys: set[str]
+) -> tuple[tuple[PlayerMention, ...], float]:
+    """Return the mentions of `card_players`, and the prior odds of each of their listed cards."""
+    keys = get_player_keys(card_players)
+    players = tuple(mention for mention in evidence.players if mention.key in keys)
+    odds = 0.1 ** len(featured_keys - set(keys))
+    if not players:
+        return players, odds * UNREAD_PLAYER_ODDS
+    unread_count = len(keys) - len(players)
+    odds *= math.exp(players[0].score) * 0.2 ** min(unread_count, 2) * 5 ** (len(players) - 1)
+    card_count = players[0].known.card_count if players[0].known else 0
+    return players, odds * LISTED_SHARE / (MEAN_PRINT_WEIGHT * card_count + HALF_COVERAGE_WEIGHT)
 
 
 def _get_print_weight(card: ListedCard) -> float:

@@ -96,29 +96,21 @@ class CardLikelihood:
     def _weigh_subset(self, subset: str | None, set_key: str) -> float:
         """An insert prints its name, so a name that was read counts for much and its absence for
         a little."""
-        terms = split_terms(subset or "")
-        name = "".join(term for term in terms if term not in GENERIC_SUBSET_TERMS)
+        name, full_name = _list_subset_spellings(subset)
         if len(name) < 4 or name in set_key.split():
             return 1.0
-        spellings = (name, compact_text(subset or ""))
-        if any(spelling in self.display_key for spelling in spellings):
+        if name in self.display_key or full_name in self.display_key:
             return 5.0 * len(name)
-        if (
-            len(name) >= 8
-            and len(self.display_key) > len(name)
-            and any(
-                fuzz.partial_ratio(spelling, self.display_key, score_cutoff=82)
-                for spelling in spellings
-            )
-        ):
+        is_comparable = 8 <= len(name) < len(self.display_key)
+        if is_comparable and fuzz.partial_ratio(name, self.display_key, score_cutoff=82):
             return 2.0 * len(name)
         return 0.3 if self.evidence.text.back else 0.5
 
     def _weigh_design(self, card: ListedCard) -> float:
         """The year and set of a matched design are clues already; this adds its subset."""
-        subset_key = get_subset_key(card.subset)
         for match in self.evidence.design_matches:
-            if (match.design.year, get_subset_key(match.design.subset)) == (card.year, subset_key):
+            is_same_subset = get_subset_key(match.design.subset) == get_subset_key(card.subset)
+            if match.design.year == card.year and is_same_subset:
                 return 1 + 5 * match.strength
         return 1.0
 
@@ -153,10 +145,20 @@ class CardLikelihood:
         return ratio
 
 
+@lru_cache(maxsize=65536)
+def _list_subset_spellings(subset: str | None) -> tuple[str, str]:
+    """Return the key of the subset's distinctive words, and that of its whole name."""
+    terms = [term for term in split_terms(subset or "") if term not in GENERIC_SUBSET_TERMS]
+    return "".join(terms), compact_text(subset or "")
+
+
 def _get_misreading_probability(read_key: str, number_key: str) -> float:
     """Return the probability that OCR reads `number_key` as the different `read_key`."""
     if read_key.translate(CONFUSABLE_CHARACTERS) == number_key.translate(CONFUSABLE_CHARACTERS):
         return 0.3
+    # A slab label may omit the letters before the number.
+    if number_key.endswith(read_key) and number_key.removesuffix(read_key).isalpha():
+        return 0.03
     if Levenshtein.distance(read_key, number_key, score_cutoff=1) > 1:
         return 0.0
     if len(read_key) < len(number_key):

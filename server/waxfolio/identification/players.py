@@ -24,6 +24,7 @@ from waxfolio.identification.sides import CardText
 MIN_COMPANION_SCORE = 3.5
 MAX_PLAYER_COUNT = 4
 MAX_MENTION_COUNT = 6
+MAX_NAME_PHRASE_LENGTH = 32
 LABEL_SCORE = 6.0
 RECOVERED_SCORE = 2.3
 MAX_RECOVERY_PHRASE_COUNT = 8
@@ -109,7 +110,7 @@ def _score_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[s
 
 
 def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
-    matches = index.players.find(phrase)
+    matches = index.players.find(phrase, allow_typos=len(phrase) <= MAX_NAME_PHRASE_LENGTH)
     name = parse_name(phrase, index)
     length = len(get_player_key(name or phrase))
     for match in matches:

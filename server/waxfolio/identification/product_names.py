@@ -7,7 +7,7 @@ from rapidfuzz import fuzz, process
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import compact_text, split_terms, split_words
-from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_product
+from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_product, get_set_key
 from waxfolio.catalog.vocabulary.wording import find_sport, is_hobby_term
 
 MIN_FUZZY_KEY_LENGTH = 6
@@ -21,7 +21,13 @@ ABBREVIATIONS = {
     "ag": "Allen & Ginter",
     "cl": "Champions League",
     "cc": "",
+    "ed": "Edition",
+    "pros": "Prospects",
+    "chr": "Chrome",
+    "bow": "Bowman",
+    "pan": "Panini",
 }
+OMITTED_BRANDS = ("Panini", "Donruss", "Topps", "Upper Deck", "Playoff", "Fleer")
 
 
 def find_nearest_product(key: str, min_score: int) -> Product | None:
@@ -33,10 +39,13 @@ def is_known_product(product: Product, index: CatalogIndex) -> bool:
     return compact_text(product.name) in index.products.values_by_key
 
 
-def parse_product(name: str, year: int | None, index: CatalogIndex) -> Product:
+def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
     """Return the known product that `name` stands for, or else a new product of that name."""
     name = " ".join(map(_format_word, re.sub(r"(?i)^(panini) ?- ?", r"\1 ", name).split()))
-    product = get_product(name.strip(" .,-"), year)
+    name = name.strip(" .,-")
+    product = get_product(name, year)
+    if not product.manufacturer:
+        product = _add_brand(name, year, index) or product
     if is_known_product(product, index):
         return product
     key = compact_text(name)
@@ -50,14 +59,22 @@ def parse_product(name: str, year: int | None, index: CatalogIndex) -> Product:
 
 
 def strip_variety(product: Product, year: int, index: CatalogIndex) -> Product:
-    """Remove the subset or parallel that a slab's title appends, as in "Topps Chrome Refractors"."""
+    """Remove the subset or parallel that a slab's title appends: "Topps Chrome Refractors"."""
     words = product.name.split()
     while len(words) > 1 and is_hobby_term("".join(split_terms(words[-1]))):
-        if is_known_product(get_product(" ".join(words), year), index):
+        if find_sport(words[-1]) or is_known_product(get_product(" ".join(words), year), index):
             break
         words.pop()
     stripped = get_product(" ".join(words), year)
     return stripped if is_known_product(stripped, index) else product
+
+
+def _add_brand(name: str, year: int, index: CatalogIndex) -> Product | None:
+    """Labels omit the brand: "Elite" is "Donruss Elite" if that release exists in `year`."""
+    for brand in OMITTED_BRANDS:
+        if releases := index.get_releases(year=year, set_key=get_set_key(f"{brand} {name}", year)):
+            return Product(releases[0].set_name, releases[0].manufacturer)
+    return None
 
 
 def _format_word(word: str) -> str:

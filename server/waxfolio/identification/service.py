@@ -25,6 +25,7 @@ from waxfolio.recognition.reader import CardReader
 from waxfolio.recognition.reading import SideReading, Verdict
 
 MAX_CANDIDATE_COUNT = 3
+MAX_UNKNOWN_YEAR_PROBABILITY = 0.015
 MIN_SETTLED_CONFIDENCE = 0.8
 
 
@@ -128,7 +129,9 @@ def _load_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> li
         for set_key in evidence.sets.get_best_values(2)
         for release in index.get_releases(year=year, set_key=set_key)
     ]
-    cards = get_player_cards(session, player_keys=player_keys)
+    is_year_read = evidence.years.unknown_probability < MAX_UNKNOWN_YEAR_PROBABILITY
+    years = evidence.years.get_best_values(4) if is_year_read else None
+    cards = get_player_cards(session, player_keys=player_keys, years=years)
     cards += get_release_cards(
         session, release_ids=release_ids, number_keys=evidence.numbers.get_best_values(2)
     )
