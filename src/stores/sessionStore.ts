@@ -35,8 +35,11 @@ export const createSessionStore = ({
         loadCredentials: async () => {
           const { account, isExpired } = get();
           // The iOS keychain outlives an uninstall, so a token without a stored account is stale.
+          // An unreadable token, as after an Android backup restore, only needs a new sign-in.
           const token =
-            account && !isExpired ? await keychain.getToken() : null;
+            account && !isExpired
+              ? await keychain.getToken().catch(() => null)
+              : null;
           set({
             deviceId: await device.getId(),
             token,

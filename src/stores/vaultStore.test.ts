@@ -146,3 +146,19 @@ it('marks the value as stale after an offline change of condition', async () => 
     true,
   );
 });
+
+it('reads an outbox of more entries than one storage call takes', async () => {
+  const { storage, vault } = await createFilledVault(0);
+  await vault
+    .getState()
+    .commitChanges(
+      Array.from({ length: 1200 }, () => createAddition({ card: CARD })),
+    );
+  const getMany: KeyValueStorage['getMany'] = keys =>
+    keys.length > 999
+      ? Promise.reject(new Error('too many SQL variables'))
+      : storage.getMany(keys);
+  expect(
+    (await openVault({ ...storage, getMany })).getState().itemsById.size,
+  ).toBe(1200);
+});

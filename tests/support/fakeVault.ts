@@ -41,7 +41,8 @@ export const createFakeVault = () => {
     return { rejected };
   };
 
-  const getPage = (cursor: number, limit: number): VaultPage => {
+  const getPage = (requestedCursor: number, limit: number): VaultPage => {
+    const cursor = requestedCursor > revisions.length ? 0 : requestedCursor;
     const entries = revisions.slice(cursor, cursor + limit);
     return createPage({
       items: entries

@@ -31,7 +31,7 @@ interface OnboardingPanelProps {
 
 export const OnboardingPanel = ({ topic, isCurrent }: OnboardingPanelProps) => {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const Artwork = ARTWORKS[topic];
   return (
     <ScrollView
@@ -42,7 +42,7 @@ export const OnboardingPanel = ({ topic, isCurrent }: OnboardingPanelProps) => {
       <View aria-hidden>
         <Svg
           width={width}
-          height={height * ARTWORK_HEIGHT_SHARE}
+          height={(height * ARTWORK_HEIGHT_SHARE) / Math.max(1, fontScale)}
           viewBox={ARTWORK_VIEW_BOX}
         >
           <Artwork />

@@ -30,7 +30,8 @@ export const PaywallScreen = ({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { billing } = usePlatform();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const isPro = useIsPro();
   const scanLimit = useQuota(({ quota }) => quota?.limit);
   const [planId, setPlanId] = useState<PlanId>();

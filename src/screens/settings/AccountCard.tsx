@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Chip, IconBadge, Surface, Text } from '../../components';
 import { useFormatters } from '../../i18n';
 import { useIsPro, useSession } from '../../stores/hooks';
-import { spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 
 const useAccountStatus = () => {
   const { t } = useTranslation();
@@ -30,12 +30,13 @@ export const AccountCard = () => {
   const navigation = useNavigation();
   const { account, token } = useSession(session => session);
   const isPro = useIsPro();
+  const hasLargeText = useHasLargeText();
   const status = useAccountStatus();
 
   return (
     <Surface style={styles.card}>
       <View accessible style={styles.identity}>
-        <IconBadge icon="account" size={46} />
+        {!hasLargeText && <IconBadge icon="account" size={46} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
             {account?.email ?? t('settings.status.signedOut')}
@@ -44,7 +45,7 @@ export const AccountCard = () => {
             {status}
           </Text>
         </View>
-        {isPro && (
+        {isPro && !hasLargeText && (
           <Chip
             tone="highlight"
             icon="crown"

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import {
   EmptyState,
   Header,
-  Row,
   RowGroup,
   Screen,
   Surface,
@@ -24,6 +23,7 @@ import {
 import { getTotalGain } from '../../portfolio/valuation';
 import { useConversion, useHeldItems } from '../../stores/portfolioHooks';
 import { spacing } from '../../theme';
+import { GainRow } from './GainRow';
 import { ItemRow } from './ItemRow';
 import { PeriodPicker } from './PeriodPicker';
 import { usePeriodHistory } from './usePeriodHistory';
@@ -86,31 +86,27 @@ export const InsightsScreen = () => {
       )}
       {split && (
         <RowGroup title={t('vault.insights.split')}>
-          <Row
+          <GainRow
             icon="chart-line"
             label={t('vault.insights.fromPrices')}
             description={t('vault.insights.fromPricesDescription')}
-            trailing={
-              <TrendText gain={split.fromPrices} variant="bodyStrong" />
-            }
+            gain={split.fromPrices}
           />
-          <Row
+          <GainRow
             icon="cards-outline"
             label={t('vault.insights.fromCards')}
             description={t('vault.insights.fromCardsDescription')}
-            trailing={<TrendText gain={split.fromCards} variant="bodyStrong" />}
+            gain={split.fromCards}
           />
         </RowGroup>
       )}
       {totalGain && (
         <RowGroup>
-          <Row
+          <GainRow
             icon="wallet-outline"
             label={t('vault.insights.gain')}
             description={t('vault.insights.gainDescription')}
-            trailing={
-              <TrendText gain={totalGain} show="amount" variant="bodyStrong" />
-            }
+            gain={totalGain}
           />
         </RowGroup>
       )}

@@ -19,8 +19,7 @@ export interface NewCard extends Pick<
   unitValue?: Money | null;
 }
 
-const createInsertion = (item: Omit<LocalItem, 'id'>): LocalChange => {
-  const draft = { ...item, id: uuid.v4() };
+export const createInsertion = (draft: LocalItem): LocalChange => {
   /* eslint-disable @typescript-eslint/no-unused-vars -- the server derives these fields */
   const {
     id,
@@ -53,6 +52,7 @@ export const createAddition = ({
 }: NewCard): LocalChange => {
   const now = new Date().toISOString();
   return createInsertion({
+    id: uuid.v4(),
     card,
     cardRefId: card.id,
     attributes: getCopyAttributes(card),
@@ -95,7 +95,12 @@ export const createSale = (
   soldQuantity === item.quantity
     ? [createUpdate(item.id, { sale })]
     : [
-        createInsertion({ ...item, sale, quantity: soldQuantity }),
+        createInsertion({
+          ...item,
+          id: uuid.v4(),
+          sale,
+          quantity: soldQuantity,
+        }),
         createUpdate(item.id, { quantity: item.quantity - soldQuantity }),
       ];
 

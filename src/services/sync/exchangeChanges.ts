@@ -3,7 +3,9 @@ import type { VaultStore } from '../../stores/vaultStore';
 import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import type { Snapshot } from '../api/types';
+import { createInsertion } from './changes';
 import type { OutboxEntry } from './outbox';
+import { isServerRestored } from './replica';
 
 /** Small enough for a request or a page to finish within the timeout on a slow connection. */
 const PUSH_BATCH_SIZE = 200;
@@ -43,13 +45,19 @@ export const exchangeChanges = async ({
   session,
   vault,
 }: Dependencies): Promise<number> => {
-  const { accountId, outbox, replica, storePage, removeFromOutbox } =
-    vault.getState();
+  const {
+    accountId,
+    outbox,
+    replica,
+    commitChanges,
+    storePage,
+    removeFromOutbox,
+  } = vault.getState();
   if (accountId === null) {
     return 0;
   }
 
-  // Checked before each request, so that one account's outbox never carries another's token.
+  // The account can change during any request, and its data must never mix with another's.
   const assertSession = () => {
     const { account, token } = session.getState();
     if (account?.id !== accountId || token === null) {
@@ -80,6 +88,13 @@ export const exchangeChanges = async ({
     const page = await api.get('/vault', {
       query: { cursor, limit: PULL_PAGE_SIZE },
     });
+    assertSession();
+    if (isServerRestored(vault.getState().replica, page)) {
+      // This device may hold the only copy of what the backup lacks.
+      await commitChanges(
+        [...vault.getState().itemsById.values()].map(createInsertion),
+      );
+    }
     await storePage(accountId, page);
     ({ cursor, hasMore } = page);
   }

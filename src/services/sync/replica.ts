@@ -1,6 +1,10 @@
 import type { VaultItem, VaultPage } from '../api/types';
 import { updateChunks } from './itemChunks';
-import type { LocalSnapshot, Replica } from './vaultStorage';
+import {
+  EMPTY_REPLICA,
+  type LocalSnapshot,
+  type Replica,
+} from './vaultStorage';
 
 /** Oldest first, one per date; an entry of `additions` replaces the one of its date. */
 export const mergeSnapshots = (
@@ -18,12 +22,26 @@ export const mergeSnapshots = (
   );
 };
 
-export const applyPage = (replica: Replica, page: VaultPage): Replica => ({
-  cursor: page.cursor,
-  isComplete: replica.isComplete || !page.hasMore,
-  snapshots: mergeSnapshots(replica.snapshots, page.snapshots),
-  chunks: updateChunks(replica.chunks, page.items, page.deletedItemIds),
+/** A cursor that goes back means that the server was restored from a backup and starts over. */
+export const isServerRestored = (replica: Replica, page: VaultPage): boolean =>
+  page.cursor < replica.cursor;
+
+const resetReplica = ({ snapshots }: Replica): Replica => ({
+  ...EMPTY_REPLICA,
+  snapshots: snapshots.map(snapshot => ({ ...snapshot, isUnsent: true })),
 });
+
+export const applyPage = (previous: Replica, page: VaultPage): Replica => {
+  const replica = isServerRestored(previous, page)
+    ? resetReplica(previous)
+    : previous;
+  return {
+    cursor: page.cursor,
+    isComplete: replica.isComplete || !page.hasMore,
+    snapshots: mergeSnapshots(replica.snapshots, page.snapshots),
+    chunks: updateChunks(replica.chunks, page.items, page.deletedItemIds),
+  };
+};
 
 export const indexItems = ({ chunks }: Replica): Map<string, VaultItem> => {
   const itemsById = new Map<string, VaultItem>();

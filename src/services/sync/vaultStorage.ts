@@ -4,6 +4,8 @@ import type { OutboxEntry } from './outbox';
 
 /** The format version is part of every key. docs/sync.md describes the layout. */
 const KEY_PREFIX = 'vault/v1/';
+/** SQLite takes at most 999 parameters before Android 12. */
+const MAX_KEYS_PER_CALL = 500;
 
 export interface LocalSnapshot extends Snapshot {
   isUnsent?: boolean;
@@ -29,6 +31,20 @@ interface Manifest extends Pick<Replica, 'cursor' | 'isComplete'> {
   chunkCount: number;
 }
 
+const splitKeys = (keys: string[]): string[][] =>
+  Array.from(
+    { length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) },
+    (_, index) =>
+      keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+  );
+
+/** In order, so that a kill leaves the end of an outbox and never its start. */
+const removeKeys = async (storage: KeyValueStorage, keys: string[]) => {
+  for (const batch of splitKeys(keys)) {
+    await storage.removeMany(batch);
+  }
+};
+
 export const createVaultStorage = (
   storage: KeyValueStorage,
   accountId: string,
@@ -42,7 +58,10 @@ export const createVaultStorage = (
 
   /** Throws a SyntaxError if a value is missing or damaged. */
   const readValues = async <Value>(keys: string[]): Promise<Value[]> => {
-    const values = await storage.getMany(keys);
+    const batches = await Promise.all(
+      splitKeys(keys).map(batch => storage.getMany(batch)),
+    );
+    const values: Record<string, string | null> = Object.assign({}, ...batches);
     return keys.map(key => JSON.parse(values[key] ?? ''));
   };
 
@@ -104,7 +123,7 @@ export const createVaultStorage = (
     );
 
   const removeFromOutbox = (entries: OutboxEntry[]) =>
-    storage.removeMany(entries.map(getOutboxKey));
+    removeKeys(storage, entries.map(getOutboxKey));
 
   return {
     readReplica,
@@ -124,7 +143,8 @@ export const removeOtherReplicas = async (
   accountId: string | null,
 ) => {
   const keys = await storage.getAllKeys();
-  await storage.removeMany(
+  await removeKeys(
+    storage,
     keys.filter(
       key =>
         key.startsWith(KEY_PREFIX) &&
