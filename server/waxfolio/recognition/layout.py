@@ -8,9 +8,11 @@ from waxfolio.recognition.geometry import Quad, measure_quad
 
 MIN_ROW_CELL_COUNT = 5
 MAX_CELL_HEIGHT = 48
-MIN_PARAGRAPH_ASPECT = 9
+MIN_LINE_ASPECT = 6
 MAX_PARAGRAPH_LINE_HEIGHT = 52
 MIN_PARAGRAPH_LINE_COUNT = 3
+# In line heights. A stack of name, team and position is shorter than any paragraph.
+MIN_PARAGRAPH_LENGTH = 42
 
 
 @dataclass(frozen=True)
@@ -22,12 +24,12 @@ class Layout:
     table_rows: list[list[Quad]]
 
 
-def analyze_layout(quads: list[Quad], card_quads_only: list[bool]) -> Layout:
+def analyze_layout(quads: list[Quad], is_on_card: list[bool]) -> Layout:
     if not quads:
         return Layout([], [], [])
     centres = np.array([quad.mean(axis=0) for quad in quads])
     sizes = np.array([measure_quad(quad) for quad in quads])
-    remaining = [int(index) for index in np.argsort(centres[:, 1]) if card_quads_only[index]]
+    remaining = [int(index) for index in np.argsort(centres[:, 1]) if is_on_card[index]]
 
     rows = _find_table_rows(remaining, centres, sizes)
     grouped = {index for row in rows for index in row}
@@ -72,11 +74,16 @@ def _find_paragraphs(indexes: list[int], centres: np.ndarray, sizes: np.ndarray)
     paragraphs: list[list[int]] = []
     for index in indexes:
         width, height = sizes[index]
-        if width < MIN_PARAGRAPH_ASPECT * height or height > MAX_PARAGRAPH_LINE_HEIGHT:
+        if width < MIN_LINE_ASPECT * height or height > MAX_PARAGRAPH_LINE_HEIGHT:
             continue
         paragraph = next((lines for lines in paragraphs if is_continuation(lines[-1], index)), None)
         if paragraph is None:
             paragraphs.append([index])
         else:
             paragraph.append(index)
-    return [lines for lines in paragraphs if len(lines) >= MIN_PARAGRAPH_LINE_COUNT]
+    return [
+        lines
+        for lines in paragraphs
+        if len(lines) >= MIN_PARAGRAPH_LINE_COUNT
+        and (sizes[lines, 0] / sizes[lines, 1]).sum() > MIN_PARAGRAPH_LENGTH
+    ]

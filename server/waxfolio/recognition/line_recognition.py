@@ -2,25 +2,26 @@
 
 from dataclasses import dataclass
 
-import cv2
-import numpy as np
-
-from waxfolio.recognition.geometry import Image, Quad, measure_quad, rotate_corners, slice_quad
+from waxfolio.recognition.geometry import Image, Quad, rotate_corners, slice_quad
+from waxfolio.recognition.line_images import (
+    crop_line,
+    enhance_contrast,
+    get_natural_width,
+    narrow_wide_type,
+)
 from waxfolio.recognition.ocr_engine import LINE_HEIGHT, OcrEngine
 from waxfolio.recognition.page import Page
 
-MIN_LINE_WIDTH, MAX_LINE_WIDTH = 16, 3200
 RELIABLE_CONFIDENCE = 0.88
 RELIABLE_NUMBER_CONFIDENCE = 0.97
 MAX_RETRY_WIDTH = 420
-# The recogniser drops characters that are narrower than about 12 px.
+# The recogniser drops characters that are narrower than this, in pixels.
 CROWDED_CHARACTER_WIDTH = 12.8
-IDEAL_CHARACTER_WIDTH = 15.5
 # The fixed cost of one call, in pixels of line width.
 CALL_COST = 40
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Line:
     """Text with its corners on the page, in the text's own reading direction."""
 
@@ -29,24 +30,10 @@ class Line:
     confidence: float
 
     @property
-    def character_width(self) -> float:
-        return get_natural_width(self.quad) / max(1, len(self.text))
-
-    @property
     def quality(self) -> float:
         """Confidence alone would prefer a misreading that drops all but one character."""
         character_count = sum(character.isalnum() for character in self.text)
         return self.confidence * character_count / (character_count + 0.5)
-
-
-def get_natural_width(quad: Quad) -> float:
-    width, height = measure_quad(quad)
-    return LINE_HEIGHT * width / max(height, 1)
-
-
-def crop_line(page: Page, quad: Quad, stretch: float = 1) -> Image:
-    width = int(np.clip(get_natural_width(quad) * stretch, MIN_LINE_WIDTH, MAX_LINE_WIDTH))
-    return page.crop(quad, width, LINE_HEIGHT)
 
 
 class LineRecognizer:
@@ -57,12 +44,18 @@ class LineRecognizer:
         self.page = page
         self.cost = 0
 
-    def recognize(self, quad: Quad, stretch: float = 1, *, enhance: bool = False) -> Line:
-        line_image = crop_line(self.page, quad, stretch)
-        if enhance:
-            line_image = _enhance_contrast(line_image)
-        self.cost += line_image.shape[1] + CALL_COST
-        return Line(quad, *self._engine.recognize_line(line_image))
+    def recognize(self, quad: Quad) -> Line:
+        line_image = narrow_wide_type(crop_line(self.page, quad))
+        line = self._recognize_image(quad, line_image)
+        is_crowded = line_image.shape[1] < CROWDED_CHARACTER_WIDTH * len(line.text)
+        if not is_crowded or line.confidence > RELIABLE_NUMBER_CONFIDENCE:
+            return line
+        stretch = 1.3 * line_image.shape[1] / get_natural_width(quad)
+        widened = self._recognize_image(quad, crop_line(self.page, quad, stretch))
+        return max(line, widened, key=lambda candidate: candidate.confidence)
+
+    def recognize_enhanced(self, quad: Quad) -> Line:
+        return self._recognize_image(quad, enhance_contrast(crop_line(self.page, quad)))
 
     def recognize_any_direction(self, quad: Quad, quarter_turns: list[int]) -> Line:
         """Try each of `quarter_turns` until one gives a reliable reading."""
@@ -80,25 +73,12 @@ class LineRecognizer:
         has_digits = any(character.isdigit() for character in line.text)
         threshold = RELIABLE_NUMBER_CONFIDENCE if has_digits else RELIABLE_CONFIDENCE
         natural_width = get_natural_width(line.quad)
-        if line.confidence >= threshold or natural_width > MAX_RETRY_WIDTH:
+        if line.confidence >= threshold or not 0 < natural_width <= MAX_RETRY_WIDTH:
             return line
         padding = 0.4 * LINE_HEIGHT / natural_width
-        retried = self.recognize(slice_quad(line.quad, -padding, 1 + padding), 1.15, enhance=True)
+        retried = self.recognize_enhanced(slice_quad(line.quad, -padding, 1 + padding))
         return retried if retried.quality > line.quality else line
 
-    def widen_if_crowded(self, line: Line) -> Line:
-        if (
-            len(line.text) < 8
-            or line.character_width > CROWDED_CHARACTER_WIDTH
-            or line.confidence > 0.97
-        ):
-            return line
-        widened = self.recognize(line.quad, stretch=1.35)
-        return widened if widened.confidence > line.confidence else line
-
-
-def _enhance_contrast(line_image: Image) -> Image:
-    grey = cv2.cvtColor(line_image, cv2.COLOR_BGR2GRAY).astype(np.float32)
-    low, high = np.percentile(grey, [1, 99])
-    stretched = np.clip((grey - low) * 255 / max(high - low, 1), 0, 255)
-    return cv2.cvtColor(stretched.astype(np.uint8), cv2.COLOR_GRAY2BGR)
+    def _recognize_image(self, quad: Quad, line_image: Image) -> Line:
+        self.cost += line_image.shape[1] + CALL_COST
+        return Line(quad, *self._engine.recognize_line(line_image))

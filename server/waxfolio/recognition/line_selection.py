@@ -1,21 +1,26 @@
 """Recognise the lines that identify a card first, and the others while the budget lasts."""
 
 import re
+from functools import partial
 
 import numpy as np
 
 from waxfolio.recognition.geometry import Quad, measure_quad, slice_quad
 from waxfolio.recognition.layout import Layout
+from waxfolio.recognition.line_images import get_natural_width
 from waxfolio.recognition.line_recognition import (
-    IDEAL_CHARACTER_WIDTH,
     Line,
     LineRecognizer,
-    get_natural_width,
 )
+from waxfolio.recognition.page import Page
+from waxfolio.recognition.small_print import has_copyright_year
 
 # Budgets are in pixels of line width; 1,000 px take about 65 ms.
-ESSENTIAL_BUDGET = 11_000
-OPTIONAL_BUDGET = 5_000
+SINGLE_LINE_BUDGET = 6_000
+NOTICE_BUDGET = 8_500
+OPTIONAL_BUDGET = 3_500
+# Lengths are in page coordinates.
+EDGE_BAND = 130
 SMALL_PRINT_HEIGHT = 21
 TABLE_SEASON_ROW_COUNT = 3
 TABLE_HEADER_CELL_COUNT = 7
@@ -30,42 +35,50 @@ NOTICE_WORDS = re.compile(
 
 def recognize_layout(recognizer: LineRecognizer, layout: Layout, cross_turns: int) -> list[Line]:
     lines = []
-    for quad in sorted(layout.single_lines, key=_rank_single_line):
-        if recognizer.cost < ESSENTIAL_BUDGET:
+    for quad in sorted(layout.single_lines, key=partial(_rank_single_line, recognizer.page)):
+        if recognizer.cost < SINGLE_LINE_BUDGET:
             line = recognizer.recognize_any_direction(quad, _list_directions(quad, cross_turns))
-            lines.append(recognizer.retry_if_doubtful(recognizer.widen_if_crowded(line)))
+            lines.append(recognizer.retry_if_doubtful(line))
 
-    deferred: list[tuple[Quad, float]] = []
+    deferred: list[Quad] = []
     # Legal notices are at the bottom.
     for paragraph in reversed(layout.paragraphs):
-        if recognizer.cost >= ESSENTIAL_BUDGET:
-            break
-        first_line = recognizer.widen_if_crowded(recognizer.recognize(paragraph[0]))
-        lines.append(first_line)
-        stretch = _choose_stretch(first_line)
-        is_notice = NOTICE_WORDS.search(first_line.text) is not None
-        is_small_print = (
-            np.median([measure_quad(quad)[1] for quad in paragraph]) < SMALL_PRINT_HEIGHT
-        )
-        is_short = len(paragraph) <= 6
-        for quad in paragraph[1:]:
-            is_essential = is_notice or (is_small_print and is_short)
-            if is_essential and recognizer.cost < ESSENTIAL_BUDGET:
-                lines.append(recognizer.recognize(quad, stretch))
-            else:
-                deferred.append((quad, stretch))
+        paragraph_lines, unread = _recognize_notice(recognizer, paragraph)
+        lines += paragraph_lines
+        deferred += unread
 
-    lines += [recognizer.recognize(quad) for quad in _select_table_cells(layout.table_rows)]
-    for quad, stretch in deferred:
-        if recognizer.cost < OPTIONAL_BUDGET:
-            lines.append(recognizer.recognize(quad, stretch))
-    return lines
+    lines += _recognize_within(recognizer, _select_table_cells(layout.table_rows), NOTICE_BUDGET)
+    return lines + _recognize_within(recognizer, deferred, OPTIONAL_BUDGET)
 
 
-def _rank_single_line(quad: Quad) -> float:
-    """Short lines hold names and numbers, and cost least."""
-    width, height = measure_quad(quad)
-    return max(width, height) / max(min(width, height), 1) ** 1.5
+def _recognize_within(recognizer: LineRecognizer, quads: list[Quad], budget: int) -> list[Line]:
+    return [recognizer.recognize(quad) for quad in quads if recognizer.cost < budget]
+
+
+def _recognize_notice(
+    recognizer: LineRecognizer, paragraph: list[Quad]
+) -> tuple[list[Line], list[Quad]]:
+    """Read as much of `paragraph` as is a legal notice or a guarantee; also return the rest."""
+    is_small_print = np.median([measure_quad(quad)[1] for quad in paragraph]) < SMALL_PRINT_HEIGHT
+    lines: list[Line] = []
+    for index, quad in enumerate(paragraph):
+        is_notice = is_small_print or any(NOTICE_WORDS.search(line.text) for line in lines)
+        is_biography = index > 0 and not is_notice
+        if is_biography or recognizer.cost >= NOTICE_BUDGET:
+            return lines, paragraph[index:]
+        # The line after the copyright ends the product's name, and the last holds Topps's code.
+        is_boilerplate = is_small_print and any(map(has_copyright_year, lines[:-1]))
+        if not is_boilerplate or index == len(paragraph) - 1:
+            lines.append(recognizer.recognize(quad))
+    return lines, []
+
+
+def _rank_single_line(page: Page, quad: Quad) -> tuple[bool, float]:
+    """Numbers, copyrights and slab labels are near an edge; names are short and large."""
+    card_top, card_bottom = page.card_quad[:, 1].min(), page.card_quad[:, 1].max()
+    is_central = card_top + EDGE_BAND < quad[:, 1].mean() < card_bottom - EDGE_BAND
+    length, thickness = sorted(measure_quad(quad), reverse=True)
+    return bool(is_central), length / max(thickness, 1) ** 1.5
 
 
 def _list_directions(quad: Quad, cross_turns: int) -> list[int]:
@@ -75,13 +88,6 @@ def _list_directions(quad: Quad, cross_turns: int) -> list[int]:
     if height > 1.3 * width:
         return [0, cross_turns, (cross_turns + 2) % 4]
     return [0]
-
-
-def _choose_stretch(first_line: Line) -> float:
-    """Narrow wide type to save time, and widen condensed type to keep its characters."""
-    if first_line.confidence < 0.9:
-        return 1
-    return float(np.clip(IDEAL_CHARACTER_WIDTH / first_line.character_width, 0.7, 1.25))
 
 
 def _select_table_cells(rows: list[list[Quad]]) -> list[Quad]:

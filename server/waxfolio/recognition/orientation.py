@@ -5,7 +5,7 @@ from typing import NamedTuple
 import numpy as np
 
 from waxfolio.recognition.geometry import Quad, measure_quad, rotate_corners, slice_quad
-from waxfolio.recognition.line_recognition import crop_line
+from waxfolio.recognition.line_images import crop_line
 from waxfolio.recognition.ocr_engine import OcrEngine
 from waxfolio.recognition.page import Page
 

@@ -24,7 +24,7 @@ DETECTION_SCALE = 0.85
 MAX_DETECTION_PIXEL_COUNT = 700_000
 MIN_CONFIDENCE = 0.5
 CONTRAST_LIMIT = 2.5
-MIN_BACK_CHARACTER_COUNT = 70
+MIN_BACK_CHARACTER_COUNT = 90
 
 
 class CardReader:
@@ -67,7 +67,7 @@ class CardReader:
         layout = analyze_layout(quads, [not upright.is_outside_card(quad) for quad in quads])
         lines = recognize_layout(recognizer, layout, cross_turns)
         card_text = "".join(line.text for line in lines if not upright.is_outside_card(line.quad))
-        if len(card_text) >= MIN_BACK_CHARACTER_COUNT:
+        if layout.paragraphs or layout.table_rows or len(card_text) >= MIN_BACK_CHARACTER_COUNT:
             lines = read_small_print(recognizer, lines)
         return upright, lines
 

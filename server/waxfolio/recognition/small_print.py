@@ -16,35 +16,37 @@ from waxfolio.recognition.page import Page
 BAND_HEIGHT = 260
 LINE_HEIGHT = 15
 MIN_LINE_LENGTH = 150
-MAX_LINE_COUNT = 5
+MAX_LINE_COUNT = 6
+# In pixels of line width, like LineRecognizer.cost.
+PASS_BUDGET = 5_000
+TOTAL_BUDGET = 10_500
+# A soft 5 or 6 is read as S, and reading it again does not settle which.
+YEAR = r"(19|20)\d[\dS]"
 COPYRIGHT_YEAR = re.compile(
-    r"©\W*(19|20)\d\d|(19|20)\d\d\W*(-\d\d\W*)?(the|topps|panini|upper|udc|leaf|fleer|donruss|wwe)",
+    rf"©\W*{YEAR}|{YEAR}\W*(-\d\d\W*)?(the|topps|panini|upper|udc|leaf|fleer|donruss|wwe)",
     re.IGNORECASE,
 )
 
 
 def read_small_print(recognizer: LineRecognizer, lines: list[Line]) -> list[Line]:
     """Return `lines` with the legal notice added or improved."""
-    if any(_has_copyright_year(line) for line in lines):
+    if any(map(has_copyright_year, lines)):
         return lines
-    attempt_count = 0
-    for quad in find_small_print(recognizer.page):
+    budget = min(recognizer.cost + PASS_BUDGET, TOTAL_BUDGET)
+    for quad in _find_small_print(recognizer.page):
         overlapped = [line for line in lines if _is_on_line(line.quad, quad)]
-        known_length = sum(np.ptp(line.quad[:, 0]) for line in overlapped if line.confidence > 0.93)
+        known_length = sum(np.ptp(line.quad[:, 0]) for line in overlapped if line.confidence > 0.9)
         if known_length > 0.85 * np.ptp(quad[:, 0]):
             continue
-        line = recognizer.recognize(quad, enhance=True)
-        if len(line.text) * line.confidence**2 > sum(
-            len(old.text) * old.confidence**2 for old in overlapped
-        ):
-            lines = [old for old in lines if all(old is not other for other in overlapped)] + [line]
-        attempt_count += 1
-        if _has_copyright_year(line) or attempt_count == MAX_LINE_COUNT:
+        line = recognizer.recognize_enhanced(quad)
+        if _count_legible_characters([line]) > _count_legible_characters(overlapped):
+            lines = [*(old for old in lines if old not in overlapped), line]
+        if has_copyright_year(line) or recognizer.cost > budget:
             break
     return lines
 
 
-def find_small_print(page: Page) -> list[Quad]:
+def _find_small_print(page: Page) -> list[Quad]:
     """Find thin horizontal bands of dense vertical strokes near the card's bottom edge."""
     left, _ = page.card_quad.min(axis=0)
     right, bottom = page.card_quad.max(axis=0)
@@ -71,12 +73,16 @@ def find_small_print(page: Page) -> list[Quad]:
         quad = make_rectangle(x - 4, -LINE_HEIGHT / 2, x + length + 4, LINE_HEIGHT / 2)
         quad[:, 1] += centre_y + 0.5 + (quad[:, 0] - centre_x) * step_y / step_x
         quads.append(quad + origin)
-    return sorted(quads, key=lambda quad: quad[0, 1])[-MAX_LINE_COUNT - 1 :]
+    return sorted(quads, key=lambda quad: quad[0, 1])[-MAX_LINE_COUNT:]
 
 
-def _has_copyright_year(line: Line) -> bool:
+def has_copyright_year(line: Line) -> bool:
     return line.confidence > 0.8 and COPYRIGHT_YEAR.search(line.text) is not None
 
 
 def _is_on_line(quad: Quad, line_quad: Quad) -> bool:
     return cv2.pointPolygonTest(line_quad, quad.mean(axis=0).tolist(), False) >= 0
+
+
+def _count_legible_characters(lines: list[Line]) -> float:
+    return sum(len(line.text) * line.confidence**2 for line in lines)
