@@ -59,8 +59,7 @@ export const SampleCamera = (props: CameraProps) => {
   return (
     <View testID="camera" style={[styles.camera, style]}>
       <Image
-        source={{ uri: SAMPLE_URLS[fileName] }}
-        blurRadius={24}
+        source={{ uri: SAMPLE_URLS[EMPTY_TABLE_IMAGE] }}
         style={StyleSheet.absoluteFill}
       />
       <Image
@@ -76,5 +75,5 @@ export const SampleCamera = (props: CameraProps) => {
 const styles = StyleSheet.create({
   camera: { overflow: 'hidden' },
   // The Scan screen's frame is above the centre, clear of the controls.
-  sample: { width: '100%', height: '80%' },
+  sample: { width: '100%', height: '84%' },
 });
