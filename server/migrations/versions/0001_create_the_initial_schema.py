@@ -235,6 +235,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_entitlements_user_id"), "entitlements", ["user_id"], unique=False)
     op.create_table(
+        "import_batches",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_index", sa.Integer(), nullable=False),
+        sa.Column("owner_cards", postgresql.JSONB(), nullable=False),
+        sa.Column("fields_by_item_id", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_import_batches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "import_id", "batch_index", name=op.f("pk_import_batches")
+        ),
+    )
+    op.create_table(
         "scan_charges",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("device_key", sa.Text(), nullable=False),
@@ -352,6 +372,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "watched_cards",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("card_ref_id", sa.Text(), nullable=False),
+        sa.Column("target", postgresql.JSONB(), nullable=True),
+        sa.Column("is_reached", sa.Boolean(), nullable=False),
+        sa.Column("crossing", postgresql.JSONB(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_watched_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "card_ref_id", name=op.f("pk_watched_cards")),
+    )
+    op.create_table(
         "cards",
         sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("subset_id", sa.Text(collation="C"), nullable=False),
@@ -457,6 +495,7 @@ def downgrade() -> None:
     op.drop_table("design_words")
     op.drop_index(op.f("ix_cards_subset_id"), table_name="cards")
     op.drop_table("cards")
+    op.drop_table("watched_cards")
     op.drop_index(op.f("ix_vault_tombstones_user_id_revision"), table_name="vault_tombstones")
     op.drop_table("vault_tombstones")
     op.drop_table("vault_snapshots")
@@ -474,6 +513,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_scan_charges_user_id"), table_name="scan_charges")
     op.drop_index(op.f("ix_scan_charges_device_key"), table_name="scan_charges")
     op.drop_table("scan_charges")
+    op.drop_table("import_batches")
     op.drop_index(op.f("ix_entitlements_user_id"), table_name="entitlements")
     op.drop_table("entitlements")
     op.drop_index(op.f("ix_design_references_year_set_name_subset"), table_name="design_references")
