@@ -38,6 +38,7 @@ def build_candidate(
     details = details.model_copy(update=flag_fields)
     details.short_print = CardFlag.SHORT_PRINT in flags
     details.parallel = parallel.name
+    details.serial_total = evidence.serial.total if evidence.serial else None
     if listed:
         card = build_listed_card_ref(details, listed, parallels).model_copy(update=flag_fields)
     else:
@@ -61,7 +62,7 @@ def build_candidate(
         memorabilia_kind=decide_memorabilia_kind(evidence, card),
         short_print_variation=(
             _find_variation(evidence, listed, parallels)
-            if listed and not card.short_print
+            if listed and not (card.short_print or (evidence.text.label and parallel.name))
             else None
         ),
         flag_reasons=[FlagReason(flag=flag, reason=reason) for flag, reason in flags.items()],
@@ -85,7 +86,6 @@ def _describe_unlisted(hypothesis: Hypothesis, evidence: Evidence) -> CardDetail
         subset=read_subset(evidence.text, [*names, set_name]),
         card_number=evidence.printed_numbers.get(hypothesis.number_key or "", ""),
         manufacturer=(product and product.manufacturer) or evidence.manufacturer or "",
-        serial_total=evidence.serial.total if evidence.serial else None,
     )
 
 
@@ -93,7 +93,9 @@ def _find_variation(
     evidence: Evidence, card: ListedCard, parallels: list[ListedParallel]
 ) -> CardRef | None:
     """Return a short-print variation, unless a label, a serial or the back code rules it out."""
-    if evidence.text.label or has_back_code(evidence.text, card.back_code):
+    # A label has the player's row, and a further row when it describes a variation's photo.
+    is_plain_label = len(evidence.text.label_lines) == 1
+    if is_plain_label or has_back_code(evidence.text, card.back_code):
         return None
     print_run = evidence.serial.total if evidence.serial else None
     for parallel in parallels:

@@ -35,7 +35,7 @@ UPSIDE_DOWN_DIGITS = str.maketrans("69", "96")
 
 
 def find_label_number_clues(label: SlabLabel) -> Iterator[Clue[str]]:
-    """A grader sometimes numbers a card by its checklist position, so the back counts for more."""
+    """A grader may number a card by its checklist position, so the back counts for more."""
     for line in label.lines:
         match = LABEL_PATTERN.search(line.text.upper())
         if match and (
@@ -78,8 +78,11 @@ def find_back_number_clues(lines: Sequence[Line], front: Sequence[Line]) -> Iter
 
 
 def get_number_prior(number: str) -> float:
-    """Return the rough share of all cards that carry `number`."""
-    return 0.7 / (5 * (int(number) + 10)) / (1 + int(number) / 300) if number.isdecimal() else 2e-4
+    """Return the chance that a card of the same player has `number` by coincidence.
+
+    It stays well above zero, since sister sets share numbers and lettered ones hold initials.
+    """
+    return max(0.14 / (int(number) + 10), 0.002) if number.isdecimal() else 0.0005
 
 
 def _measure_prominence(line: Line, lines: Sequence[Line]) -> float:

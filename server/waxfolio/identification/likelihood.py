@@ -24,6 +24,8 @@ GENERIC_SUBSET_TERMS = frozenset(
 )
 # A box of one release holds mostly base cards.
 RELEASE_BASE_FACTOR = 5
+# A misread product line is nearly always a garbled name, not the name of another product.
+OTHER_RELEASE_FACTOR = 0.1
 ROOKIE_LOGO_FIRST_YEAR = 2006
 CONFUSABLE_CHARACTERS = str.maketrans("oqdilszbg", "000115286")
 
@@ -68,6 +70,8 @@ class CardLikelihood:
         """A card often prints only its family's name: "Topps Chrome" for "Topps Chrome Update"."""
         sets = self.evidence.sets
         ratio = sets.get_likelihood_ratio(set_key)
+        if self.evidence.is_release_named and set_key not in sets.probabilities:
+            ratio *= OTHER_RELEASE_FACTOR
         terms = set(remove_league(set_key).split())
         relative_share = 0.002 if self.evidence.is_release_named else 0.1
         for read_key, probability in sets.probabilities.items():

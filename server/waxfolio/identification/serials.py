@@ -8,8 +8,8 @@ from typing import NamedTuple
 from waxfolio.identification.lines import Line
 
 SERIAL_PATTERN = re.compile(r"(?<![\d/.,-])(\d{1,5}) ?/ ?(\d{1,5})(?![\d/.,%-])")
-# OCR often reads the slash of a foil stamp as 1 or 7.
-MISREAD_SLASH_PATTERN = re.compile(r"(\d{2})[17](\d{2})|(\d{3})[17](\d{3})")
+# OCR often reads the slash of a foil stamp as 1 or 7, or drops it.
+MISREAD_SLASH_PATTERN = re.compile(r"(\d{2})[17](\d{2})|(\d{3})[17]?(\d{3})")
 COMMON_PRINT_RUNS = frozenset(
     {10, 15, 20, 25, 35, 49, 50, 60, 75, 99, 100, 125, 149, 150, 175, 199, 249, 250, 275}
     | {299, 349, 350, 399, 499, 500, 599, 699, 799, 899, 999}
