@@ -12,6 +12,7 @@ from waxfolio.feeds.service import import_new_feed_files
 from waxfolio.pricing.valuation import refresh_card_values
 from waxfolio.scans.design_indexing import index_saved_scans
 from waxfolio.settings import Settings
+from waxfolio.watchlist.jobs import check_all_targets
 
 FEED_INTERVAL = timedelta(minutes=5)
 
@@ -39,6 +40,11 @@ def refresh_values() -> None:
 
 
 @app.task
+def check_watchlists() -> None:
+    check_all_targets()
+
+
+@app.task
 def index_designs() -> None:
     index_saved_scans()
 
@@ -55,6 +61,7 @@ app.conf.beat_schedule = {
         # Runs that queue up behind a long import would find nothing to do.
         "options": {"expires": FEED_INTERVAL.total_seconds()},
     },
+    "check-watchlists": {"task": check_watchlists.name, "schedule": crontab(minute="*/15")},
     "index-designs": {"task": index_designs.name, "schedule": crontab(minute=30)},
     "refresh-values": {"task": refresh_values.name, "schedule": crontab(hour=3, minute=0)},
     "run-maintenance": {"task": run_maintenance.name, "schedule": crontab(hour=4, minute=0)},

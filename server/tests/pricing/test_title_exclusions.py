@@ -9,6 +9,8 @@ from waxfolio.pricing.titles.exclusions import find_exclusion
         ("mike trout lot of 12", "lot"),
         ("(3) 2011 topps update mike trout", "lot"),
         ("2011 topps update mike trout x2", "lot"),
+        ("2011 topps update mike trout #us175 (4) cards", "lot"),
+        ("2020 topps chrome mike trout refractor + base", "lot"),
         ("5 mike trout cards", "lot"),
         ("2024 topps chrome you pick", "lot"),
         ("1989 upper deck complete set", "lot"),

@@ -9,6 +9,9 @@ from waxfolio.pricing.titles.grades import parse_grade
     ("text", "expected"),
     [
         ("psa 10 gem mint", ("PSA", 10)),
+        ("and dan marino psa 10", ("PSA", 10)),
+        ("10 gem mt psa", ("PSA", 10)),
+        ("psa 10 contender", ("PSA", 10)),
         ("psa10", ("PSA", 10)),
         ("psa gem mt 10", ("PSA", 10)),
         ("gem mint 10 psa", ("PSA", 10)),
@@ -30,6 +33,7 @@ from waxfolio.pricing.titles.grades import parse_grade
         ("graded 10 gem mint", ("other", 10)),
         ("mint 9", ("other", 9)),
         ("psa/dna auto 10", ("PSA", None)),
+        ("auto grade 10 psa/dna", ("PSA", None)),
         ("psa authentic", ("PSA", None)),
         ("psa 10?", (None, None)),
         ("psa ready", (None, None)),

@@ -17,6 +17,8 @@ from waxfolio.pricing.titles.print_runs import parse_print_run
         ("2023/24 prizm", None),
         ("2023/2024 prizm", None),
         ("23/24 prizm", None),
+        ("2023 prizm w/10 centering", None),
+        ("2023 prizm subs 9.5/10/9.5", None),
         ("2023 prizm ebay 1/1", None),
         ("2023 topps now 10/28/23", None),
     ],

@@ -7,10 +7,10 @@ from typing import Any
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import SEASON_PATTERN, parse_season, split_terms
 from waxfolio.catalog.parsed_card import ParsedCard
-from waxfolio.catalog.players import KnownPlayer
-from waxfolio.catalog.text_products import cut_product
+from waxfolio.catalog.players import KnownPlayer, include_suffix
+from waxfolio.catalog.text_products import cut_product, find_whole_products
 from waxfolio.catalog.vocabulary import wording
-from waxfolio.catalog.vocabulary.phrases import Match, remove_matches
+from waxfolio.catalog.vocabulary.phrases import CompactText, Match, drop_overlaps, remove_matches
 from waxfolio.catalog.vocabulary.teams import find_teams
 
 NUMBER_PATTERN = re.compile(
@@ -35,15 +35,17 @@ def overlaps_any(match: Match[Any], others: list[Match[Any]]) -> bool:
 
 def find_trusted_players(index: CatalogIndex, text: str) -> list[Match[KnownPlayer]]:
     """Return the correctly spelled names of well-known players, in the order of `text`."""
-    products = [match for match in index.find_products(text) if match.is_whole_words]
+    products = find_whole_products(index, text)
+    compact = CompactText(text)
     matches = [
-        match
-        for match in index.players.find(text, allow_typos=False)
+        include_suffix(match, compact)
+        for match in index.players.phrases.find_all(compact)
         if match.is_whole_words
         and " " in match.value.name
         and match.value.card_count >= MIN_TRUSTED_CARD_COUNT
         and not any(match.start == item.start and item.end <= match.end for item in products)
     ]
+    matches = drop_overlaps(sorted(matches, key=lambda match: -match.value.card_count))
     return sorted(matches, key=lambda match: match.start)
 
 
@@ -84,7 +86,7 @@ def parse_card_text(index: CatalogIndex, text: str) -> ParsedCard:
         card_number, text = cut_pattern(CODE_PATTERN, text)
     players = find_trusted_players(index, text)
     text = remove_matches(text, players)
-    products = index.find_products(text)
+    products = find_whole_products(index, text)
     team_matches = [
         match
         for match in find_teams(text)

@@ -5,6 +5,7 @@ from itertools import pairwise
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import split_terms
 from waxfolio.catalog.vocabulary import wording
+from waxfolio.catalog.vocabulary.phrases import CompactText, Match, drop_overlaps
 from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_set_key
 
 GENERAL_PRODUCT_NAMES = frozenset(product.name for product in PRODUCTS_BY_KEY.values())
@@ -17,9 +18,15 @@ def get_product_terms(product: Product) -> set[str]:
     return set(get_set_key(product.name).split())
 
 
+def find_whole_products(index: CatalogIndex, text: str) -> list[Match[Product]]:
+    """Unlike in OCR output, a name in typed text starts and ends at a word boundary."""
+    matches = (m for m in index.products.find_all(CompactText(text)) if m.is_whole_words)
+    return drop_overlaps(sorted(matches, key=lambda match: match.start - match.end))
+
+
 def choose_product(index: CatalogIndex, text: str, year: int | None) -> Product | None:
     """Start from the first product that `text` names, and extend it with words from elsewhere."""
-    matches = [match for match in index.find_products(text) if match.is_whole_words]
+    matches = find_whole_products(index, text)
     if not matches:
         return None
     # "Panini" alone says less than a "Donruss" that comes later.

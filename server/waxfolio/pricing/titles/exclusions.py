@@ -17,9 +17,10 @@ def compile_phrases(*phrases: str) -> re.Pattern[str]:
 
 
 NON_SPORT_FRANCHISE = compile_phrases(
-    r"pokemon\w*|yu[ -]?gi[ -]?oh\w*|ygo|konami|mtg|magic:? the gathering|secret lair|lorcana",
+    r"pokemon\w*|yu[ -]?gi[ -]?oh\w*|ygo|konami|mtg|magic:? (?:the )?gather\w*",
+    r"final fantasy|secret lair|lorcana",
     r"one piece|dragon ?ball|digimon|weiss schwarz|union arena|flesh and blood|metazoo|naruto",
-    r"star wars|star trek|dc comics|disney|pixar|garbage pail kids series",
+    r"star ?wars|star trek|dc comics|disney|pixar|garbage pail kids series",
     r"vee ?friends|wacky packages|harry potter|game of thrones|lord of the rings|stranger things",
     r"spongebob|simpsons|fortnite|minecraft|hello kitty|kakawow|x-men|spider-?man|batman",
     r"pikachu|charizard|mewtwo|eevee|umbreon|dark magician|blue[ -]eyes|red[ -]eyes|exodia",
@@ -28,7 +29,8 @@ NON_SPORT_FRANCHISE = compile_phrases(
 # Sports releases borrow some of these, so they count only where no athlete is named.
 NON_SPORT_TERM = compile_phrases(
     r"(?:secret|ultra|super|ultimate|illustration|art|hyper|ghost|starlight|collector'?s) rare",
-    r"vmax|vstar|gx|full art|alt art|reverse holo|holo rare|1st ed(?:ition)?|japanese|jpn",
+    r"vmax|vstar|gx|full art|alt art|reverse holo|holo rare|1st ed(?:ition)?",
+    r"borderless|mythic|japanese|jpn",
     r"coins?|dollar|comics?|tcg|ccg|anime|marvel|garbage pail|gpk|\w{2,4}-(?:en|jp)?\d{3}",
 )
 DIGITAL = compile_phrases(
@@ -42,13 +44,15 @@ REPRINT = compile_phrases(
 )
 QUANTITY = r"(?:[2-9]|[1-9]\d{1,2}|\d,\d{3}|\d[05]00|two|three|four|five|six|ten)"
 LOT = compile_phrases(
-    r"lots?|bundle|bulk|repack|mystery|grab bag|hot pack|chase(?:r)? pack|pyc|singles",
+    r"lots?|bundle|bulk|repack|mystery|grab bag|(?:hot|chaser?) packs?|pyc|singles",
     r"(?:you|u)[ -]?(?:pick|choose)|(?:pick|choose|select) (?:your|ur|a card|from|any|one)",
     r"(?<!premium )(?:complete|full|team|factory|master|partial|starter) (?:\w+ )?set(?! break| #)",
-    r"complete your|set of \d+|pair of|(?:&|and|\+) (?:more|bonus|extras)",
-    rf"(?<![#/.-]){QUANTITY}(?<!2000)\+?[ -](?:different |rookie |graded )?(?:cards|slabs)",
+    r"complete your|set of (?:\d+|two|three)|^two|pair of|(?:&|and|\+) (?:more|bonus|extras)",
+    rf"(?<![#/.-]){QUANTITY}(?<!2000)[+)]?(?: ?x)?[ -](?:different |rookie |graded )?"
+    r"(?:cards|slabs)",
     rf"^{QUANTITY}(?<!2000)\+?[ -]card",
     rf"^\W*(?:\({QUANTITY}\)|{QUANTITY} ?x|x ?{QUANTITY})",
+    r"\+ (?:\d |base|paper|topps|panini|bowman|1st)\w*|#\d+ #\d+ #\d+",
     r"^\d{1,2} (?:\S+ ){1,4}cards",
     r"\(x ?[2-9]\d?\)|\([2-9]\d? ?x\)|x ?[2-9]$|(?<![#-])x[2-9]|qty:? ?[2-9]",
     r"(?<![#/.-])[2-9]x(?! (?:mvp|all|champ|nba|nfl|mlb|ws|super|world|cy|gold|pro|patch|relic))",

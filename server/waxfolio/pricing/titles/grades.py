@@ -36,22 +36,22 @@ SGC_GRADES_BY_SCORE = {
 CARD_GRADE = re.compile(rf"{GRADER}(?:{GAP}{GRADE_WORDS})*{GAP}{GRADE}(?: ?/ ?(?:10|9)\b)?")
 SGC_SCORE = re.compile(rf"\bsgc{GAP}(?P<score>{'|'.join(map(str, SGC_GRADES_BY_SCORE))})\b")
 GRADE_BEFORE_GRADER = re.compile(
-    rf"\b(?:{GRADE_WORDS}{GAP})+{GRADE}(?:{GAP}{GRADE_WORDS})*{GAP}{MAJOR_GRADER}\b"
+    rf"\b(?<!auto )(?<!auto grade )(?:(?:{GRADE_WORDS}{GAP})+|(?<![#/.])(?=10 gem))"
+    rf"{GRADE}(?:{GAP}{GRADE_WORDS})*"
+    rf"{GAP}(?:by )?{MAJOR_GRADER}\b"
 )
 UNKNOWN_GRADER = re.compile(
     rf"\b(?:graded|mint|gem{GAP}mt|nm-mt)(?:{GAP}{GRADE_WORDS})*{GAP}{GRADE}"
 )
 GRADER_ALONE = re.compile(rf"{MAJOR_GRADER}(?![a-z])")
 SPECULATION = re.compile(
-    rf"(?:possible|potential|likely|easy|future|like|same as|not|no|ready for|send to|for){GAP}"
+    rf"\b(?:possible|potential|likely|easy|future|like|same as|not|ready for|send to){GAP}"
     rf"{MAJOR_GRADER}(?:{GAP}(?:10|9)\b)?"
     r"|\b(?:psa|bgs|sgc|cgc)[\s-]*(?:10|9\.5|9)?(?: ?/ ?10)?[\s-]*"
-    r"(?:\?|(?:ready|worthy|candidate|potential|contender|quality|gradable|it)\b)"
+    r"(?:\?|(?:ready|worthy|candidate|potential|quality|gradable|it)\b)"
 )
 UNGRADED = re.compile(r"\b(?:raw|ungraded|not graded)\b")
-AUTOGRAPH_ONLY_GRADE = re.compile(
-    r"\bauth(?:entic(?:ated)?)? auto psa|auto(?:graph)? (?:grade )?only"
-)
+AUTOGRAPH_ONLY_GRADE = re.compile(r"\bauth auto psa|\bauto(?:graph)? (?:grade )?only")
 AUTOGRAPH_GRADE = re.compile(r"(?<=auto)(?: grade)? (?:10|9)\b(?![/.]\d)|\bdna(?: (?:10|9)\b)?")
 
 

@@ -38,10 +38,12 @@ SPELLINGS = {
     re.compile(r"\bbowman's (?=draft|chrome)"): "bowman ",
     re.compile(r"\bucl\b"): "uefa champions league",
     re.compile(r"\bucc\b"): "uefa club competitions",
-    re.compile(r"\bepl\b"): "premier league",
+    re.compile(r"\be?pl\b(?!-)"): "premier league",
     re.compile(r"\bprizm dp\b"): "prizm draft picks",
     re.compile(r"\bice hockey\b"): "hockey",
     re.compile(r"\bseries (?:one|two)\b"): "series",
+    re.compile(r"\b1st(?=[a-z])"): "1st ",
+    re.compile(r"^#\d+ (?=.*#\w)"): "",
     re.compile(r"\bjsy\b"): "jersey",
     re.compile(r"(?<![#-])\bau\b"): "auto",
     re.compile(r"(?<=[a-z])(?=(?:19|20)\d\d\b)|(?<=\b(?:19|20)\d\d)(?=[a-z]{4})"): " ",
@@ -76,12 +78,12 @@ def expand_short_season(text: str) -> str:
 
 def is_non_sport(card: ParsedCard, text: str) -> bool:
     """Judge a title that names no known franchise by what it lacks."""
-    if card.sport or card.team:
+    if card.sport:
         return False
     has_full_name = any(" " in name for name in card.players)
     if NON_SPORT_TERM.search(text):
         return not (has_full_name and card.product)
-    return not has_full_name and not card.product
+    return not (has_full_name or card.product or card.team)
 
 
 def parse_title(index: CatalogIndex, title: str) -> ParsedTitle:

@@ -8,6 +8,7 @@ NOT_A_PRINT_RUN = re.compile(
     r"\b(?:ebay|pop|psa|like a|true gem)[\s:]*1 ?(?:/|of) ?1\b"
     r"|\b1/1 ?(?:\?|on ebay|ebay)"
     r"|\bpop(?:ulation)?[\s:]*\d+ ?/ ?\d+"
+    r"|\bw/ ?\d+|\b\d\.5(?:/[\d.]+)+"
     r"|\b\d{1,2}/\d{1,2}/\d{2,4}\b"
 )
 ONE_OF_ONE = re.compile(r"\b(?:one|1)[ -]?of[ -]?(?:one|1)\b")

@@ -14,6 +14,8 @@ from waxfolio.catalog.vocabulary import wording
 from waxfolio.catalog.vocabulary.teams import TEAMS_BY_KEY
 
 MIN_MEANINGFUL_LENGTH = 3
+# A league has releases of its own, so an unlisted card that ignores one gets the wrong set.
+LEAGUE_TERMS = frozenset({"fifa", "mls", "uefa", "wnba"})
 
 
 def load_filler_terms() -> frozenset[str]:
@@ -34,46 +36,60 @@ class Wording(NamedTuple):
     unknown_terms: list[str]
 
 
+def list_remaining_terms(parsed: ParsedCard, card: ListedCard | None) -> list[str]:
+    """Return the terms of `parsed.other_text` that do not describe the card or its set."""
+    terms = split_terms(parsed.other_text)
+    # A repeated word of the set's name adds nothing, unless it also names a parallel ("Mosaic").
+    set_names = f"{parsed.product or ''} {card.set_name if card else ''}"
+    explained = set(split_terms(set_names)) - wording.PARALLEL_WORDS
+    if card:
+        fields = card.subset, card.player, card.card_number, card.manufacturer, card.team
+        explained.update(split_terms(" ".join(filter(None, fields))))
+    # A named part of the base set ("Young Guns") is the base card, if the number says which.
+    if parsed.card_number and (card is None or card.is_base):
+        explained.update(*(section for section in SECTION_TERMS if section <= set(terms)))
+    return [term for term in terms if term not in explained]
+
+
+def is_filler(term: str, parsed: ParsedCard, card: ListedCard | None) -> bool:
+    if card is None and term in LEAGUE_TERMS:
+        return False
+    # Prospect cards are numbered with letters, apart from the same player's base card.
+    if term == "prospect" and card and card.number_key.isdigit() and not parsed.card_number:
+        return False
+    return term in FILLER_TERMS or len(term) < MIN_MEANINGFUL_LENGTH or not term.isalpha()
+
+
+def find_doubtful_nickname(
+    parsed: ParsedCard, card: ListedCard, parallel_names: list[set[str]]
+) -> list[str]:
+    """Return a team's nickname, such as "Stars", that also names a parallel of `card`."""
+    nickname = split_terms(parsed.team or "")[-1:]
+    is_own_team = nickname == split_terms(card.team)[-1:]
+    is_parallel_name = set(nickname) - wording.COLOR_WORDS in parallel_names
+    return nickname if is_parallel_name and not is_own_team else []
+
+
 def explain_wording(
     parsed: ParsedCard, card: ListedCard | None, parallels: Sequence[ListedParallel]
 ) -> Wording:
-    stated_parallel = split_terms(parsed.parallel or "")
-    other_terms = split_terms(parsed.other_text)
-    if card:
-        card_terms = split_terms(f"{card.subset or ''} {card.player} {card.card_number}")
-        stated_parallel = [term for term in stated_parallel if term not in card_terms]
-        card_terms += split_terms(f"{card.manufacturer} {card.team}")
-        other_terms = [term for term in other_terms if term not in card_terms]
-    # A repeated word of the set's name adds nothing, unless it also names a parallel ("Mosaic").
-    set_terms = set(split_terms(f"{parsed.product or ''} {card.set_name if card else ''}"))
-    other_terms = [term for term in other_terms if term not in set_terms - wording.PARALLEL_WORDS]
-    # A named part of the base set ("Young Guns") is the base card, if the number says which.
-    if parsed.card_number and (card is None or card.is_base):
-        sections = [terms for terms in SECTION_TERMS if terms <= set(other_terms)]
-        other_terms = [term for term in other_terms if term not in set().union(*sections)]
+    subset_terms = split_terms(card.subset or "") if card else []
+    stated_terms = [term for term in split_terms(parsed.parallel or "") if term not in subset_terms]
+    remaining_terms = list_remaining_terms(parsed, card)
 
     # The card's own parallels have names that no general vocabulary holds.
-    available_terms = {*stated_parallel, *other_terms}
-    listed_names = [set(parallel.key.split("-")) for parallel in parallels]
+    parallel_names = [set(parallel.key.split("-")) for parallel in parallels]
+    available_terms = {*stated_terms, *remaining_terms}
     listed_terms = max(
-        (terms for terms in listed_names if terms <= available_terms and terms - FILLER_TERMS),
+        (name for name in parallel_names if name <= available_terms and name - FILLER_TERMS),
         key=len,
         default=set(),
     )
-    # "Stars" is a team, and also a parallel of cards from other teams.
-    nickname = split_terms(parsed.team or "")[-1:]
-    is_own_team = card is not None and nickname == split_terms(card.team)[-1:]
-    is_parallel_name = set(nickname) in listed_names and not is_own_team
-    doubtful_terms = [t for t in nickname if is_parallel_name and t not in wording.COLOR_WORDS]
-    return Wording(
-        parallel_terms=stated_parallel + [term for term in other_terms if term in listed_terms],
-        unknown_terms=doubtful_terms
-        + [
-            term
-            for term in other_terms
-            if term.isalpha()
-            and len(term) >= MIN_MEANINGFUL_LENGTH
-            and term not in FILLER_TERMS
-            and term not in listed_terms
-        ],
-    )
+    unknown_terms = [
+        term
+        for term in remaining_terms
+        if term not in listed_terms and not is_filler(term, parsed, card)
+    ]
+    if card:
+        unknown_terms += find_doubtful_nickname(parsed, card, parallel_names)
+    return Wording(stated_terms + [t for t in remaining_terms if t in listed_terms], unknown_terms)
