@@ -21,6 +21,12 @@ class ErrorCode(StrEnum):
     QUOTA_EXHAUSTED = "quota_exhausted"
     IMAGE_UNREADABLE = "image_unreadable"
     IMAGE_TOO_LARGE = "image_too_large"
+    FILE_TOO_LARGE = "file_too_large"
+    FILE_NOT_CSV = "file_not_csv"
+    FILE_NOT_UTF8 = "file_not_utf8"
+    FILE_EMPTY = "file_empty"
+    FILE_WITHOUT_HEADER = "file_without_header"
+    WATCHLIST_FULL = "watchlist_full"
     SERVER_BUSY = "server_busy"
     SERVICE_UNAVAILABLE = "service_unavailable"
     INTERNAL_ERROR = "internal_error"
@@ -41,6 +47,12 @@ STATUS_BY_CODE = {
     ErrorCode.QUOTA_EXHAUSTED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.IMAGE_UNREADABLE: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.IMAGE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.FILE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.FILE_NOT_CSV: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.FILE_NOT_UTF8: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.FILE_EMPTY: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.FILE_WITHOUT_HEADER: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.WATCHLIST_FULL: HTTPStatus.CONFLICT,
     ErrorCode.SERVER_BUSY: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.SERVICE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,

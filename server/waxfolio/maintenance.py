@@ -15,6 +15,7 @@ from waxfolio.quota.service import delete_past_charges
 from waxfolio.rate_limits.service import delete_past_windows
 from waxfolio.scans.models import ScanRecord
 from waxfolio.settings import Settings
+from waxfolio.spreadsheets.batches import delete_old_batches
 from waxfolio.vault.changes import delete_old_change_ids
 from waxfolio.vault.models import ItemRecord
 
@@ -30,6 +31,7 @@ def run_maintenance() -> None:
         delete_past_charges(session)
         delete_past_windows(session)
         delete_old_change_ids(session)
+        delete_old_batches(session)
         delete_unsaved_scans(session)
     with open_session() as session:
         delete_unused_images(session, create_media_store(Settings()))

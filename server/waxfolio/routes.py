@@ -12,7 +12,9 @@ from waxfolio.media.router import router as media_router
 from waxfolio.pricing.router import router as pricing_router
 from waxfolio.quota.router import router as quota_router
 from waxfolio.scans.router import router as scans_router
+from waxfolio.spreadsheets.router import router as spreadsheets_router
 from waxfolio.vault.router import router as vault_router
+from waxfolio.watchlist.router import router as watchlist_router
 
 ROUTERS: list[APIRouter] = [
     accounts_router,
@@ -24,7 +26,9 @@ ROUTERS: list[APIRouter] = [
     pricing_router,
     quota_router,
     scans_router,
+    spreadsheets_router,
     vault_router,
+    watchlist_router,
 ]
 
 

@@ -16,6 +16,14 @@ class TableError(ValueError):
     """The file cannot be read at all. The message names the cause."""
 
 
+class QuoteError(TableError):
+    """A record's quotes are malformed, so the rows from `line_number` on cannot be told apart."""
+
+    def __init__(self, line_number: int, cause: object) -> None:
+        super().__init__(f"line {line_number}: {cause}; check the quotes")
+        self.line_number = line_number
+
+
 class RowError(ValueError):
     """One row cannot be used. The message names the column and the value."""
 
@@ -108,7 +116,7 @@ def read_records(
             yield line_number, cells
             line_number = first_line_number + reader.line_num
     except csv.Error as error:
-        raise TableError(f"line {line_number}: {error}; check the quotes") from error
+        raise QuoteError(line_number, error) from error
 
 
 def build_rows(

@@ -1,0 +1,85 @@
+"""Finds the copies that the Vault already holds, and merges the repeated rows of a file."""
+
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import replace
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from waxfolio.spreadsheets.entries import Entry
+from waxfolio.vault.fields import MAX_NOTES_LENGTH, MAX_QUANTITY, ItemFields
+from waxfolio.vault.models import ItemRecord, Tombstone
+
+CopyKey = tuple[str, int | None, str | None, float | None, str | None]
+
+
+def get_copy_key(item: ItemFields | ItemRecord) -> CopyKey:
+    serial_number = item.attributes.serial_number if item.attributes else None
+    return item.card_ref_id, serial_number, item.grader, item.grade, item.cert_number
+
+
+def count_new_copies(entries: Sequence[Entry], items: Sequence[ItemRecord]) -> list[int]:
+    """Return, per entry, its quantity less the copies among `items`. Each copy counts once.
+
+    An entry first claims the item with its id, then any other copy of its card in its grade.
+    """
+    unclaimed_by_id = Counter({item.id: item.quantity for item in items})
+    counts = []
+    for entry in entries:
+        claimed_count = min(entry.fields.quantity, unclaimed_by_id[entry.item_id])
+        unclaimed_by_id[entry.item_id] -= claimed_count
+        counts.append(entry.fields.quantity - claimed_count)
+    unclaimed_by_key: Counter[CopyKey] = Counter()
+    for item in items:
+        unclaimed_by_key[get_copy_key(item)] += unclaimed_by_id[item.id]
+    for index, entry in enumerate(entries):
+        key = get_copy_key(entry.fields)
+        claimed_count = min(counts[index], unclaimed_by_key[key])
+        unclaimed_by_key[key] -= claimed_count
+        counts[index] -= claimed_count
+    return counts
+
+
+def merge_fields(first: ItemFields, second: ItemFields) -> ItemFields | None:
+    """Return one item for both, or None if its quantity or notes would exceed their limits."""
+    quantity = first.quantity + second.quantity
+    is_known_note = f"\n{second.notes}\n" in f"\n{first.notes}\n"
+    notes = first.notes if is_known_note else "\n".join(filter(None, [first.notes, second.notes]))
+    if quantity > MAX_QUANTITY or len(notes) > MAX_NOTES_LENGTH:
+        return None
+    added_at = min(first.added_at, second.added_at)
+    return first.model_copy(update={"quantity": quantity, "notes": notes, "added_at": added_at})
+
+
+def merge_entries(entries: Sequence[Entry], *, used_ids: set[UUID]) -> list[Entry]:
+    """Return one entry per new item, each with an id that is not among `used_ids`."""
+    items: dict[UUID, Entry] = {}
+    latest_items: dict[tuple[UUID, UUID], Entry] = {}
+    for entry in entries:
+        key = entry.item_id, entry.content_id
+        item = latest_items.get(key)
+        if item and (fields := merge_fields(item.fields, entry.fields)):
+            item.fields = fields
+            continue
+        is_used = entry.item_id in used_ids or entry.item_id in items
+        item = replace(entry, item_id=uuid4() if is_used else entry.item_id)
+        items[item.item_id] = latest_items[key] = item
+    return list(items.values())
+
+
+def plan_items(
+    session: Session, *, user_id: UUID, entries: Sequence[Entry], include_duplicates: bool
+) -> tuple[list[Entry], list[int]]:
+    """Return the items to create, and the number of copies that each of `entries` adds."""
+    items = session.scalars(select(ItemRecord).filter_by(user_id=user_id)).all()
+    deleted_ids = session.scalars(select(Tombstone.item_id).filter_by(user_id=user_id))
+    counts = count_new_copies(entries, [] if include_duplicates else items)
+    new_entries = [
+        replace(entry, fields=entry.fields.model_copy(update={"quantity": count}))
+        for entry, count in zip(entries, counts, strict=True)
+        if count
+    ]
+    used_ids = {*deleted_ids, *(item.id for item in items)}
+    return merge_entries(new_entries, used_ids=used_ids), counts

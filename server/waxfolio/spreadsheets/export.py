@@ -1,0 +1,100 @@
+"""Writes the Vault as a CSV file that the importer reads back without loss."""
+
+import csv
+import io
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from waxfolio.spreadsheets.formulas import escape_formula
+from waxfolio.spreadsheets.schemas import VaultExport
+from waxfolio.vault.fields import Condition
+from waxfolio.vault.models import ItemRecord
+from waxfolio.vault.pages import build_items
+from waxfolio.vault.schemas import Valuation, VaultItem
+
+# Excel reads a file without it in a legacy encoding.
+BYTE_ORDER_MARK = "\ufeff"
+FLAG_NAMES = {
+    "rookie": "RC",
+    "autograph": "Auto",
+    "memorabilia": "Memorabilia",
+    "insert": "Insert",
+    "short_print": "SP",
+}
+
+
+def quote_tag(tag: str) -> str:
+    """Tags share one cell as a CSV record of their own."""
+    is_plain = tag == tag.strip() and set(tag).isdisjoint(',"\r\n')
+    return tag if is_plain else '"' + tag.replace('"', '""') + '"'
+
+
+def describe_basis(valuation: Valuation) -> str:
+    if valuation.is_sample:
+        return "Sample data"
+    return "Estimate" if valuation.is_estimate else "Sales"
+
+
+def build_row(item: VaultItem) -> dict[str, object]:
+    """The market value is that of the owned copy alone, which a free user may see too."""
+    card, purchase, own_value, sale = item.card, item.purchase_price, item.own_value, item.sale
+    valuation, is_graded = item.valuation, item.condition == Condition.GRADED
+    return {
+        "Player": card.player,
+        "Year": card.season,
+        "Set": card.set,
+        "Subset": card.subset,
+        "Card number": card.card_number,
+        "Parallel": card.parallel,
+        # A spreadsheet would turn "12/25" into a date.
+        "Serial number": card.serial_total
+        and f"{card.serial_number or ''} of {card.serial_total}".strip(),
+        "Flags": ", ".join(name for flag, name in FLAG_NAMES.items() if getattr(card, flag)),
+        "Team": card.team,
+        "Sport": card.sport.title(),
+        "Manufacturer": card.manufacturer,
+        "Quantity": item.quantity,
+        "Grader": item.grader if is_graded else None,
+        "Grade": f"{item.grade:g}" if is_graded else None,
+        "Cert number": item.cert_number,
+        "Market value": valuation and valuation.amount,
+        "Market value currency": valuation and valuation.currency,
+        "Market value basis": valuation and describe_basis(valuation),
+        "Purchase price": purchase and purchase.amount,
+        "Purchase currency": purchase and purchase.currency,
+        "Own value": own_value and own_value.amount,
+        "Own value currency": own_value and own_value.currency,
+        "Own value source": own_value and own_value.source,
+        "Own value date": own_value and own_value.date,
+        "Sale price": sale and sale.amount,
+        "Sale currency": sale and sale.currency,
+        "Sale date": sale and sale.date,
+        "Folder": item.folder,
+        "Tags": ", ".join(map(quote_tag, item.tags)),
+        "Notes": item.notes,
+        "Date added": item.added_at.isoformat(),
+        "Waxfolio item ID": item.id,
+        "Waxfolio card ID": card.id,
+        "Waxfolio scan ID": item.scan_id,
+    }
+
+
+def export_vault(session: Session, *, user_id: UUID, today: date) -> VaultExport:
+    query = select(ItemRecord).filter_by(user_id=user_id)
+    records = session.scalars(query.order_by(ItemRecord.added_at, ItemRecord.id)).all()
+    rows = [build_row(item) for item in build_items(session, user_id=user_id, records=records)]
+    file = io.StringIO()
+    writer = csv.writer(file)
+    writer.writerows(list(row) for row in rows[:1])
+    writer.writerows(
+        [escape_formula("" if value is None else str(value)) for value in row.values()]
+        for row in rows
+    )
+    return VaultExport(
+        file_name=f"waxfolio-{today.isoformat()}.csv",
+        content=BYTE_ORDER_MARK + file.getvalue(),
+        item_count=len(rows),
+    )
