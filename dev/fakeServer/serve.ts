@@ -15,7 +15,9 @@ const readFields = async (request: IncomingMessage) => {
     const body = new Response(await buffer(request), {
       headers: { 'Content-Type': contentType },
     });
-    return Object.fromEntries(await body.formData());
+    // React Native's types hide the iterator of Node's FormData.
+    const formData: unknown = await body.formData();
+    return Object.fromEntries(formData as Iterable<[string, unknown]>);
   }
   return contentType.includes('json')
     ? ((await json(request)) as Record<string, unknown>)
