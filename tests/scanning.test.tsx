@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createQuote } from '../dev/fakeServer/fixtures';
 import type { Scan } from '../src/services/api/types';
 import type { CameraProps } from '../src/services/platform';
-import { EMAIL, SIGN_IN_CODE } from './support/fakeAccountServer';
+import { enterCredentials, openTab, pressButton } from './support/accountFlows';
 import { createFakeScanServer } from './support/fakeScanServer';
 import { renderApp } from './support/renderApp';
 import { createCandidate } from './support/scanFixtures';
@@ -24,55 +24,56 @@ const launchApp = async (result: Partial<Scan> = {}) => {
     rawHigh: 1000,
   });
   const app = await renderApp({ network: server.network });
-  const tap = async (name: string | RegExp, role = 'button') =>
-    app.user.press(await screen.findByRole(role, { name }));
-  return { ...app, server, tap };
+  return { ...app, server };
 };
 
+const selectOption = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('radio', { name }));
+
 test('a scan that fails twice can be tried again with the same photo', async () => {
-  const { server, tap } = await launchApp();
+  const { server } = await launchApp();
   server.faults.push(SERVER_ERROR, SERVER_ERROR);
-  await tap('Capture');
+  await pressButton('Capture');
   expect(
     await screen.findByText("Couldn't identify; try again"),
   ).toBeOnTheScreen();
-  await tap('Try again');
+  await pressButton('Try again');
   expect(await screen.findByText('Mike Trout')).toBeOnTheScreen();
 });
 
 test('a blurry photo gets advice', async () => {
-  const { tap } = await launchApp({
+  await launchApp({
     status: 'failed',
     errorCode: 'blurry_image',
     candidates: [],
   });
-  await tap('Capture');
+  await pressButton('Capture');
   expect(
     await screen.findByText('Hold steady, avoid glare.'),
   ).toBeOnTheScreen();
 });
 
 test('an unsure parallel has no value until the user picks one', async () => {
-  const { server, tap } = await launchApp({
+  const { server } = await launchApp({
     candidates: [createCandidate({ isParallelUnsure: true })],
   });
   server.responses.set(`/cards/${CARD.id}/parallels`, {
     results: [CARD, GOLD_CARD].map(card => ({ card, price: null })),
   });
-  await tap('Capture');
+  await pressButton('Capture');
   await screen.findByText('Which parallel is it?');
   expect(screen.queryByTestId('headline-amount')).toBeNull();
-  await tap(/Gold/, 'radio');
+  await selectOption(/Gold/);
   expect(await screen.findByText('$900.00')).toBeOnTheScreen();
 });
 
 test('choosing the short-print variation reprices the card', async () => {
   const shortPrintVariation = { ...GOLD_CARD, shortPrint: true };
-  const { tap } = await launchApp({
+  await launchApp({
     candidates: [createCandidate({ shortPrintVariation })],
   });
-  await tap('Capture');
-  await tap(/Could it be the short print/);
+  await pressButton('Capture');
+  await pressButton(/Could it be the short print/);
   expect(await screen.findByText('$900.00')).toBeOnTheScreen();
 });
 
@@ -81,33 +82,33 @@ test('Result says why a flag is set', async () => {
     memorabiliaKind: 'swatch',
     flagReasons: [{ flag: 'memorabilia', reason: 'material_window' }],
   });
-  const { tap } = await launchApp({ candidates: [candidate] });
-  await tap('Capture');
+  await launchApp({ candidates: [candidate] });
+  await pressButton('Capture');
   expect(
     await screen.findByText('Material window in the photo'),
   ).toBeOnTheScreen();
 });
 
 test('a refused back keeps the result and can be scanned again', async () => {
-  const { server, tap } = await launchApp({ isBackHelpful: true });
-  await tap('Capture');
-  await tap(/Scan the back/);
+  const { server } = await launchApp({ isBackHelpful: true });
+  await pressButton('Capture');
+  await pressButton(/Scan the back/);
   server.result = {
     isBackHelpful: true,
     backImageUrl: null,
     backErrorCode: 'blurry_image',
   };
-  await tap('Capture');
+  await pressButton('Capture');
   expect(await screen.findByText('Scan the back again')).toBeOnTheScreen();
   expect(screen.getByText('Mike Trout')).toBeOnTheScreen();
 });
 
 test('a full queue refuses the next photo with a message', async () => {
-  const { controls, tap } = await launchApp();
+  const { controls } = await launchApp();
   act(() => controls.setOnline(false));
-  await tap('Batch', 'radio');
+  await selectOption('Batch');
   for (let index = 0; index < 21; index++) {
-    await tap('Capture');
+    await pressButton('Capture');
   }
   expect(
     await screen.findByText(/The queue is full: it holds 20 scans/),
@@ -127,17 +128,15 @@ test('the camera stops while another tab is shown', async () => {
 });
 
 test('a Pro user past the limit is told to wait, without a Paywall', async () => {
-  const { server, user, tap } = await launchApp();
+  const { server } = await launchApp();
   server.limit = 0;
   server.getUser().account.isPro = true;
-  await tap('Settings', 'tab');
-  await tap('Sign in');
-  await user.type(await screen.findByLabelText('Email'), EMAIL);
-  await tap('Send code');
-  await user.type(await screen.findByLabelText('Six-digit code'), SIGN_IN_CODE);
-  await tap('Scan', 'tab');
+  await openTab('Settings');
+  await pressButton('Sign in');
+  await enterCredentials();
+  await openTab('Scan');
   await screen.findByText('Daily limit reached; resumes tomorrow.');
-  await tap('Capture');
+  await pressButton('Capture');
   expect(screen.queryByText('Waxfolio Pro')).toBeNull();
   expect(server.uploads).toEqual([]);
 });

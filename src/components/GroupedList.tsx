@@ -1,36 +1,55 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
-import { GroupedItem } from './RowGroup';
+import { GroupedItem, SectionTitle } from './RowGroup';
 
 interface GroupedListProps<Item> extends Omit<
   FlashListProps<Item>,
   'data' | 'renderItem'
 > {
   items: readonly Item[];
+  /** Consecutive items with the same title form a group under it. */
+  getSectionTitle?(item: Item): string;
   renderRow(item: Item): ReactElement;
 }
 
-/** A virtualised list that looks like a `RowGroup`, for a `Screen` that is not scrollable. */
+/** A virtualised list that looks like `RowGroup`s, for a `Screen` that is not scrollable. */
 export const GroupedList = <Item,>({
   items,
+  getSectionTitle,
   renderRow,
   ...listProps
-}: GroupedListProps<Item>) => (
-  <FlashList
-    data={items}
-    renderItem={({ item, index }) => (
-      <GroupedItem isFirst={index === 0} isLast={index === items.length - 1}>
-        {renderRow(item)}
-      </GroupedItem>
-    )}
-    keyboardShouldPersistTaps="handled"
-    maintainVisibleContentPosition={{ disabled: true }}
-    contentContainerStyle={styles.content}
-    {...listProps}
-  />
-);
+}: GroupedListProps<Item>) => {
+  const renderItem = ({ item, index }: { item: Item; index: number }) => {
+    const title = getSectionTitle?.(item);
+    const isInSection = (neighbor: Item | undefined) =>
+      neighbor !== undefined && getSectionTitle?.(neighbor) === title;
+    const isFirst = !isInSection(items[index - 1]);
+    return (
+      <>
+        {isFirst && title !== undefined && (
+          <View style={styles.title}>
+            <SectionTitle>{title}</SectionTitle>
+          </View>
+        )}
+        <GroupedItem isFirst={isFirst} isLast={!isInSection(items[index + 1])}>
+          {renderRow(item)}
+        </GroupedItem>
+      </>
+    );
+  };
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   content: {
@@ -38,4 +57,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  title: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -13,7 +13,7 @@ interface CardImageProps {
   source?: ImageURISource | null;
 }
 
-/** The whole photo in a 5:7 box, over a blurred copy that fills the rest of the box. */
+/** The whole photo in a 5:7 box. In a large box, a blurred copy fills the rest. */
 export const CardImage = ({
   width,
   sport = 'other',
@@ -28,13 +28,15 @@ export const CardImage = ({
     <View style={[styles.box, size, isLarge && styles.large]}>
       {source && source.uri !== failedUri ? (
         <>
-          <Image
-            aria-hidden
-            source={source}
-            blurRadius={12}
-            resizeMethod="resize"
-            style={[StyleSheet.absoluteFill, size]}
-          />
+          {isLarge && (
+            <Image
+              aria-hidden
+              source={source}
+              blurRadius={12}
+              resizeMethod="resize"
+              style={[StyleSheet.absoluteFill, size]}
+            />
+          )}
           <Image
             source={source}
             aria-label={isLarge ? t('common.cardPhoto') : undefined}

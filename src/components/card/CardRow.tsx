@@ -7,7 +7,7 @@ import {
   type PressableProps,
 } from 'react-native';
 import type { CardRef, Sport } from '../../services/api/types';
-import { spacing, useHasLargeText } from '../../theme';
+import { spacing, useHasLargeText, type ColorName } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,6 +20,7 @@ const IMAGE_WIDTH = 46;
 interface PhotoRowProps extends Omit<PressableProps, 'style' | 'children'> {
   title: string;
   subtitle: string;
+  subtitleColor?: ColorName;
   sport?: Sport;
   imageSource?: ImageURISource | null;
   /** Usually the value. It moves under the text when the font is large. */
@@ -33,6 +34,7 @@ interface PhotoRowProps extends Omit<PressableProps, 'style' | 'children'> {
 export const PhotoRow = ({
   title,
   subtitle,
+  subtitleColor = 'textSecondary',
   sport,
   imageSource,
   trailing,
@@ -55,7 +57,7 @@ export const PhotoRow = ({
               <Text variant="bodyStrong" numberOfLines={2}>
                 {title}
               </Text>
-              <Text variant="caption" color="textSecondary">
+              <Text variant="caption" color={subtitleColor}>
                 {subtitle}
               </Text>
             </View>

@@ -13,12 +13,40 @@ import {
   Text,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
+import type { Batch, BatchGroup } from '../../stores/scans/batch';
+import type { ScanEntry } from '../../stores/scans/scanEntry';
 import { useSaveCards } from '../../stores/scans/useSaveCards';
 import { spacing } from '../../theme';
 import { RemoveScansDialog } from '../scans/RemoveScansDialog';
 import { ScanRow } from '../scans/ScanRow';
 import { BatchSummary } from './BatchSummary';
 import { useBatch } from './useBatch';
+
+interface ReviewRow {
+  section: 'unsure' | 'waiting' | 'ready';
+  entries: ScanEntry[];
+  group?: BatchGroup;
+}
+
+const listRows = ({
+  unsureEntries,
+  waitingEntries,
+  groups,
+}: Batch): ReviewRow[] => [
+  ...unsureEntries.map((entry): ReviewRow => ({
+    section: 'unsure',
+    entries: [entry],
+  })),
+  ...waitingEntries.map((entry): ReviewRow => ({
+    section: 'waiting',
+    entries: [entry],
+  })),
+  ...groups.map((group): ReviewRow => ({
+    section: 'ready',
+    entries: group.entries,
+    group,
+  })),
+];
 
 export const BatchReviewScreen = ({
   navigation,
@@ -95,21 +123,15 @@ export const BatchReviewScreen = ({
       footer={footer}
     >
       <GroupedList
-        items={batch.groups}
+        items={listRows(batch)}
         keyExtractor={({ entries }) => entries[0].id}
-        ListHeaderComponent={
-          <BatchSummary
-            batch={batch}
-            onRemove={scanId => setRemovedIds([scanId])}
-          />
-        }
-        renderRow={group => (
+        getSectionTitle={({ section }) => t(`batch.review.${section}`)}
+        ListHeaderComponent={<BatchSummary batch={batch} />}
+        renderRow={({ entries, group }) => (
           <ScanRow
-            entry={group.entries[0]}
+            entry={entries[0]}
             group={group}
-            onRemove={() =>
-              setRemovedIds(group.entries.slice(-1).map(entry => entry.id))
-            }
+            onRemove={() => setRemovedIds([entries[entries.length - 1].id])}
           />
         )}
       />

@@ -38,6 +38,12 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
     variables: pickedId,
   } = usePickCandidate(scan.id);
 
+  const likeliestCard = scan.candidates.at(0)?.card;
+  const player = likeliestCard?.player;
+  const isPlayerCertain = scan.candidates.every(
+    ({ card }) => card.player === player,
+  );
+
   const reportFailure = (error: unknown) => {
     const code = getErrorCode(error);
     if (code === 'quota_exhausted') {
@@ -54,14 +60,16 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
           {t('result.ambiguous.title', { count: scan.candidates.length })}
         </Text>
         <Text color="textSecondary">
-          {t('result.ambiguous.message', { count: scan.candidates.length })}
+          {player && isPlayerCertain
+            ? t('result.ambiguous.playerMessage', { player })
+            : t('result.ambiguous.message')}
         </Text>
         <ChipRow>
           <ConfidenceChip confidence={scan.confidence} />
         </ChipRow>
       </PhotoHeader>
       <ScanBackBanner entry={entry} />
-      {scan.candidates.map(({ card }) => (
+      {scan.candidates.map(({ card, isParallelUnsure }) => (
         <Surface key={card.id} isPadded={false}>
           <CardRow
             testID="candidate"
@@ -72,7 +80,7 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
               isPending && pickedId === card.id ? (
                 <ActivityIndicator />
               ) : (
-                <QuoteLabel cardId={card.id} />
+                !isParallelUnsure && <QuoteLabel cardId={card.id} />
               )
             }
             onPress={() => pickCandidate(card.id, { onError: reportFailure })}
@@ -86,7 +94,17 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
         onPress={() =>
           navigation.navigate('FindCard', {
             scanId: scan.id,
-            query: scan.candidates.at(0)?.card.player,
+            query: player,
+          })
+        }
+      />
+      <Button
+        variant="text"
+        label={t('result.editDetails')}
+        onPress={() =>
+          navigation.navigate('EditDetails', {
+            scanId: scan.id,
+            card: likeliestCard ?? {},
           })
         }
       />

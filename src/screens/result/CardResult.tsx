@@ -26,7 +26,7 @@ import {
 import { useSaveCards } from '../../stores/scans/useSaveCards';
 import { applyParallel } from './applyParallel';
 import { CardFacts } from './CardFacts';
-import { ConfidenceChip } from './ConfidenceChip';
+import { ConfidenceChip, MIN_CERTAIN_CONFIDENCE } from './ConfidenceChip';
 import { ParallelList } from './ParallelList';
 import { ResultLayout } from './ResultLayout';
 import { ScanBackBanner } from './ScanBackBanner';
@@ -115,9 +115,15 @@ export const CardResult = ({
         })
       }
     >
-      <CardHeader card={card} imageSource={useScanImage(entry)}>
+      <CardHeader
+        card={isConfirmed ? card : { ...card, parallel: null }}
+        imageSource={useScanImage(entry)}
+      >
         {slab && <Chip icon="shield-check" label={describeCondition(slab)} />}
-        {candidate && <ConfidenceChip confidence={candidate.confidence} />}
+        {/* A lower confidence means that the user picked this card, which settles it. */}
+        {candidate && candidate.confidence >= MIN_CERTAIN_CONFIDENCE && (
+          <ConfidenceChip confidence={candidate.confidence} />
+        )}
       </CardHeader>
       {isConfirmed ? (
         <>

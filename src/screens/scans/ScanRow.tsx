@@ -10,7 +10,11 @@ import {
 } from '../../components';
 import type { BatchGroup } from '../../stores/scans/batch';
 import { useScanImage } from '../../stores/scans/hooks';
-import { getConfirmedCard, type ScanEntry } from '../../stores/scans/scanEntry';
+import {
+  getConfirmedCard,
+  isWaiting,
+  type ScanEntry,
+} from '../../stores/scans/scanEntry';
 import { useDescribeScan } from './useDescribeScan';
 
 interface ScanRowProps {
@@ -52,7 +56,14 @@ export const ScanRow = ({
   };
 
   if (card === null) {
-    return <PhotoRow {...rowProps} title={title} subtitle={status ?? ''} />;
+    return (
+      <PhotoRow
+        {...rowProps}
+        title={title}
+        subtitle={status ?? ''}
+        subtitleColor={isWaiting(entry) ? 'textSecondary' : 'highlight'}
+      />
+    );
   }
   return (
     <CardRow

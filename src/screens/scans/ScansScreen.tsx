@@ -4,17 +4,13 @@ import {
   Banner,
   Button,
   EmptyState,
+  GroupedList,
   Header,
-  RowGroup,
   Screen,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useScanQueue, useStores } from '../../stores/hooks';
-import {
-  isWaiting,
-  MAX_WAITING_SCANS,
-  type ScanEntry,
-} from '../../stores/scans/scanEntry';
+import { isWaiting, MAX_WAITING_SCANS } from '../../stores/scans/scanEntry';
 import { RemoveScansDialog } from './RemoveScansDialog';
 import { ScanRow } from './ScanRow';
 
@@ -44,20 +40,12 @@ export const ScansScreen = ({ navigation }: RootScreenProps<'Scans'>) => {
     .filter(entry => !entry.isInBatch && !isWaiting(entry))
     .reverse();
   const batchSize = entries.filter(entry => entry.isInBatch).length;
-  const renderRow = (entry: ScanEntry) => (
-    <ScanRow
-      key={entry.id}
-      entry={entry}
-      isNew={!entry.isSeen}
-      onRemove={() => setRemovedIds([entry.id])}
-    />
-  );
+  const header = <Header title={t('scan.scans.title')} />;
 
-  return (
-    <Screen header={<Header title={t('scan.scans.title')} />}>
-      {entries.length === 0 && (
+  if (entries.length === 0) {
+    return (
+      <Screen header={header}>
         <EmptyState
-          icon="line-scan"
           title={t('scan.scans.emptyTitle')}
           message={t('scan.scans.emptyMessage')}
         >
@@ -66,31 +54,40 @@ export const ScansScreen = ({ navigation }: RootScreenProps<'Scans'>) => {
             onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })}
           />
         </EmptyState>
-      )}
-      {batchSize > 0 && (
-        <Banner
-          tone="accent"
-          icon="cards-outline"
-          title={t('batch.review.title')}
-          message={t('batch.unsavedCount', { count: batchSize })}
-          onPress={() => navigation.navigate('BatchReview')}
-        />
-      )}
-      {waitingEntries.length > 0 && (
-        <RowGroup
-          title={t('scan.scans.waiting', {
-            used: waitingEntries.length,
-            limit: MAX_WAITING_SCANS,
-          })}
-        >
-          {waitingEntries.map(renderRow)}
-        </RowGroup>
-      )}
-      {results.length > 0 && (
-        <RowGroup title={t('scan.scans.unsaved')}>
-          {results.map(renderRow)}
-        </RowGroup>
-      )}
+      </Screen>
+    );
+  }
+
+  const waitingTitle = t('scan.scans.waiting', {
+    used: waitingEntries.length,
+    limit: MAX_WAITING_SCANS,
+  });
+  const batchLink = (
+    <Banner
+      tone="accent"
+      icon="cards-outline"
+      title={t('batch.review.title')}
+      message={t('batch.unsavedCount', { count: batchSize })}
+      onPress={() => navigation.navigate('BatchReview')}
+    />
+  );
+  return (
+    <Screen isScrollable={false} header={header}>
+      <GroupedList
+        items={[...waitingEntries, ...results]}
+        keyExtractor={entry => entry.id}
+        getSectionTitle={entry =>
+          isWaiting(entry) ? waitingTitle : t('scan.scans.unsaved')
+        }
+        ListHeaderComponent={batchSize > 0 ? batchLink : null}
+        renderRow={entry => (
+          <ScanRow
+            entry={entry}
+            isNew={!entry.isSeen}
+            onRemove={() => setRemovedIds([entry.id])}
+          />
+        )}
+      />
       <RemoveScansDialog
         scanIds={removedIds}
         onClose={() => setRemovedIds([])}
