@@ -2,13 +2,16 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
 from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from sqlalchemy.exc import OperationalError
 
+from waxfolio.catalog.index import get_catalog_index
+from waxfolio.database import get_session_factory
 from waxfolio.http.body_limit import BodyLimitMiddleware
 from waxfolio.http.error_handlers import register_error_handlers
 from waxfolio.http.request_log import RequestLogMiddleware
@@ -20,9 +23,16 @@ from waxfolio.services import Services
 from waxfolio.settings import ApiSettings
 
 
+def preload_catalog_index(database_url: str) -> None:
+    """Spare the first request the load. If the database is down, that request loads the index."""
+    with suppress(OperationalError), get_session_factory(database_url)() as session:
+        get_catalog_index(session)
+
+
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: ApiSettings = app.state.settings
+    preload_catalog_index(settings.database_url)
     app.state.card_reader = CardReader()
     app.state.scan_scheduler = ScanScheduler(
         worker_count=settings.scan_worker_count, queue_length=settings.scan_queue_length
