@@ -21,12 +21,12 @@ VITALS_PATTERN = re.compile(
 )
 LOWERCASE_WORD_PATTERN = re.compile(r"(?<![\w'])(?!(?:de|del|der|van|von|da|dos|la)\b)[a-z]{2,}")
 CELL_PATTERN = re.compile(
-    r"(?:(?:[\d.,%+/-]++|YEAR|YR|TEAM|CLUB|GP?|AB|[AHRWL]|HR|RBI|AVG|IP|ERA|PTS|PIM|ATT|YDS|TD|REC"
+    r"(?:(?:[\d.,%+-]++|YEAR|YR|TEAM|CLUB|GP?|AB|[AHRWL]|HR|RBI|AVG|IP|ERA|PTS|PIM|ATT|YDS|TD|REC"
     r"|AST|REB|[FX][GPT][AM%]) ?)+"
 )
 PLAIN_PUNCTUATION = str.maketrans("\N{EN DASH}\N{EM DASH}\N{RIGHT SINGLE QUOTATION MARK}", "--'")
 MIN_PROSE_WORD_COUNT = 7
-MIN_TABLE_NEIGHBOR_COUNT = 2
+MIN_TABLE_NEIGHBOR_COUNT = 3
 
 
 class Role(Enum):
@@ -79,6 +79,17 @@ def classify_lines(text_lines: Sequence[TextLine]) -> list[Line]:
                 )
             )
     return _extend_paragraphs(lines)
+
+
+def rotate_lines(lines: Sequence[Line], rotation: int) -> list[Line]:
+    """Return `lines` on a page that is turned to make the text at `rotation` upright."""
+    rotated = []
+    for line in lines:
+        box = line.box
+        for _ in range(rotation // 90):
+            box = Box(box.top, 1 - box.right, box.bottom, 1 - box.left)
+        rotated.append(replace(line, box=box, rotation=(line.rotation - rotation) % 360))
+    return sorted(rotated, key=lambda line: line.box.top)
 
 
 def measure_gap(first: Line, second: Line) -> float:

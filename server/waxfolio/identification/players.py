@@ -122,12 +122,10 @@ def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float
                 2 if match.value.card_count >= 20 and not has_first_name(match.value.name) else 4
             )
         yield match.value.name, score
-    if not name or any(match.end - match.start >= length for match in matches):
-        return
-    if is_full_name(name):
-        yield format_name(name), 2.4 if has_first_name(name) else 0.6
-    else:
+    if name and not is_full_name(name):
         yield from _score_last_name(name, index)
+    elif name and not any(match.end - match.start >= length for match in matches):
+        yield format_name(name), 2.4 if has_first_name(name) else 0.6
 
 
 def _recover_names(text: CardText, index: CatalogIndex) -> Iterator[str]:
@@ -149,7 +147,7 @@ def _recover_names(text: CardText, index: CatalogIndex) -> Iterator[str]:
 def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
     players = index.players.find_by_last_name(word) if len(word) > 3 else []
     total_count = sum(player.card_count for player in players) + 50
-    for player in players[:3]:
+    for player in players[:4]:
         yield player.name, 1.5 + math.log(player.card_count / total_count)
 
 

@@ -80,7 +80,9 @@ def _add_brand(name: str, year: int, index: CatalogIndex) -> Product | None:
 def _format_word(word: str) -> str:
     if compact_text(word) in ABBREVIATIONS:
         return ABBREVIATIONS[compact_text(word)]
-    is_acronym = len(word) <= 2 or (len(word) <= 4 and find_sport(word) is not None)
+    is_acronym = (
+        len(word) <= 2 or "." in word[:-1] or (len(word) <= 4 and find_sport(word) is not None)
+    )
     return capwords(word) if word.isupper() and not is_acronym else word
 
 

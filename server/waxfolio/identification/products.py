@@ -99,7 +99,7 @@ def _find_trademarks(text: CardText, index: CatalogIndex) -> Iterator[ProductMen
 
 def _find_logos(lines: Sequence[Line], manufacturer: str | None) -> Iterator[ProductMention]:
     """A logo is a line, or two neighbouring lines, that holds a product's name and nothing else."""
-    lines = [line for line in lines if line.role is Role.DISPLAY and not line.is_table_cell]
+    lines = [line for line in lines if line.role is Role.DISPLAY and not line.key.isdecimal()]
     keys = [line.key for line in lines]
     keys += [first.key + second.key for first, second in list_neighbors(lines)]
     probabilities: dict[Product, float] = {}

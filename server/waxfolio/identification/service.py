@@ -11,7 +11,8 @@ from waxfolio.catalog.queries import get_player_cards, get_release_cards
 from waxfolio.designs.service import find_design_matches
 from waxfolio.identification.candidates import build_candidate
 from waxfolio.identification.evidence import Evidence, add_design_clues, gather_evidence
-from waxfolio.identification.hypotheses import Hypothesis, rank_hypotheses, select_distinct
+from waxfolio.identification.hypotheses import Hypothesis, select_distinct
+from waxfolio.identification.ranking import rank_hypotheses
 from waxfolio.identification.schemas import (
     MIN_CONFIDENCE,
     Identification,

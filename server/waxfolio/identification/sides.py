@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from waxfolio.identification.lines import Line, Role, classify_lines, join_keys
+from waxfolio.identification.lines import Line, Role, classify_lines, join_keys, rotate_lines
 from waxfolio.identification.slab_labels import SlabLabel, read_slab_label
 from waxfolio.recognition.reading import SideReading
 
@@ -42,8 +42,12 @@ def sort_sides(readings: Sequence[SideReading]) -> CardText:
     sides = [classify_lines(reading.lines) for reading in readings]
     first, second = sides[0], sides[1] if len(sides) > 1 else []
     for index, (front, back) in enumerate([(first, second), (second, first)]):
-        if label := read_slab_label(front, back):
-            return CardText([line for line in front if line not in label.lines], back, label, index)
+        # The label runs across the text of a landscape card.
+        for rotation in sorted({line.rotation for line in front}):
+            lines = rotate_lines(front, rotation)
+            if label := read_slab_label(lines, back):
+                card_lines = [line for line in lines if line not in label.lines]
+                return CardText(card_lines, back, label, index)
     if _score_back(first) >= _score_back(second) + MIN_LONE_BACK_SCORE:
         return CardText(second, first, None, len(sides) - 1)
     return CardText(first, second, None, 0)

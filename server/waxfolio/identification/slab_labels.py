@@ -66,7 +66,7 @@ def read_slab_label(lines: Sequence[Line], reverse_lines: Sequence[Line]) -> Sla
     """Return the label on the side with `lines`. The reverse may show the grader or certificate."""
     for title in lines:
         match = TITLE_PATTERN.match(title.text)
-        if not match or title.box.top > MAX_TITLE_TOP or (title.is_table_cell and title.rotation):
+        if not match or title.box.top > MAX_TITLE_TOP or title.rotation:
             continue
         bottom = title.box.top + LABEL_HEIGHT_IN_LINES * title.height
         label_lines = [line for line in lines if line.center_y < bottom]

@@ -61,7 +61,7 @@ def find_year_clues(text: CardText, sport: Sport) -> Iterator[Clue[int]]:
     if statistics_year and statistics_year >= max(earliest_year, prose_year - 1):
         yield {statistics_year + 1: 0.72, statistics_year: 0.06, statistics_year + 2: 0.04}
     elif prose_year >= earliest_year:
-        yield {prose_year: 0.2, prose_year + 1: 0.3}
+        yield {prose_year: 0.22, prose_year + 1: 0.28}
     for line in text.front:
         if match := FRONT_YEAR_PATTERN.fullmatch(line.text):
             year = _expand_year(int(match[1] or match[2]))

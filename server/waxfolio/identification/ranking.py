@@ -1,0 +1,120 @@
+"""Rank the listed cards of the players that were read against the card that the text spells out."""
+
+import math
+from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import replace
+from heapq import nlargest
+from itertools import product
+
+from waxfolio.catalog.index import CatalogIndex
+from waxfolio.catalog.listed_card import ListedCard
+from waxfolio.catalog.normalization import get_player_keys
+from waxfolio.catalog.schemas import is_valid_year
+from waxfolio.identification.clues import Estimate, Value
+from waxfolio.identification.evidence import SET_PRIOR, Evidence
+from waxfolio.identification.hypotheses import Hypothesis
+from waxfolio.identification.likelihood import CardLikelihood, remove_league
+from waxfolio.identification.players import PlayerMention, select_featured_players
+from waxfolio.identification.years import get_year_prior
+
+# Checklists hold about two thirds of real cards, and fewer of a player with few listed cards.
+LISTED_SHARE = 0.65
+HALF_COVERAGE_CARD_COUNT = 130
+# The relative odds of an unlisted card when its release is listed, and when it is not.
+LISTED_RELEASE_FACTOR = 0.3
+UNLISTED_RELEASE_FACTOR = 1.5
+# Unlisted cards for each listed card of the player in one release.
+CHECKLIST_GAP = 0.08
+COMMON_PRINT_RUN = 300
+INSERT_PRINT_WEIGHT = 0.3
+UNREAD_PLAYER_ODDS = 1e-4
+MAX_HYPOTHESIS_COUNT = 150
+
+
+def rank_hypotheses(
+    evidence: Evidence, cards: Sequence[ListedCard], index: CatalogIndex
+) -> list[Hypothesis]:
+    """Return one hypothesis for each player, year, set and number, the best first."""
+    likelihood = CardLikelihood(evidence)
+    priors = {name: _weigh_players(name, evidence) for name in {card.player for card in cards}}
+    release_odds: dict[tuple[object, ...], float] = defaultdict(float)
+    hypotheses = []
+    for card in cards:
+        players, odds = priors[card.player]
+        odds *= _get_print_weight(card)
+        posterior_odds = odds * likelihood.weigh_card(card)
+        hypothesis = Hypothesis(
+            posterior_odds, players, card.year, card.set_key, card.number_key, card
+        )
+        hypotheses.append(hypothesis)
+        release_odds[hypothesis.identity[:3]] += odds
+    hypotheses += _weigh_unlisted_cards(evidence, release_odds, index)
+    return sorted(_merge_and_normalize(hypotheses), key=lambda item: -item.confidence)
+
+
+def _merge_and_normalize(hypotheses: Sequence[Hypothesis]) -> Iterator[Hypothesis]:
+    # The players' scores are odds against a card whose name was not read at all.
+    total = sum(hypothesis.probability for hypothesis in hypotheses) + 1
+    groups = defaultdict(list)
+    for hypothesis in nlargest(MAX_HYPOTHESIS_COUNT, hypotheses, key=lambda item: item.probability):
+        groups[hypothesis.identity].append(hypothesis)
+    for group in groups.values():
+        # A listed card stands for its identity unless the evidence all but rules it out.
+        best = max(group, key=lambda item: item.probability * (5 if item.card else 1))
+        yield replace(best, probability=sum(item.probability for item in group) / total)
+
+
+def _weigh_players(
+    card_players: str, evidence: Evidence
+) -> tuple[tuple[PlayerMention, ...], float]:
+    """Return the mentions of `card_players`, and the prior odds of one of their base cards."""
+    keys = get_player_keys(card_players)
+    players = tuple(mention for mention in evidence.players if mention.key in keys)
+    featured = select_featured_players(evidence.players)
+    odds = 0.1 ** sum(mention not in players for mention in featured)
+    if not players:
+        return players, odds * UNREAD_PLAYER_ODDS
+    unread_count = len(keys) - len(players)
+    odds *= math.exp(players[0].score) * 0.2 ** min(unread_count, 2) * 5 ** (len(players) - 1)
+    card_count = players[0].known.card_count if players[0].known else 0
+    total_weight = INSERT_PRINT_WEIGHT * (card_count + HALF_COVERAGE_CARD_COUNT)
+    return players, odds * LISTED_SHARE / total_weight
+
+
+def _get_print_weight(card: ListedCard) -> float:
+    """Base cards are printed, and so scanned, far more often than inserts and numbered cards."""
+    rarity = math.sqrt(min(card.print_run / COMMON_PRINT_RUN, 1)) if card.print_run else 1
+    return rarity * (1.0 if card.is_base else INSERT_PRINT_WEIGHT)
+
+
+def _weigh_unlisted_cards(
+    evidence: Evidence, release_odds: Mapping[tuple[object, ...], float], index: CatalogIndex
+) -> Iterator[Hypothesis]:
+    featured = select_featured_players(evidence.players)
+    others = [(mention,) for mention in evidence.players if mention not in featured]
+    for players, (year, year_share), (set_key, set_share) in product(
+        [tuple(featured), *others[:2]] if featured else [],
+        _list_options(evidence.years),
+        _list_options(evidence.sets),
+    ):
+        if year and not is_valid_year(year):
+            continue
+        known = players[0].known
+        card_count = known.card_count if known else 0
+        coverage = LISTED_SHARE * card_count / (card_count + HALF_COVERAGE_CARD_COUNT)
+        odds = math.exp(players[0].score) * (1 - coverage)
+        if known and year and set_key:
+            releases = index.get_releases(year=year, set_key=set_key)
+            is_listed = any(release.sport == evidence.sport for release in releases)
+            odds *= LISTED_RELEASE_FACTOR if is_listed else UNLISTED_RELEASE_FACTOR
+            listed_odds = release_odds.get((known.key, year, remove_league(set_key)), 0)
+            odds += CHECKLIST_GAP * listed_odds / (get_year_prior(year) * SET_PRIOR)
+        for number_key, number_share in _list_options(evidence.numbers):
+            share = year_share * set_share * number_share
+            yield Hypothesis(odds * share, players, year, set_key, number_key)
+
+
+def _list_options(estimate: Estimate[Value]) -> list[tuple[Value | None, float]]:
+    best = list(estimate.probabilities.items())[:3]
+    return [*best, (None, 1 - sum(probability for _, probability in best))]
