@@ -7,6 +7,7 @@ import {
 import { ErrorBoundary, ToastHost } from './components';
 import { I18nProvider, selectLocale } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrossingToast } from './screens/watchlist/CrossingToast';
 import {
   PlatformProvider,
   usePlatform,
@@ -38,6 +39,7 @@ const LoadedApp = () => (
   <Presentation settings={useSettings(settings => settings)}>
     <RootNavigator />
     <ToastHost />
+    <CrossingToast />
   </Presentation>
 );
 

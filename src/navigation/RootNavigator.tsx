@@ -18,8 +18,10 @@ import { ScansScreen } from '../screens/scans/ScansScreen';
 import { FindCardScreen } from '../screens/search/FindCardScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { ImportScreen } from '../screens/spreadsheets/ImportScreen';
 import { InsightsScreen } from '../screens/vault/InsightsScreen';
 import { SoldCardsScreen } from '../screens/vault/SoldCardsScreen';
+import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import { useSettings } from '../stores/hooks';
 import { useTheme } from '../theme';
 import { renderDarkLayout } from './renderDarkLayout';
@@ -61,6 +63,8 @@ export const RootNavigator = () => {
         <Stack.Screen name="CorrectCard" component={CorrectCardScreen} />
         <Stack.Screen name="Insights" component={InsightsScreen} />
         <Stack.Screen name="SoldCards" component={SoldCardsScreen} />
+        <Stack.Screen name="Watchlist" component={WatchlistScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         {/* These slide up instead of using iOS's native modal, which would cover the toasts. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

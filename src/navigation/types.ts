@@ -29,8 +29,10 @@ export type RootStackParamList = {
   CorrectCard: { itemId: string };
   Insights: undefined;
   SoldCards: undefined;
+  Watchlist: undefined;
+  Import: undefined;
   About: undefined;
-  SignIn: { reason?: 'save' | 'purchase' } | undefined;
+  SignIn: { reason?: 'save' | 'watch' | 'purchase' } | undefined;
   Paywall: { reason?: 'quota' | 'feature' } | undefined;
 };
 

@@ -13,6 +13,7 @@ import { createSettingsStore } from './settingsStore';
 import { createSyncStore } from './syncStore';
 import { createThumbnailStore } from './thumbnailStore';
 import { createVaultStore } from './vaultStore';
+import { createWatchlistStore } from './watchlistStore';
 
 const createQueryClient = () =>
   new QueryClient({
@@ -57,6 +58,7 @@ export const createStores = (platform: PlatformServices) => {
     sync: createSyncStore({ api, session, vault }),
     scanQueue: createScanQueueStore(platform),
     scanSettings: createScanSettingsStore(storage),
+    watchlist: createWatchlistStore({ storage, api, session, settings }),
     thumbnails: createThumbnailStore({ photoFiles, api, vault }),
   };
 };

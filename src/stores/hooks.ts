@@ -34,6 +34,7 @@ export const useScanQueue = createSelectorHook(stores => stores.scanQueue);
 export const useScanSettings = createSelectorHook(
   stores => stores.scanSettings,
 );
+export const useWatchlist = createSelectorHook(stores => stores.watchlist);
 export const useThumbnails = createSelectorHook(stores => stores.thumbnails);
 
 export const useIsPro = () => useSession(selectIsPro);

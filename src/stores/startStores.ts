@@ -6,12 +6,14 @@ import { watchProExpiry } from './watchers/watchProExpiry';
 import { watchScanQueue } from './watchers/watchScanQueue';
 import { watchServer } from './watchers/watchServer';
 import { watchVault } from './watchers/watchVault';
+import { watchWatchlist } from './watchers/watchWatchlist';
 
 const WATCHERS = [
   watchConnectivity,
   watchAccount,
   watchProExpiry,
   watchVault,
+  watchWatchlist,
   watchServer,
   watchScanCleanup,
   watchScanQueue,
@@ -20,9 +22,14 @@ const WATCHERS = [
 const loadStores = async (stores: Stores) => {
   const { session, settings, quota, rates, vault, thumbnails } = stores;
   await Promise.all([
-    ...[session, settings, quota, rates, stores.scanSettings].map(store =>
-      store.persist.rehydrate(),
-    ),
+    ...[
+      session,
+      settings,
+      quota,
+      rates,
+      stores.scanSettings,
+      stores.watchlist,
+    ].map(store => store.persist.rehydrate()),
     thumbnails.getState().loadFileNames(),
     stores.scanQueue.getState().loadEntries(),
   ]);

@@ -5,7 +5,7 @@ import { useStores } from './hooks';
 export const useRequestSignIn = () => {
   const navigation = useNavigation();
   const { session } = useStores();
-  return (reason: 'save' | 'purchase') =>
+  return (reason: 'save' | 'watch' | 'purchase') =>
     new Promise<boolean>(resolve => {
       const unsubscribe = navigation.addListener('focus', () => {
         unsubscribe();

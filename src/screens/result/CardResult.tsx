@@ -17,13 +17,16 @@ import {
 import { useChooseCard } from '../../hooks/useChooseCard';
 import type { CardRef, Money } from '../../services/api/types';
 import { usePlatform } from '../../services/platform';
-import { useIsPro } from '../../stores/hooks';
+import { useIsPro, useWatchlist } from '../../stores/hooks';
 import { useScanImage } from '../../stores/scans/hooks';
 import {
   getAcceptedCandidate,
   type ScanEntry,
 } from '../../stores/scans/scanEntry';
 import { useSaveCards } from '../../stores/scans/useSaveCards';
+import { findWatchedCard } from '../../stores/watchlistStore';
+import { TargetRow } from '../watchlist/TargetRow';
+import { WatchButton } from '../watchlist/WatchButton';
 import { applyParallel } from './applyParallel';
 import { CardFacts } from './CardFacts';
 import { ConfidenceChip, MIN_CERTAIN_CONFIDENCE } from './ConfidenceChip';
@@ -52,6 +55,7 @@ export const CardResult = ({
   const navigation = useNavigation();
   const { AdBanner } = usePlatform();
   const isPro = useIsPro();
+  const watched = useWatchlist(state => findWatchedCard(state, card.id));
   const describeCondition = useDescribeCondition();
   const chooseCard = useChooseCard(entry?.id);
   const { saveCards, isSaving } = useSaveCards(navigation.goBack);
@@ -107,6 +111,7 @@ export const CardResult = ({
   return (
     <ResultLayout
       mainAction={renderMainAction()}
+      headerAction={isConfirmed && <WatchButton card={card} />}
       onEditDetails={editDetails}
       onReject={() =>
         navigation.navigate('FindCard', {
@@ -140,6 +145,7 @@ export const CardResult = ({
               value={card.parallel ?? t('common.attributes.base')}
               onPress={openParallels}
             />
+            {watched && <TargetRow watched={watched} />}
           </RowGroup>
         </>
       ) : (

@@ -6,6 +6,7 @@ import { spacing, useHasLargeText } from '../../theme';
 
 interface ResultLayoutProps {
   mainAction: ReactNode;
+  headerAction?: ReactNode;
   onEditDetails(): void;
   onReject(): void;
   children: ReactNode;
@@ -14,6 +15,7 @@ interface ResultLayoutProps {
 /** With large text only the main action stays pinned, or the footer would fill half the screen. */
 export const ResultLayout = ({
   mainAction,
+  headerAction,
   onEditDetails,
   onReject,
   children,
@@ -38,7 +40,7 @@ export const ResultLayout = ({
   );
   return (
     <Screen
-      header={<Header title={t('result.title')} />}
+      header={<Header title={t('result.title')} actions={headerAction} />}
       footer={
         hasLargeText ? (
           mainAction

@@ -23,12 +23,15 @@ interface CardSearchProps {
   initialText?: string;
   /** The scan that a card added by hand corrects. */
   scanId?: string;
+  /** Gives each result a star for the watchlist. */
+  canWatch?: boolean;
   onSelect(card: CardRef): void;
 }
 
 export const CardSearch = ({
   initialText = '',
   scanId,
+  canWatch = false,
   onSelect,
 }: CardSearchProps) => {
   const { t } = useTranslation();
@@ -103,6 +106,7 @@ export const CardSearch = ({
       </View>
       <SearchResults
         filters={filters}
+        canWatch={canWatch}
         onSelect={selectCard}
         onAddByHand={addByHand}
       />

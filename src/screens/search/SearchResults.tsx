@@ -13,15 +13,18 @@ import { useCardSearch, type CardFilters } from '../../queries/catalog';
 import type { CardRef } from '../../services/api/types';
 import { useConnectivity } from '../../stores/hooks';
 import { spacing } from '../../theme';
+import { WatchButton } from '../watchlist/WatchButton';
 
 interface SearchResultsProps {
   filters: CardFilters;
+  canWatch: boolean;
   onSelect(card: CardRef): void;
   onAddByHand(): void;
 }
 
 export const SearchResults = ({
   filters,
+  canWatch,
   onSelect,
   onAddByHand,
 }: SearchResultsProps) => {
@@ -46,6 +49,7 @@ export const SearchResults = ({
           <CardRow
             card={card}
             trailing={<PriceLabel price={price} />}
+            action={canWatch && <WatchButton card={card} price={price} />}
             onPress={() => onSelect(card)}
           />
         )}

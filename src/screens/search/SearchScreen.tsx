@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, TabHeader } from '../../components';
 import type { TabScreenProps } from '../../navigation/types';
+import { OpenWatchlistButton } from '../watchlist/OpenWatchlistButton';
 import { CardSearch } from './CardSearch';
 
 export const SearchScreen = ({ navigation }: TabScreenProps<'Search'>) => {
@@ -8,9 +9,17 @@ export const SearchScreen = ({ navigation }: TabScreenProps<'Search'>) => {
   return (
     <Screen
       isScrollable={false}
-      header={<TabHeader title={t('search.title')} />}
+      header={
+        <TabHeader
+          title={t('search.title')}
+          actions={<OpenWatchlistButton />}
+        />
+      }
     >
-      <CardSearch onSelect={card => navigation.navigate('Result', { card })} />
+      <CardSearch
+        canWatch
+        onSelect={card => navigation.navigate('Result', { card })}
+      />
     </Screen>
   );
 };

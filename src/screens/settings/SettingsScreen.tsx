@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Screen, TabHeader } from '../../components';
 import type { TabScreenProps } from '../../navigation/types';
 import { useSession } from '../../stores/hooks';
+import { DataRows } from '../spreadsheets/DataRows';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { PreferenceRows } from './PreferenceRows';
@@ -17,6 +18,7 @@ export const SettingsScreen = ({ navigation }: TabScreenProps<'Settings'>) => {
     <Screen header={<TabHeader title={t('common.tabs.settings')} />}>
       <AccountCard />
       <PreferenceRows />
+      <DataRows />
       <SubscriptionRows />
       <RowGroup title={t('settings.sections.app')}>
         <Row

@@ -9,7 +9,7 @@ import { StepHeading } from './StepHeading';
 
 interface EmailStepProps {
   initialEmail: string;
-  reason: 'general' | 'save' | 'purchase';
+  reason: 'general' | 'save' | 'watch' | 'purchase';
   onCodeSent(email: string): void;
 }
 

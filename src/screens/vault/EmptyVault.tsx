@@ -38,6 +38,11 @@ export const EmptyVault = () => {
             navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true })
           }
         />
+        <Button
+          variant="secondary"
+          label={t('spreadsheets.import.fromVault')}
+          onPress={() => navigation.navigate('Import')}
+        />
         {account === null && (
           <Button
             variant="text"

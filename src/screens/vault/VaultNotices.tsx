@@ -7,6 +7,7 @@ import {
   useSync,
   useVault,
 } from '../../stores/hooks';
+import { CrossingBanner } from '../watchlist/CrossingBanner';
 
 export const VaultNotices = () => {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export const VaultNotices = () => {
   return (
     <>
       <QueueBanner />
+      <CrossingBanner />
       {isExpired && (
         <Banner
           icon="account-alert-outline"

@@ -6,6 +6,7 @@ import { IconButton, Screen, TabHeader } from '../../components';
 import { useStores, useVault } from '../../stores/hooks';
 import { useHeldItems } from '../../stores/portfolioHooks';
 import { refreshVault, selectIsTracking } from '../../stores/refreshVault';
+import { OpenWatchlistButton } from '../watchlist/OpenWatchlistButton';
 import { EmptyVault } from './EmptyVault';
 import { VaultList } from './VaultList';
 import { VaultMenu } from './VaultMenu';
@@ -54,6 +55,7 @@ export const VaultScreen = () => {
           onPress={() => setIsSearching(!isSearching)}
         />
       )}
+      <OpenWatchlistButton />
       <VaultMenu />
     </>
   );

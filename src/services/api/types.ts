@@ -31,3 +31,9 @@ export type Release = Schemas['ReleaseSummary'];
 export type Sale = Schemas['SaleSummary'];
 export type Scan = Schemas['Scan'];
 export type GradedCondition = Pick<GradedRow, 'grader' | 'grade'>;
+
+export type ImportField = Schemas['ImportField'];
+export type ImportOptions = Partial<Schemas['ImportOptions']>;
+export type ImportPreview = Schemas['ImportPreview'];
+export type RowStatus = Schemas['RowStatus'];
+export type WatchedCard = Schemas['WatchedCard'];

@@ -12,6 +12,7 @@ export const watchServer = (stores: Stores) => {
   const { syncVault } = stores.sync.getState();
   const { refreshQuota } = stores.quota.getState();
   const { refreshRates } = stores.rates.getState();
+  const { refreshWatchlist } = stores.watchlist.getState();
   let isInForeground = true;
   let closeLiveConnection: (() => void) | undefined;
 
@@ -22,6 +23,7 @@ export const watchServer = (stores: Stores) => {
       accountService.refreshAccount();
     } else if (type === 'prices') {
       refreshRates();
+      refreshWatchlist();
       queryClient.invalidateQueries({ queryKey: ['prices'] });
     }
   };
@@ -42,6 +44,7 @@ export const watchServer = (stores: Stores) => {
     if (token !== null) {
       accountService.refreshAccount();
       syncVault();
+      refreshWatchlist();
       closeLiveConnection = openLiveConnection({
         platform,
         token,
