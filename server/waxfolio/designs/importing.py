@@ -2,10 +2,10 @@
 
 from pathlib import Path
 
-from pydantic import BaseModel, Field, ValidationError, field_validator
+from pydantic import BaseModel, Field, ValidationError
 from sqlalchemy.orm import Session
 
-from waxfolio.catalog.schemas import is_valid_year
+from waxfolio.catalog.schemas import Name, Year
 from waxfolio.catalog.vocabulary.products import get_product
 from waxfolio.designs.service import Design, add_reference
 from waxfolio.errors import ApiError
@@ -19,16 +19,9 @@ from waxfolio.tabular.report import ImportReport, track_progress
 class ReferenceLabel(BaseModel):
     # A path relative to the labels file.
     front: SafeText
-    year: int
-    product: SafeText = Field(min_length=1, max_length=200)
-    insert: SafeText | None = Field(default=None, max_length=200)
-
-    @field_validator("year")
-    @classmethod
-    def check_year(cls, year: int) -> int:
-        if not is_valid_year(year):
-            raise ValueError(f"{year} is not a card year")
-        return year
+    year: Year
+    product: Name = Field(min_length=1)
+    insert: Name | None = None
 
 
 def import_reference_labels(

@@ -29,7 +29,7 @@ HYPERPLANES = _build_hyperplanes()
 
 def compute_index_words(features: DesignFeatures) -> list[int]:
     hashes = _pack_bits(features.descriptors @ HYPERPLANES.T)
-    return np.unique(_add_cells(hashes, features.positions)).tolist()
+    return sorted(set(_add_cells(hashes, features.positions).tolist()))
 
 
 def compute_query_words(features: DesignFeatures) -> list[int]:
@@ -39,7 +39,8 @@ def compute_query_words(features: DesignFeatures) -> list[int]:
     flips = np.array(list(product((0, 1), repeat=PROBED_BIT_COUNT))) @ uncertain_bits.T
     hashes = _pack_bits(projections) ^ flips
     shifts = np.array(list(product((-POSITION_TOLERANCE, POSITION_TOLERANCE), repeat=2)))
-    return np.unique([_add_cells(hashes, features.positions + shift) for shift in shifts]).tolist()
+    words = np.array([_add_cells(hashes, features.positions + shift) for shift in shifts])
+    return sorted(set(words.ravel().tolist()))
 
 
 def _pack_bits(projections: NDArray[np.float32]) -> NDArray[np.int64]:

@@ -98,7 +98,7 @@ def _vote_for_lines(
         is_aligned = abs(offsets - offset) < GRADIENT_ANGLE_TOLERANCE
         votes[index] = np.bincount(bins, weights * is_aligned, minlength=2 * radius)
 
-    votes = cv2.sepFilter2D(votes, -1, np.array([0.5, 1, 0.5]), np.ones(1))
+    cv2.sepFilter2D(votes, -1, np.array([0.5, 1, 0.5]), np.ones(1), dst=votes)
     is_peak = (votes == cv2.dilate(votes, np.ones((13, 5)))) & (votes > 0.05 * radius)
     angle_indexes, distance_bins = np.nonzero(is_peak)
     strongest = np.argsort(-votes[is_peak])[:EDGE_COUNT]

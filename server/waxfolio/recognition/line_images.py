@@ -39,7 +39,7 @@ def enhance_contrast(line_image: Image) -> Image:
     grey = cv2.cvtColor(line_image, cv2.COLOR_BGR2GRAY).astype(np.float32)
     low, high = np.percentile(grey, [1, 99])
     stretched = np.clip((grey - low) * 255 / max(high - low, 1), 0, 255)
-    return cv2.cvtColor(stretched.astype(np.uint8), cv2.COLOR_GRAY2BGR)
+    return np.asarray(cv2.cvtColor(stretched.astype(np.uint8), cv2.COLOR_GRAY2BGR))
 
 
 def _count_strokes(line_image: Image) -> float:

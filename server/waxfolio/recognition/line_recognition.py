@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from waxfolio.recognition.geometry import Image, Quad, rotate_corners, slice_quad
+from waxfolio.recognition.geometry import Image, Quad, measure_quad, rotate_corners, slice_quad
 from waxfolio.recognition.line_images import (
     crop_line,
     enhance_contrast,
@@ -15,6 +15,8 @@ from waxfolio.recognition.page import Page
 RELIABLE_CONFIDENCE = 0.88
 RELIABLE_NUMBER_CONFIDENCE = 0.97
 MAX_RETRY_WIDTH = 420
+# In page coordinates.
+SMALL_PRINT_HEIGHT = 21
 # The recogniser drops characters that are narrower than this, in pixels.
 CROWDED_CHARACTER_WIDTH = 12.8
 # The fixed cost of one call, in pixels of line width.
@@ -73,7 +75,8 @@ class LineRecognizer:
         has_digits = any(character.isdigit() for character in line.text)
         threshold = RELIABLE_NUMBER_CONFIDENCE if has_digits else RELIABLE_CONFIDENCE
         natural_width = get_natural_width(line.quad)
-        if line.confidence >= threshold or not 0 < natural_width <= MAX_RETRY_WIDTH:
+        is_small_print = measure_quad(line.quad)[1] < SMALL_PRINT_HEIGHT
+        if line.confidence >= threshold or is_small_print or natural_width > MAX_RETRY_WIDTH:
             return line
         padding = 0.4 * LINE_HEIGHT / natural_width
         retried = self.recognize_enhanced(slice_quad(line.quad, -padding, 1 + padding))

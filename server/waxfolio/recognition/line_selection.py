@@ -1,5 +1,6 @@
 """Recognise the lines that identify a card first, and the others while the budget lasts."""
 
+import math
 import re
 from functools import partial
 
@@ -9,6 +10,7 @@ from waxfolio.recognition.geometry import Quad, measure_quad, slice_quad
 from waxfolio.recognition.layout import Layout
 from waxfolio.recognition.line_images import get_natural_width
 from waxfolio.recognition.line_recognition import (
+    SMALL_PRINT_HEIGHT,
     Line,
     LineRecognizer,
 )
@@ -16,12 +18,12 @@ from waxfolio.recognition.page import Page
 from waxfolio.recognition.small_print import has_copyright_year
 
 # Budgets are in pixels of line width; 1,000 px take about 65 ms.
-SINGLE_LINE_BUDGET = 6_000
-NOTICE_BUDGET = 8_500
+SINGLE_LINE_BUDGET = 6_500
+RETRY_BUDGET = 900
+NOTICE_BUDGET = 9_000
 OPTIONAL_BUDGET = 3_500
-# Lengths are in page coordinates.
-EDGE_BAND = 130
-SMALL_PRINT_HEIGHT = 21
+# In page coordinates.
+EDGE_BAND = 170
 TABLE_SEASON_ROW_COUNT = 3
 TABLE_HEADER_CELL_COUNT = 7
 # Words of legal notices and guarantees, as opposed to biographies.
@@ -37,8 +39,13 @@ def recognize_layout(recognizer: LineRecognizer, layout: Layout, cross_turns: in
     lines = []
     for quad in sorted(layout.single_lines, key=partial(_rank_single_line, recognizer.page)):
         if recognizer.cost < SINGLE_LINE_BUDGET:
-            line = recognizer.recognize_any_direction(quad, _list_directions(quad, cross_turns))
-            lines.append(recognizer.retry_if_doubtful(line))
+            directions = _list_directions(quad, cross_turns)
+            lines.append(recognizer.recognize_any_direction(quad, directions))
+    retry_budget = recognizer.cost + RETRY_BUDGET
+    lines = [
+        recognizer.retry_if_doubtful(line) if recognizer.cost < retry_budget else line
+        for line in lines
+    ]
 
     deferred: list[Quad] = []
     # Legal notices are at the bottom.
@@ -73,12 +80,12 @@ def _recognize_notice(
     return lines, []
 
 
-def _rank_single_line(page: Page, quad: Quad) -> tuple[bool, float]:
+def _rank_single_line(page: Page, quad: Quad) -> float:
     """Numbers, copyrights and slab labels are near an edge; names are short and large."""
     card_top, card_bottom = page.card_quad[:, 1].min(), page.card_quad[:, 1].max()
     is_central = card_top + EDGE_BAND < quad[:, 1].mean() < card_bottom - EDGE_BAND
     length, thickness = sorted(measure_quad(quad), reverse=True)
-    return bool(is_central), length / max(thickness, 1) ** 1.5
+    return (2 if is_central else 1) * length / math.pow(max(thickness, 1), 1.5)
 
 
 def _list_directions(quad: Quad, cross_turns: int) -> list[int]:

@@ -106,7 +106,7 @@ def _measure_side(
         near, far = (outward * distance for distance in CORNER_RANGE)
         inside = abs(sum_between(family.step_sums, corner - near, corner - far))
         outside = abs(sum_between(family.step_sums, corner + near, corner + far))
-        return np.clip((inside - outside) / abs(far - near), 0, 1)
+        return np.asarray(np.clip((inside - outside) / abs(far - near), 0, 1))
 
     return [
         sum_between(family.gradient_sums, first, last) / length,

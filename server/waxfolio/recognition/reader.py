@@ -4,6 +4,7 @@ import math
 
 import cv2
 import numpy as np
+from threadpoolctl import threadpool_limits
 
 from waxfolio.recognition.border_color import measure_border_colors
 from waxfolio.recognition.geometry import Image, Quad, measure_quad, rotate_corners
@@ -14,7 +15,7 @@ from waxfolio.recognition.ocr_engine import OcrEngine
 from waxfolio.recognition.orientation import estimate_orientation
 from waxfolio.recognition.outline import locate_card, rectify_card
 from waxfolio.recognition.page import Page
-from waxfolio.recognition.reading import SideReading, TextLine
+from waxfolio.recognition.reading import SideReading, TextLine, Verdict
 from waxfolio.recognition.region import find_text_region
 from waxfolio.recognition.small_print import read_small_print
 from waxfolio.recognition.verdict import judge_photo
@@ -22,6 +23,8 @@ from waxfolio.recognition.verdict import judge_photo
 # Detector pixels per page unit, and the cap for a page that is much larger than its card.
 DETECTION_SCALE = 0.85
 MAX_DETECTION_PIXEL_COUNT = 700_000
+MIN_PHOTO_SIDE = 100
+MIN_LINE_THICKNESS = 10
 MIN_CONFIDENCE = 0.5
 CONTRAST_LIMIT = 2.5
 MIN_BACK_CHARACTER_COUNT = 90
@@ -31,10 +34,15 @@ class CardReader:
     """Load once per process. `read_side` is thread-safe and uses one thread per call."""
 
     def __init__(self) -> None:
+        # Scans run in parallel threads, so the libraries' own thread pools would only compete.
+        cv2.setNumThreads(1)
+        threadpool_limits(1)
         self._engine = OcrEngine()
 
     def read_side(self, image: Image) -> SideReading:
         """Read a BGR photo of either side of a card, in any rotation."""
+        if min(image.shape[:2]) < MIN_PHOTO_SIDE:
+            return SideReading(verdict=Verdict.NO_CARD)
         outline = locate_card(image)
         page = Page(image, find_text_region(image, outline), outline.corners)
         page, lines = self._read_lines(page)
@@ -75,7 +83,9 @@ class CardReader:
         page_image = _brighten_shadows(rectify_card(page.photo, page.region_corners))
         pixel_count = min(math.prod(page.size) * DETECTION_SCALE**2, MAX_DETECTION_PIXEL_COUNT)
         scale = np.array(page.size, np.float32) / np.array(page_image.shape[1::-1], np.float32)
-        return [quad * scale for quad in self._engine.detect_lines(page_image, round(pixel_count))]
+        detected = self._engine.detect_lines(page_image, round(pixel_count))
+        quads = [np.asarray(quad * scale, np.float32) for quad in detected]
+        return [quad for quad in quads if min(measure_quad(quad)) >= MIN_LINE_THICKNESS]
 
 
 def _brighten_shadows(image: Image) -> Image:

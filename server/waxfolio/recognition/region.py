@@ -48,8 +48,12 @@ def find_text_region(image: Image, outline: CardOutline) -> Quad:
     ).T
     if outline.is_found:
         low, high = np.minimum(low, -MARGIN), np.maximum(high, 1 + MARGIN)
+    # Under strong perspective the photo's corners can map anywhere, so they never cut the card.
     photo = transform_points(get_image_quad(image), to_card)
-    low, high = np.maximum(low, photo.min(axis=0)), np.minimum(high, photo.max(axis=0))
+    low, high = (
+        np.maximum(low, photo.min(axis=0, initial=0)),
+        np.minimum(high, photo.max(axis=0, initial=1)),
+    )
     return transform_points(make_rectangle(*low, *high), np.linalg.inv(to_card))
 
 
@@ -66,4 +70,4 @@ def _find_detail_points(image: Image) -> Quad:
     grey = cv2.cvtColor(resize_long_side(image, WORKING_SIZE), cv2.COLOR_BGR2GRAY)
     rows, columns = np.nonzero(cv2.cornerMinEigenVal(grey, 3) > MIN_CORNER_RESPONSE)
     scale = max(image.shape[:2]) / WORKING_SIZE
-    return (np.column_stack([columns, rows]) * scale).astype(np.float32)
+    return np.asarray(np.column_stack([columns, rows]) * scale, np.float32)

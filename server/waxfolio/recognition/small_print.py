@@ -51,7 +51,9 @@ def _find_small_print(page: Page) -> list[Quad]:
     left, _ = page.card_quad.min(axis=0)
     right, bottom = page.card_quad.max(axis=0)
     origin = np.array([left, bottom - BAND_HEIGHT], np.float32)
-    band = page.crop(make_rectangle(*origin, right, bottom), round(right - left), BAND_HEIGHT)
+    band = page.crop(
+        make_rectangle(left, bottom - BAND_HEIGHT, right, bottom), round(right - left), BAND_HEIGHT
+    )
     strokes = np.sqrt(abs(cv2.Sobel(cv2.cvtColor(band, cv2.COLOR_BGR2GRAY), cv2.CV_32F, 1, 0)))
     density = cv2.GaussianBlur(cv2.blur(strokes, (41, 1)), (1, 0), 0, sigmaY=1.5)
     # A line is denser than the gaps just above and below it.
