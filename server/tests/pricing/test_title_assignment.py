@@ -79,6 +79,7 @@ def test_grade_sets_the_condition(session):
         (f"{BASE_TITLE} Prizm", "ambiguous_parallel"),
         ("2020 Bowman Chrome Mike Trout #BP-1", "ambiguous_card"),
         ("2020 Topps Chrome Prospects Mike Trout", "unknown_wording"),
+        ("2020 Topps Chrome 1985 Baseball Mike Trout", "unknown_wording"),
         ("Topps Chrome Mike Trout #1", "no_year"),
         ("2020 Mike Trout #1", "no_set"),
         ("2020 Topps Chrome #1", "no_player"),

@@ -44,6 +44,7 @@ SPELLINGS = {
     re.compile(r"\bseries (?:one|two)\b"): "series",
     re.compile(r"\b1st(?=[a-z])"): "1st ",
     re.compile(r"^#\d+ (?=.*#\w)"): "",
+    re.compile(r"\bprism silver\b|\bsilver prism\b(?! ref)"): "silver",
     re.compile(r"\bjsy\b"): "jersey",
     re.compile(r"(?<![#-])\bau\b"): "auto",
     re.compile(r"(?<=[a-z])(?=(?:19|20)\d\d\b)|(?<=\b(?:19|20)\d\d)(?=[a-z]{4})"): " ",

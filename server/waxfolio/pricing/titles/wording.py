@@ -10,6 +10,7 @@ from typing import NamedTuple
 from waxfolio.catalog.listed_card import ListedCard, ListedParallel
 from waxfolio.catalog.normalization import split_terms
 from waxfolio.catalog.parsed_card import ParsedCard
+from waxfolio.catalog.schemas import MIN_YEAR
 from waxfolio.catalog.vocabulary import wording
 from waxfolio.catalog.vocabulary.teams import TEAMS_BY_KEY
 
@@ -56,6 +57,9 @@ def is_filler(term: str, parsed: ParsedCard, card: ListedCard | None) -> bool:
         return False
     # Prospect cards are numbered with letters, apart from the same player's base card.
     if term == "prospect" and card and card.number_key.isdigit() and not parsed.card_number:
+        return False
+    # In "2018 Topps 1983 Baseball", the earlier year names an insert with that year's design.
+    if term.isdigit() and parsed.year and MIN_YEAR <= int(term) < parsed.year - 1:
         return False
     return term in FILLER_TERMS or len(term) < MIN_MEANINGFUL_LENGTH or not term.isalpha()
 
