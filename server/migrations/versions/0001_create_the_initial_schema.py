@@ -9,7 +9,6 @@ down_revision = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "card_players",
         sa.Column("player_key", sa.Text(collation="C"), nullable=False),
