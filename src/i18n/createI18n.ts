@@ -1,9 +1,21 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { it } from './locales/it';
+import { pt } from './locales/pt';
 
-const resources = { en: { translation: en } };
+export const resources = {
+  de: { translation: de },
+  en: { translation: en },
+  es: { translation: es },
+  fr: { translation: fr },
+  it: { translation: it },
+  pt: { translation: pt },
+};
 
 export const getLanguageCode = (locale: string): string => locale.split('-')[0];
 

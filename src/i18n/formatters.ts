@@ -7,7 +7,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
 import { it } from 'date-fns/locale/it';
-import { pt } from 'date-fns/locale/pt';
+import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { TFunction } from 'i18next';
@@ -22,7 +22,14 @@ interface MoneyLike {
 type DateInput = string | number;
 
 // Hermes has no Intl.RelativeTimeFormat, so relative times come from date-fns.
-const DATE_LOCALES: Record<string, Locale> = { de, en: enUS, es, fr, it, pt };
+const DATE_LOCALES: Record<string, Locale> = {
+  de,
+  en: enUS,
+  es,
+  fr,
+  it,
+  pt: ptBR,
+};
 const MIN_ROUNDED_AMOUNT = 10;
 const MINUS_SIGN = '−';
 
