@@ -19,10 +19,9 @@ RUN_IN_PATTERN = re.compile(
     r"|([1-9]\d{0,2}) [A-Z][A-Z .'-]{8,}|[A-Z][A-Z .'-]{8,} ([1-9]\d{0,2})"
 )
 PREFIX_PATTERN = re.compile(r"(?:CARD ?)?N[O0º°]\.?")
-# The name may follow without a space, and SGC omits the # before a lettered number.
-LABEL_PATTERN = re.compile(
-    r"# ?(\d+(?=[A-Z]{5}[A-Z .]*$)|[A-Z0-9]+(?:-[A-Z0-9]+)*)|^([A-Z0-9]{1,4}-[A-Z0-9]{1,4}) [A-Z]{2}"
-)
+# The name may follow without a space.
+LABEL_PATTERN = re.compile(r"# ?(\d+(?=[A-Z]{5}[A-Z .]*$)|[A-Z0-9]+(?:-[A-Z0-9]+)*)")
+SGC_LABEL_PATTERN = re.compile(r"([A-Z]{1,4}-[A-Z0-9]{1,4}) [A-Z]{2}")
 HYPHENATED_PATTERN = re.compile(r"(?=.*[A-Z])[A-Z0-9]{1,6} ?- ?[A-Z0-9]{1,4}")
 LETTERED_PATTERN = re.compile(r"[A-Z]{1,4} ?\d{1,3}|[A-Z]{2}II")
 INSERT_COUNT_PATTERN = re.compile(r"(\d{1,3}) ?OF ?\d{1,3}(?: ?[A-Z]{1,3})?")
@@ -34,15 +33,21 @@ NON_NUMBER_PATTERN = re.compile(
 UPSIDE_DOWN_DIGITS = str.maketrans("69", "96")
 
 
-def find_label_number_clues(label: SlabLabel) -> Iterator[Clue[str]]:
-    """A grader may number a card by its checklist position, so the back counts for more."""
+def find_label_number_clues(
+    label: SlabLabel, back_clues: Sequence[Clue[str]]
+) -> Iterator[Clue[str]]:
+    """Graders often replace a lettered number with its digits or its checklist position."""
+    has_lettered_number = any(
+        "-" in number and probability > 0.9
+        for clue in back_clues
+        for number, probability in clue.items()
+    )
+    is_sgc = label.slab is not None and label.slab.grader is Grader.SGC
     for line in label.lines:
-        match = LABEL_PATTERN.search(line.text.upper())
-        if match and (
-            match[1]
-            or (line in label.description[:2] and label.slab and label.slab.grader is Grader.SGC)
-        ):
-            yield {match[1] or match[2]: 0.97}
+        text = line.text.upper()
+        match = LABEL_PATTERN.search(text) or (SGC_LABEL_PATTERN.match(text) if is_sgc else None)
+        if match and not (has_lettered_number and match[1].isdecimal()):
+            yield {match[1]: 0.97}
 
 
 def find_front_number_clues(lines: Sequence[Line]) -> Iterator[Clue[str]]:
@@ -90,7 +95,7 @@ def _measure_prominence(line: Line, lines: Sequence[Line]) -> float:
     top = min(other.box.top for other in lines)
     bottom = max(other.box.bottom for other in lines)
     depth = (line.box.top - top) / max(bottom - top, 0.3)
-    prominence = 1.0 if depth < 0.12 else 0.6 if depth < 0.22 else 0.4 if depth > 0.85 else 0.2
+    prominence = 1.0 if depth < 0.12 else 0.6 if depth < 0.22 else 0.6 if depth > 0.85 else 0.25
     if line.is_table_cell:
         prominence *= 0.5 if depth < 0.05 else 0.02
     if len(line.key) == 1:

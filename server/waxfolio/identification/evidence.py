@@ -90,8 +90,10 @@ def gather_evidence(
         sport=sport,
         team=read_team(text, sport),
         manufacturer=manufacturer,
-        is_release_named=bool(seasons),
-        years=combine_clues(year_clues or find_year_clues(text, sport), get_year_prior),
+        is_release_named=any(mention.is_reliable_release for mention in mentions),
+        years=combine_clues(
+            year_clues or find_year_clues(text, sport, manufacturer), get_year_prior
+        ),
         sets=combine_clues(set_clues, lambda _: SET_PRIOR),
         numbers=combine_clues(map(_key_numbers, number_clues), get_number_prior),
         seasons={year: label for year, label in seasons if "-" in label},
@@ -130,11 +132,9 @@ def add_design_clues(evidence: Evidence, matches: Sequence[DesignMatch]) -> Evid
 
 def _find_all_number_clues(text: CardText) -> Sequence[Clue[str]]:
     """The back comes last, so that its spelling wins: labels omit hyphens."""
-    return [
-        *(find_label_number_clues(text.label) if text.label else []),
-        *find_front_number_clues(text.front),
-        *find_back_number_clues(text.back, text.front),
-    ]
+    back_clues = list(find_back_number_clues(text.back, text.front))
+    label_clues = find_label_number_clues(text.label, back_clues) if text.label else []
+    return [*label_clues, *find_front_number_clues(text.front), *back_clues]
 
 
 def _key_numbers(clue: Clue[str]) -> Clue[str]:

@@ -7,6 +7,7 @@ from rapidfuzz.distance import Levenshtein
 
 from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.normalization import compact_text, get_subset_key, split_terms
+from waxfolio.catalog.vocabulary.products import get_set_key
 from waxfolio.identification.evidence import SET_PRIOR, Evidence
 from waxfolio.identification.lines import Role
 from waxfolio.identification.products import is_other_manufacturer
@@ -19,13 +20,17 @@ LEAGUE_TERMS = frozenset(
         " formula 1 f1 wwe ufc mma aew wnba tennis boxing wrestling golf"
     )
 )
+# Small print runs that repeat the checklist of their parent set.
+SPECIAL_EDITION_TERMS = frozenset(
+    split_terms("sapphire logofractor tiffany mini mega box factory complete lite sonic 1st")
+)
 GENERIC_SUBSET_TERMS = frozenset(
     split_terms("base rookie autograph signature relic memorabilia variation and the of")
 )
 # A box of one release holds mostly base cards.
 RELEASE_BASE_FACTOR = 5
 # A misread product line is nearly always a garbled name, not the name of another product.
-OTHER_RELEASE_FACTOR = 0.1
+OTHER_RELEASE_FACTOR = 0.01
 ROOKIE_LOGO_FIRST_YEAR = 2006
 CONFUSABLE_CHARACTERS = str.maketrans("oqdilszbg", "000115286")
 
@@ -67,24 +72,33 @@ class CardLikelihood:
         )
 
     def _weigh_set(self, set_key: str, manufacturer: str) -> float:
-        """A card often prints only its family's name: "Topps Chrome" for "Topps Chrome Update"."""
         sets = self.evidence.sets
         ratio = sets.get_likelihood_ratio(set_key)
         if self.evidence.is_release_named and set_key not in sets.probabilities:
             ratio *= OTHER_RELEASE_FACTOR
-        terms = set(remove_league(set_key).split())
-        relative_share = 0.002 if self.evidence.is_release_named else 0.1
         for read_key, probability in sets.probabilities.items():
-            read_terms = set(remove_league(read_key).split())
-            if read_key != set_key and terms >= read_terms:
-                is_printed = all(term in self.heading_words for term in terms - read_terms)
-                ratio += (1 if is_printed else relative_share) * probability / SET_PRIOR
-            elif terms < read_terms and "bowman" in terms:
-                # Bowman's packs include cards that call themselves Bowman Chrome.
-                ratio += relative_share * probability / SET_PRIOR
-        return ratio * (
-            0.05 if is_other_manufacturer(self.evidence.manufacturer, manufacturer) else 1
-        )
+            if read_key != set_key:
+                ratio += self._get_alias_probability(read_key, set_key) * probability / SET_PRIOR
+        is_other_maker = is_other_manufacturer(self.evidence.manufacturer, manufacturer)
+        return ratio * (0.05 if is_other_maker else 1)
+
+    def _get_alias_probability(self, read_key: str, set_key: str) -> float:
+        """Return the probability that a card of `set_key` prints the name `read_key`."""
+        read_terms = set(remove_league(read_key).split())
+        terms = set(remove_league(set_key).split())
+        if terms >= read_terms and terms - read_terms <= self.heading_words:
+            return 1.0
+        # Bowman's packs include cards that call themselves Bowman Chrome.
+        if terms < read_terms and "bowman" in terms:
+            return 0.0005 if self.evidence.is_release_named else 0.1
+        # A trademark notice or logo gives only the family: "Topps Chrome" on Topps Chrome Update.
+        if (
+            terms > read_terms
+            and read_key != get_set_key("Topps")
+            and not self.evidence.is_release_named
+        ):
+            return 0.1 if terms.isdisjoint(SPECIAL_EDITION_TERMS) else 0.02
+        return 0.0
 
     def _weigh_number(self, number_key: str) -> float:
         numbers = self.evidence.numbers

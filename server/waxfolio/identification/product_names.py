@@ -1,6 +1,7 @@
 """Match misread or abbreviated text to a known product."""
 
 import re
+from functools import lru_cache
 from string import capwords
 
 from rapidfuzz import fuzz, process
@@ -11,7 +12,9 @@ from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_p
 from waxfolio.catalog.vocabulary.wording import find_sport, is_hobby_term
 
 MIN_FUZZY_KEY_LENGTH = 6
+MAX_ABBREVIATED_LENGTH = 36
 FUZZY_KEYS = [key for key in PRODUCTS_BY_KEY if len(key) >= MIN_FUZZY_KEY_LENGTH]
+BRAND_PATTERN = re.compile(r"(topps|panini|upperdeck|bowman|donruss|fleer|leaf|pacific)(?=.)")
 ABBREVIATIONS = {
     "pl": "Premier League",
     "epl": "Premier League",
@@ -26,13 +29,28 @@ ABBREVIATIONS = {
     "chr": "Chrome",
     "bow": "Bowman",
     "pan": "Panini",
+    "sapp": "Sapphire",
+    "saph": "Sapphire",
+    "upd": "Update",
+    "ucl": "UEFA Champions League",
+    "ucc": "UEFA",
+    "f1": "Formula 1",
+    "coll": "Collection",
+    "univ": "University",
 }
 OMITTED_BRANDS = ("Panini", "Donruss", "Topps", "Upper Deck", "Playoff", "Fleer")
 
 
 def find_nearest_product(key: str, min_score: int) -> Product | None:
-    nearest = process.extractOne(key, FUZZY_KEYS, scorer=fuzz.ratio, score_cutoff=min_score)
-    return PRODUCTS_BY_KEY[nearest[0]] if nearest else None
+    """A shared brand must not carry the match: a misread "Topps" is not "Topps Rip"."""
+    for nearest, _, _ in process.extract(
+        key, FUZZY_KEYS, scorer=fuzz.ratio, score_cutoff=min_score
+    ):
+        brand = BRAND_PATTERN.match(nearest)
+        start = brand.end() if brand else 0
+        if fuzz.ratio(key[start:], nearest[start:]) >= min_score - 4:
+            return PRODUCTS_BY_KEY[nearest]
+    return None
 
 
 def is_known_product(product: Product, index: CatalogIndex) -> bool:
@@ -41,7 +59,7 @@ def is_known_product(product: Product, index: CatalogIndex) -> bool:
 
 def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
     """Return the known product that `name` stands for, or else a new product of that name."""
-    name = " ".join(map(_format_word, re.sub(r"(?i)^(panini) ?- ?", r"\1 ", name).split()))
+    name = " ".join(map(_format_word, re.sub(r"(?i)(?<=^panini) ?- ?| - ", " ", name).split()))
     name = name.strip(" .,-")
     product = get_product(name, year)
     if not product.manufacturer:
@@ -53,7 +71,7 @@ def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
     return (
         index.products.values_by_key.get(key)
         or (nearest if nearest and _is_misreading(key, nearest) else None)
-        or _expand_abbreviations(name)
+        or _expand_abbreviations(name, index)
         or product
     )
 
@@ -88,21 +106,23 @@ def _format_word(word: str) -> str:
 
 def _is_misreading(key: str, product: Product) -> bool:
     """A name with a further word is another product, however similar."""
-    names = (product.name, product.manufacturer + product.name, product.name.partition(" ")[2])
-    return any(abs(len(compact_text(name)) - len(key)) <= 1 for name in names)
+    return any(abs(len(compact_text(name)) - len(key)) <= 1 for name in _list_spellings(product))
 
 
-def _expand_abbreviations(name: str) -> Product | None:
+def _expand_abbreviations(name: str, index: CatalogIndex) -> Product | None:
     """Labels drop letters to fit: "Pan. Natl. Treas." is "Panini National Treasures"."""
     words = split_words(name.replace(".", ". "))
-    pattern = re.compile(" ".join("".join(f"{letter}[a-z]*" for letter in word) for word in words))
-    for product in PRODUCTS_BY_KEY.values():
-        full_name = " ".join(split_words(product.name))
-        names = (
-            full_name,
-            full_name.partition(" ")[2],
-            f"{product.manufacturer.lower()} {full_name}",
-        )
-        if len("".join(words)) >= 4 and any(map(pattern.fullmatch, names)):
+    if not 4 <= len("".join(words)) <= MAX_ABBREVIATED_LENGTH:
+        return None
+    pattern = re.compile(" ".join("".join(f"{letter}[^ ]*?" for letter in word) for word in words))
+    for product in (*PRODUCTS_BY_KEY.values(), *index.products.values_by_key.values()):
+        if any(map(pattern.fullmatch, _list_spellings(product))):
             return product
     return None
+
+
+@lru_cache(maxsize=8192)
+def _list_spellings(product: Product) -> tuple[str, ...]:
+    """Return the name in full, without its brand, and after its manufacturer."""
+    name = " ".join(split_words(product.name))
+    return name, name.partition(" ")[2], f"{product.manufacturer.lower()} {name}"

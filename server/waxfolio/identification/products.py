@@ -4,16 +4,15 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
-from rapidfuzz import fuzz
-
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import compact_text
 from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_product
 from waxfolio.identification.lines import Line, Role, join_keys, list_neighbors
 from waxfolio.identification.names import CITY_KEYS
-from waxfolio.identification.product_names import find_nearest_product
+from waxfolio.identification.product_names import find_nearest_product, is_known_product
 from waxfolio.identification.release_lines import ProductMention, find_release_mentions
 from waxfolio.identification.sides import CardText
+from waxfolio.identification.years import find_copyright_year
 
 MANUFACTURER_PATTERNS = {
     "Topps": re.compile(r"t[oe]pps|bowman|tcgpr"),
@@ -43,6 +42,15 @@ COMMON_WORD_KEYS = frozenset(
     {"limited", "certified", "prizm", "classic", "playoff", "openingday", "diamondkings", "studio"}
     | {"sage", "tribute", "dynasty", "contenders", "bigleague", "prodebut", "goldstandard"}
 )
+# Words that name a product after a maker's name, as in "Topps Total", but rarely do on a card.
+GENERIC_WORD_KEYS = frozenset(
+    {"total", "gold", "stars", "big", "one", "black", "prime", "legends", "signatures", "fire"}
+    | {"three", "complete", "draft", "bundesliga", "premierleague", "mls", "uefa", "worldcup"}
+    | {"uefachampionsleague", "formula1", "teamcanada", "traded", "magic", "instant", "premier"}
+)
+LEAGUE_NAMES = ("UEFA", "Bundesliga", "Premier League", "Formula 1")
+# Before this year a maker had little but its flagship set.
+FIRST_PREMIUM_YEAR = 1991
 
 
 def find_manufacturer(text: CardText) -> str | None:
@@ -61,7 +69,8 @@ def is_other_manufacturer(read: str | None, product_manufacturer: str) -> bool:
 def find_product_mentions(
     text: CardText, index: CatalogIndex, manufacturer: str | None
 ) -> list[ProductMention]:
-    if release_mentions := find_release_mentions(text, index, manufacturer):
+    release_mentions = find_release_mentions(text, index, manufacturer)
+    if any(mention.is_reliable_release for mention in release_mentions):
         return release_mentions
     mentions = [
         *_find_trademarks(text, index),
@@ -70,16 +79,35 @@ def find_product_mentions(
     ]
     # A maker's name stands on all its cards, so it names the flagship set only when alone.
     mentions = [mention for mention in mentions if mention.product.name != manufacturer]
+    if release_mentions:
+        # An unfamiliar title may extend a family's name, which is then no evidence against it.
+        title = release_mentions[0].product.name
+        return release_mentions + [
+            item for item in mentions if not title.startswith(item.product.name)
+        ]
     if manufacturer and all(mention.probability < 0.5 for mention in mentions):
         mentions.append(
             ProductMention(get_product(manufacturer), _weigh_flagship(text, manufacturer))
         )
-    return mentions
+    return [_add_league(mention, text, index) for mention in mentions]
 
 
 def _weigh_flagship(text: CardText, manufacturer: str) -> float:
-    """Panini and today's Leaf have no flagship set; other makers name any other set on its back."""
-    return 0.7 if text.back and manufacturer not in ("Panini", "Leaf") else 0.4
+    """Panini and today's Leaf have no flagship set; other makers name other sets on the back."""
+    if not text.back or manufacturer in ("Panini", "Leaf"):
+        return 0.4
+    copyright_year = find_copyright_year(text)
+    return 0.95 if copyright_year and copyright_year < FIRST_PREMIUM_YEAR else 0.7
+
+
+def _add_league(mention: ProductMention, text: CardText, index: CatalogIndex) -> ProductMention:
+    """A soccer or Formula 1 card names its league apart from its product."""
+    key = join_keys([line for line in text.lines if line.role is not Role.PROSE])
+    for league in LEAGUE_NAMES:
+        product = get_product(f"{mention.product.name} {league}")
+        if compact_text(league) in key and is_known_product(product, index):
+            return replace(mention, product=product)
+    return mention
 
 
 def _find_trademarks(text: CardText, index: CatalogIndex) -> Iterator[ProductMention]:
@@ -88,7 +116,7 @@ def _find_trademarks(text: CardText, index: CatalogIndex) -> Iterator[ProductMen
     for notice in TRADEMARK_PATTERN.finditer(key):
         name = (notice[1] or notice[2]).rpartition("bowmanand")[2]
         product = index.products.values_by_key.get(name)
-        if product := product or find_nearest_product(name, 80 if len(name) > 8 else 83):
+        if product := product or find_nearest_product(name, 78):
             yield ProductMention(product, 0.96)
             return
     legal_text = " ".join(line.text for line in text.back if line.role is Role.LEGAL)
@@ -106,7 +134,9 @@ def _find_logos(lines: Sequence[Line], manufacturer: str | None) -> Iterator[Pro
     for key in keys:
         name = PRODUCT_LINE_END_PATTERN.sub("", key).strip("0123456789")
         if product := _match_logo(name, manufacturer):
-            is_doubtful = name in COMMON_WORD_KEYS or name in CITY_KEYS
+            is_doubtful = name in COMMON_WORD_KEYS | CITY_KEYS or (
+                name not in PRODUCTS_BY_KEY and name in GENERIC_WORD_KEYS
+            )
             probability = 0.3 if is_doubtful else 0.85
             if is_other_manufacturer(manufacturer, product.manufacturer):
                 probability /= 5
@@ -122,9 +152,4 @@ def _match_logo(key: str, manufacturer: str | None) -> Product | None:
     if len(key) < 3:
         return None
     exact = PRODUCTS_BY_KEY.get(compact_text(manufacturer or "") + key) or PRODUCTS_BY_KEY.get(key)
-    if exact:
-        return exact
-    nearest = find_nearest_product(key, 83 if len(key) < 10 else 86)
-    # A misread "Topps" must not become "Topps Rip".
-    is_maker_only = nearest and fuzz.ratio(key, compact_text(nearest.manufacturer)) >= 72
-    return None if is_maker_only else nearest
+    return exact or find_nearest_product(key, 83 if len(key) < 10 else 86)

@@ -14,20 +14,22 @@ from waxfolio.catalog.schemas import is_valid_year
 from waxfolio.identification.clues import Estimate, Value
 from waxfolio.identification.evidence import SET_PRIOR, Evidence
 from waxfolio.identification.hypotheses import Hypothesis
-from waxfolio.identification.likelihood import CardLikelihood, remove_league
+from waxfolio.identification.likelihood import SPECIAL_EDITION_TERMS, CardLikelihood, remove_league
 from waxfolio.identification.players import PlayerMention, select_featured_players
 from waxfolio.identification.years import get_year_prior
 
 # Checklists hold about two thirds of real cards, and fewer of a player with few listed cards.
 LISTED_SHARE = 0.65
 HALF_COVERAGE_CARD_COUNT = 130
-# The relative odds of an unlisted card when its release is listed, and when it is not.
-LISTED_RELEASE_FACTOR = 0.3
-UNLISTED_RELEASE_FACTOR = 1.5
+# The relative odds of an unlisted card when its release is listed.
+LISTED_RELEASE_FACTOR = 0.6
+# The accuracy of an unlisted card whose year and set come from separate, indirect clues.
+INFERRED_RELEASE_ACCURACY = 0.75
 # Unlisted cards for each listed card of the player in one release.
 CHECKLIST_GAP = 0.08
 COMMON_PRINT_RUN = 300
 INSERT_PRINT_WEIGHT = 0.3
+SPECIAL_EDITION_PRINT_WEIGHT = 0.15
 UNREAD_PLAYER_ODDS = 1e-4
 MAX_HYPOTHESIS_COUNT = 150
 
@@ -50,10 +52,12 @@ def rank_hypotheses(
         hypotheses.append(hypothesis)
         release_odds[hypothesis.identity[:3]] += odds
     hypotheses += _weigh_unlisted_cards(evidence, release_odds, index)
-    return sorted(_merge_and_normalize(hypotheses), key=lambda item: -item.confidence)
+    return sorted(_merge_and_normalize(hypotheses, evidence), key=lambda item: -item.confidence)
 
 
-def _merge_and_normalize(hypotheses: Sequence[Hypothesis]) -> Iterator[Hypothesis]:
+def _merge_and_normalize(
+    hypotheses: Sequence[Hypothesis], evidence: Evidence
+) -> Iterator[Hypothesis]:
     # The players' scores are odds against a card whose name was not read at all.
     total = sum(hypothesis.probability for hypothesis in hypotheses) + 1
     groups = defaultdict(list)
@@ -62,7 +66,8 @@ def _merge_and_normalize(hypotheses: Sequence[Hypothesis]) -> Iterator[Hypothesi
     for group in groups.values():
         # A listed card stands for its identity unless the evidence all but rules it out.
         best = max(group, key=lambda item: item.probability * (5 if item.card else 1))
-        yield replace(best, probability=sum(item.probability for item in group) / total)
+        accuracy = 1 if best.card or evidence.is_release_named else INFERRED_RELEASE_ACCURACY
+        yield replace(best, probability=accuracy * sum(item.probability for item in group) / total)
 
 
 def _weigh_players(
@@ -85,6 +90,8 @@ def _weigh_players(
 def _get_print_weight(card: ListedCard) -> float:
     """Base cards are printed, and so scanned, far more often than inserts and numbered cards."""
     rarity = math.sqrt(min(card.print_run / COMMON_PRINT_RUN, 1)) if card.print_run else 1
+    if not SPECIAL_EDITION_TERMS.isdisjoint(card.set_key.split()):
+        rarity *= SPECIAL_EDITION_PRINT_WEIGHT
     return rarity * (1.0 if card.is_base else INSERT_PRINT_WEIGHT)
 
 
@@ -107,7 +114,7 @@ def _weigh_unlisted_cards(
         if known and year and set_key:
             releases = index.get_releases(year=year, set_key=set_key)
             is_listed = any(release.sport == evidence.sport for release in releases)
-            odds *= LISTED_RELEASE_FACTOR if is_listed else UNLISTED_RELEASE_FACTOR
+            odds *= LISTED_RELEASE_FACTOR if is_listed else 1
             listed_odds = release_odds.get((known.key, year, remove_league(set_key)), 0)
             odds += CHECKLIST_GAP * listed_odds / (get_year_prior(year) * SET_PRIOR)
         for number_key, number_share in _list_options(evidence.numbers):

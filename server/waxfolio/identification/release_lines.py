@@ -35,6 +35,10 @@ class ProductMention:
     probability: float
     season: tuple[int, str] | None = None
 
+    @property
+    def is_reliable_release(self) -> bool:
+        return self.season is not None and self.probability >= 0.9
+
 
 def find_release_mentions(
     text: CardText, index: CatalogIndex, manufacturer: str | None
@@ -69,7 +73,7 @@ def _read_label_title(label: SlabLabel, index: CatalogIndex) -> Iterator[Product
         continued = get_product(f"{product.name} {line.text}", label.year)
         if line.key.endswith(("edition", "picks", "liga", "league", "sapphire", "update")):
             product = continued if is_known_product(continued, index) else product
-    yield ProductMention(product, 0.99 if is_known_product(product, index) else 0.9, season)
+    yield ProductMention(product, 0.99 if is_known_product(product, index) else 0.55, season)
 
 
 def _read_product_line(
@@ -79,7 +83,9 @@ def _read_product_line(
     season = parse_season(re.sub(r" ?[-/] ?", "-", match["season"])) if match else None
     if not match or not season or not is_valid_year(season[0]):
         return None
-    is_introduced = INTRODUCTION_PATTERN.search(match["lead"]) is not None
+    previous_lines = side[: side.index(line)]
+    lead = match["lead"] or (previous_lines[-1].text if previous_lines else "")
+    is_introduced = INTRODUCTION_PATTERN.search(lead) is not None
     if "©" in match["lead"] or (len(match["lead"]) > 6 and not is_introduced):
         return None
     name = ZEROS_IN_WORD_PATTERN.sub(lambda zeros: "O" * len(zeros[0]), match["name"])

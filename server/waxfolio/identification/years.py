@@ -27,6 +27,7 @@ PREVIOUS_YEAR_SHARES = {
 }
 # Sets used to be printed earlier in their season.
 LATE_PRINTING_FIRST_YEAR = 2005
+FIRST_COPYRIGHT_YEAR = 1933
 
 
 def get_year_prior(year: int) -> float:
@@ -45,13 +46,14 @@ def repair_years(text: str) -> str:
 
 def find_copyright_year(text: CardText) -> int | None:
     years = _find_years([line for line in text.lines if line.role is Role.LEGAL])
+    years = [year for year in years if year >= FIRST_COPYRIGHT_YEAR]
     return max(years, key=lambda year: (years.count(year), year), default=None)
 
 
-def find_year_clues(text: CardText, sport: Sport) -> Iterator[Clue[int]]:
+def find_year_clues(text: CardText, sport: Sport, manufacturer: str | None) -> Iterator[Clue[int]]:
     copyright_year = find_copyright_year(text)
     if copyright_year:
-        yield _build_copyright_clue(copyright_year, sport)
+        yield _build_copyright_clue(copyright_year, sport, manufacturer)
     statistics_year = _find_last_statistics_year(text.back)
     prose_year = max(
         _find_years([line for line in text.back if line.role is Role.PROSE]), default=0
@@ -68,17 +70,17 @@ def find_year_clues(text: CardText, sport: Sport) -> Iterator[Clue[int]]:
             yield {year: 0.8} if is_valid_year(year) else {}
 
 
-def _build_copyright_clue(year: int, sport: Sport) -> Clue[int]:
+def _build_copyright_clue(year: int, sport: Sport, manufacturer: str | None) -> Clue[int]:
     previous_share = PREVIOUS_YEAR_SHARES.get(sport, 0.08)
+    # In small print a 6 is often read as a 5.
+    next_share = 0.12 if year % 10 == 5 else 0.015
     if year < LATE_PRINTING_FIRST_YEAR:
         previous_share /= 2
-    # In small print a 6 is often read as a 5.
-    next_probability = 0.06 if year % 10 == 5 else 0.02
-    return {
-        year: 0.92 * (1 - previous_share),
-        year - 1: 0.92 * previous_share,
-        year + 1: next_probability,
-    }
+        if sport is Sport.BASEBALL and manufacturer != "Topps":
+            # These makers printed a first series in the autumn before its season.
+            next_share = 0.6 if manufacturer == "Donruss" else 0.2
+    shares = {year: 1 - previous_share - next_share, year - 1: previous_share, year + 1: next_share}
+    return {year: 0.97 * share for year, share in shares.items()}
 
 
 def _expand_year(year: int) -> int:
