@@ -22,13 +22,13 @@ def recognizer():
 
 
 def test_copyright_is_read_when_the_detector_missed_it(recognizer):
-    lines = read_small_print(recognizer, [])
+    lines = read_small_print(recognizer, [], [])
 
     assert any(has_copyright_year(line) and "2019" in line.text for line in lines)
 
 
 def test_nothing_is_read_again_once_the_year_is_known(recognizer):
-    lines = read_small_print(recognizer, [])
+    lines = read_small_print(recognizer, [], [])
     cost = recognizer.cost
 
-    assert (read_small_print(recognizer, lines), recognizer.cost) == (lines, cost)
+    assert (read_small_print(recognizer, lines, []), recognizer.cost) == (lines, cost)

@@ -29,6 +29,10 @@ def measure_quad(quad: Quad) -> tuple[float, float]:
     return float(top + bottom) / 2, float(left + right) / 2
 
 
+def contains_point(quad: Quad, point: NDArray[Any]) -> bool:
+    return cv2.pointPolygonTest(quad, point.tolist(), False) >= 0
+
+
 def rotate_corners(quad: Quad, quarter_turns: int) -> Quad:
     """Reorder `quad` so that content turned clockwise by `quarter_turns` warps upright."""
     return np.roll(quad, -quarter_turns, axis=0)

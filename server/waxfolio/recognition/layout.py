@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from waxfolio.recognition.geometry import Quad, measure_quad
+from waxfolio.recognition.page import Page
 
 MIN_ROW_CELL_COUNT = 5
 MAX_CELL_HEIGHT = 48
@@ -24,12 +25,15 @@ class Layout:
     table_rows: list[list[Quad]]
 
 
-def analyze_layout(quads: list[Quad], is_on_card: list[bool]) -> Layout:
+def analyze_layout(page: Page, quads: list[Quad]) -> Layout:
+    """Text outside the card, such as a slab label, always counts as single lines."""
     if not quads:
         return Layout([], [], [])
     centres = np.array([quad.mean(axis=0) for quad in quads])
     sizes = np.array([measure_quad(quad) for quad in quads])
-    remaining = [int(index) for index in np.argsort(centres[:, 1]) if is_on_card[index]]
+    remaining = [
+        int(index) for index in np.argsort(centres[:, 1]) if not page.is_outside_card(quads[index])
+    ]
 
     rows = _find_table_rows(remaining, centres, sizes)
     grouped = {index for row in rows for index in row}

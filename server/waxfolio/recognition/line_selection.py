@@ -69,7 +69,10 @@ def _recognize_notice(
     is_small_print = np.median([measure_quad(quad)[1] for quad in paragraph]) < SMALL_PRINT_HEIGHT
     lines: list[Line] = []
     for index, quad in enumerate(paragraph):
-        is_notice = is_small_print or any(NOTICE_WORDS.search(line.text) for line in lines)
+        is_at_bottom = quad[:, 1].mean() > recognizer.page.card_quad[:, 1].max() - EDGE_BAND
+        is_notice = (
+            is_small_print or is_at_bottom or any(NOTICE_WORDS.search(line.text) for line in lines)
+        )
         is_biography = index > 0 and not is_notice
         if is_biography or recognizer.cost >= NOTICE_BUDGET:
             return lines, paragraph[index:]

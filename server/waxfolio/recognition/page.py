@@ -9,6 +9,7 @@ import numpy as np
 from waxfolio.recognition.geometry import (
     Image,
     Quad,
+    contains_point,
     make_rectangle,
     measure_quad,
     rotate_corners,
@@ -68,4 +69,10 @@ class Page:
         return Box(*points.min(axis=0), *points.max(axis=0))
 
     def is_outside_card(self, quad: Quad) -> bool:
-        return cv2.pointPolygonTest(self.card_quad, quad.mean(axis=0).tolist(), False) < 0
+        return not contains_point(self.card_quad, quad.mean(axis=0))
+
+    def is_beside_card(self, quad: Quad) -> bool:
+        """Return whether `quad` lies beyond one of the card's long sides, where no label is."""
+        short_axis = int(np.argmin(measure_quad(self.card_quad)))
+        extent = self.card_quad[:, short_axis]
+        return not extent.min() < quad[:, short_axis].mean() < extent.max()

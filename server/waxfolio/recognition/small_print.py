@@ -8,7 +8,7 @@ import re
 import cv2
 import numpy as np
 
-from waxfolio.recognition.geometry import Quad, make_rectangle
+from waxfolio.recognition.geometry import Quad, contains_point, make_rectangle, measure_quad
 from waxfolio.recognition.line_recognition import Line, LineRecognizer
 from waxfolio.recognition.page import Page
 
@@ -16,10 +16,13 @@ from waxfolio.recognition.page import Page
 BAND_HEIGHT = 260
 LINE_HEIGHT = 15
 MIN_LINE_LENGTH = 150
+MAX_DETECTED_HEIGHT = 26
 MAX_LINE_COUNT = 6
+GARBLED_CONFIDENCE = 0.85
+LEGIBLE_CONFIDENCE = 0.92
 # In pixels of line width, like LineRecognizer.cost.
-PASS_BUDGET = 5_000
-TOTAL_BUDGET = 10_500
+PASS_BUDGET = 5_500
+TOTAL_BUDGET = 11_500
 # A soft 5 or 6 is read as S, and reading it again does not settle which.
 YEAR = r"(19|20)\d[\dS]"
 COPYRIGHT_YEAR = re.compile(
@@ -28,15 +31,25 @@ COPYRIGHT_YEAR = re.compile(
 )
 
 
-def read_small_print(recognizer: LineRecognizer, lines: list[Line]) -> list[Line]:
-    """Return `lines` with the legal notice added or improved."""
+def read_small_print(
+    recognizer: LineRecognizer, lines: list[Line], detected: list[Quad]
+) -> list[Line]:
+    """Return `lines` with the legal notice added or improved. `detected` includes unread lines."""
     if any(map(has_copyright_year, lines)):
         return lines
     budget = min(recognizer.cost + PASS_BUDGET, TOTAL_BUDGET)
-    for quad in _find_small_print(recognizer.page):
-        overlapped = [line for line in lines if _is_on_line(line.quad, quad)]
-        known_length = sum(np.ptp(line.quad[:, 0]) for line in overlapped if line.confidence > 0.9)
-        if known_length > 0.85 * np.ptp(quad[:, 0]):
+    garbled = [line.quad for line in lines if line.confidence < GARBLED_CONFIDENCE]
+    large_print = [quad for quad in detected if measure_quad(quad)[1] > MAX_DETECTED_HEIGHT]
+    quads = [
+        quad
+        for quad in _find_small_print(recognizer.page)
+        # The detector draws a box that is too tall around soft print, which garbles it.
+        if _measure_coverage(quad, large_print) < 0.5 or _measure_coverage(quad, garbled) > 0.3
+    ]
+    for quad in quads[-MAX_LINE_COUNT:]:
+        overlapped = [line for line in lines if contains_point(quad, line.quad.mean(axis=0))]
+        legible = [line.quad for line in lines if line.confidence > LEGIBLE_CONFIDENCE]
+        if _measure_coverage(quad, legible) > 0.9:
             continue
         line = recognizer.recognize_enhanced(quad)
         if _count_legible_characters([line]) > _count_legible_characters(overlapped):
@@ -75,15 +88,19 @@ def _find_small_print(page: Page) -> list[Quad]:
         quad = make_rectangle(x - 4, -LINE_HEIGHT / 2, x + length + 4, LINE_HEIGHT / 2)
         quad[:, 1] += centre_y + 0.5 + (quad[:, 0] - centre_x) * step_y / step_x
         quads.append(quad + origin)
-    return sorted(quads, key=lambda quad: quad[0, 1])[-MAX_LINE_COUNT:]
+    return sorted(quads, key=lambda quad: quad[0, 1])
 
 
 def has_copyright_year(line: Line) -> bool:
     return line.confidence > 0.8 and COPYRIGHT_YEAR.search(line.text) is not None
 
 
-def _is_on_line(quad: Quad, line_quad: Quad) -> bool:
-    return cv2.pointPolygonTest(line_quad, quad.mean(axis=0).tolist(), False) >= 0
+def _measure_coverage(quad: Quad, others: list[Quad]) -> float:
+    """Return the share of the centre line of `quad` that lies within any of `others`."""
+    points = np.linspace((quad[0] + quad[3]) / 2, (quad[1] + quad[2]) / 2, 20)
+    return float(
+        np.mean([any(contains_point(other, point) for other in others) for point in points])
+    )
 
 
 def _count_legible_characters(lines: list[Line]) -> float:

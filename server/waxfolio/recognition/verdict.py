@@ -10,7 +10,7 @@ WORKING_SIZE = 500
 LEGIBLE_CONFIDENCE = 0.9
 MIN_LEGIBLE_CHARACTER_COUNT = 6
 MIN_CONTRAST = 12
-MIN_SHARPNESS = 1.6
+MIN_SHARPNESS = 1.55
 
 
 def judge_photo(card_image: Image, lines: list[TextLine], *, is_outline_found: bool) -> Verdict:
