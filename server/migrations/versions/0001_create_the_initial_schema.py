@@ -168,6 +168,12 @@ def upgrade() -> None:
         sa.Column("is_correction", sa.Boolean(), nullable=False),
         sa.Column("listed_card_ref_id", sa.Text(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("owner_key", "card_ref_id", name=op.f("pk_unlisted_cards")),
     )
     op.create_table(
