@@ -45,6 +45,18 @@ export const EMPTY_WATCHLIST = {
   errorCode: null,
 };
 
+export const createWatchedCard = (
+  card: CardRef,
+  price: PriceSummary | null = null,
+): WatchedCard => ({
+  id: card.id,
+  card,
+  price,
+  target: null,
+  isReached: false,
+  crossing: null,
+});
+
 export const findWatchedCard = ({ cards }: WatchlistState, cardId: string) =>
   cards.find(({ id, card }) => card.id === cardId || id === cardId);
 
@@ -110,17 +122,10 @@ export const createWatchlistStore = ({
 
           refreshWatchlist: () => runExclusively(loadCards),
 
-          watchCard: (card, price = null) =>
+          watchCard: (card, price) =>
             sendEdit(
               cards => [
-                {
-                  id: card.id,
-                  card,
-                  price,
-                  target: null,
-                  isReached: false,
-                  crossing: null,
-                },
+                createWatchedCard(card, price),
                 ...cards.filter(({ id }) => id !== card.id),
               ],
               () =>

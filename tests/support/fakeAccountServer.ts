@@ -4,16 +4,23 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import uuid from 'react-native-uuid';
-import type { Account, Schemas } from '../../src/services/api/types';
+import type {
+  Account,
+  Schemas,
+  WatchedCard,
+} from '../../src/services/api/types';
 import type { Network } from '../../src/services/platform';
+import { createWatchedCard } from '../../src/stores/watchlistStore';
 import { createFakeApiNetwork } from './fakeApiNetwork';
 import { createFakeVault } from './fakeVault';
+import { CARD } from './vaultFixtures';
 
 export const EMAIL = 'collector@example.com';
 export const SIGN_IN_CODE = '123456';
 
 const createUser = (email: string) => ({
   vault: createFakeVault(),
+  watchedCards: [] as WatchedCard[],
   account: {
     id: uuid.v4(),
     email,
@@ -102,6 +109,9 @@ export const createFakeAccountServer = () => {
         authenticate().vault.getPage(config.params.cursor, config.params.limit),
       'PUT /vault': () => authenticate().vault.applyChanges(body),
       'POST /vault/refresh-prices': () => authenticate().vault.refreshPrices(),
+      'POST /watchlist/refresh': () => ({ cards: authenticate().watchedCards }),
+      [`PUT /watchlist/cards/${CARD.id}`]: () =>
+        authenticate().watchedCards.push(createWatchedCard(CARD)),
     };
   };
 

@@ -17,7 +17,7 @@ from waxfolio.catalog.text_parser import parse_card_text
 from waxfolio.catalog.vocabulary import wording
 from waxfolio.pricing.titles.grades import parse_grade
 from waxfolio.pricing.titles.print_runs import parse_print_run
-from waxfolio.spreadsheets.card_marks import read_flags, read_serial, read_sport
+from waxfolio.spreadsheets.card_marks import infer_sport, read_flags, read_serial, read_sport
 from waxfolio.spreadsheets.cells import RejectedRowError, RowCells
 from waxfolio.spreadsheets.schemas import ImportField, ImportSource, RejectionReason
 
@@ -103,7 +103,7 @@ def read_card(cells: RowCells, index: CatalogIndex, description: str) -> RowCard
     year, season = read_season(cells)
     set_name, variation = split_set(cells)
     serial_number, serial_total = read_serial(cells)
-    stated = {
+    stated: dict[str, Any] = {
         "player": player,
         "sport": read_sport(cells),
         "team": cells.get_text(ImportField.TEAM),
@@ -122,6 +122,6 @@ def read_card(cells: RowCells, index: CatalogIndex, description: str) -> RowCard
     values = {name: value for name, value in [*described.items(), *stated.items()] if value}
     if not get_player_keys(values.get("player", "")):
         raise RejectedRowError(RejectionReason.MISSING_PLAYER)
-    if "sport" not in values and year and (known_player := index.players.get(values["player"])):
-        values["sport"] = known_player.sports[0]
+    if "sport" not in values:
+        values["sport"] = infer_sport(index, player=values["player"], team=values.get("team", ""))
     return RowCard(CardDetails.model_validate(values), variation)

@@ -1,7 +1,9 @@
 """Reads a row's flags (rookie, autograph...), serial number and sport."""
 
 import re
+from functools import lru_cache
 
+from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import compact_text, split_terms
 from waxfolio.catalog.vocabulary import wording
 from waxfolio.catalog.vocabulary.teams import find_teams
@@ -55,14 +57,25 @@ def read_serial(cells: RowCells) -> tuple[int | None, int | None]:
     return int(match[1] or 0) or None, int(match[2])
 
 
+@lru_cache(maxsize=4096)
+def find_team_sports(name: str) -> frozenset[Sport]:
+    """Only a full name counts: a nickname may belong to a college team of another sport."""
+    teams = (team for match in find_teams(name) for team in match.value)
+    return frozenset(team.sport for team in teams if compact_text(team.name) == compact_text(name))
+
+
 def read_sport(cells: RowCells) -> Sport | None:
-    """Take the sport from its column, else from the set's name or the team."""
     text = cells.get_text(ImportField.SPORT)
     stated = SPORTS_BY_TRANSLATION.get(compact_text(text)) or wording.find_sport(text)
-    if sport := stated or wording.find_sport(cells.get_text(ImportField.SET)):
-        return sport
-    matches = find_teams(cells.get_text(ImportField.TEAM))
-    # A nickname alone may belong to a minor league or college team of another sport.
-    team_key = compact_text(cells.get_text(ImportField.TEAM))
-    teams = (team for match in matches for team in match.value)
-    return next((team.sport for team in teams if compact_text(team.name) == team_key), None)
+    return stated or wording.find_sport(cells.get_text(ImportField.SET))
+
+
+def infer_sport(index: CatalogIndex, *, player: str, team: str) -> Sport:
+    """Return the only sport of the team or player. A wrong guess would rule out the right card."""
+    known_player = index.players.get(player)
+    player_sports = frozenset(known_player.sports if known_player else ()) - {Sport.OTHER}
+    team_sports = find_team_sports(team)
+    for sports in (team_sports, team_sports & player_sports, player_sports):
+        if len(sports) == 1:
+            return next(iter(sports))
+    return Sport.OTHER

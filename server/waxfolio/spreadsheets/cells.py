@@ -3,6 +3,7 @@
 from contextlib import suppress
 from datetime import date, datetime, time
 from decimal import Decimal
+from functools import lru_cache
 from uuid import UUID
 
 from waxfolio.schemas import MAX_AMOUNT, Currency, Money
@@ -17,6 +18,9 @@ from waxfolio.vault.fields import check_timestamp_range
 MAX_TEXT_LENGTH = 300
 MAX_QUOTED_LENGTH = 60
 EMPTY_TEXTS = frozenset({"", "-", "--", "\u2013", "\u2014", "n/a", "#n/a", "?", "null"})
+
+# A file repeats few dates, and parsing one costs as much as the rest of its row.
+parse_cached_date = lru_cache(maxsize=4096)(parse_date)
 
 
 class RejectedRowError(Exception):
@@ -99,7 +103,7 @@ class RowCells:
             if (timestamp := datetime.fromisoformat(text)).tzinfo:
                 return check_timestamp_range(timestamp)
         try:
-            day = parse_date(text, column=field, date_order=self.layout.date_order)
+            day = parse_cached_date(text, column=field, date_order=self.layout.date_order)
             noon = datetime.combine(day, time(12), self.layout.imported_at.tzinfo)
             return check_timestamp_range(noon)
         except ValueError as error:

@@ -1,11 +1,10 @@
 """Turns the rows of a sheet into the items that they would add, or into rejections."""
 
 from dataclasses import dataclass
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
 from pydantic import ValidationError
-from pydantic.main import IncEx
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.card_refs import get_card_refs
@@ -22,7 +21,7 @@ from waxfolio.vault.fields import CopyAttributes, ItemFields
 
 ITEM_ID_NAMESPACE = UUID("5b0c6d0e-8f0a-4f43-9a57-2f6f1f1d7c21")
 # Rows that differ only in these describe further copies of one item.
-MERGED_FIELDS: IncEx = {
+MERGED_FIELDS: dict[str, Any] = {
     "quantity": True,
     "notes": True,
     "added_at": True,

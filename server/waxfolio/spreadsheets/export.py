@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from waxfolio.schemas import Money
 from waxfolio.spreadsheets.formulas import escape_formula
 from waxfolio.spreadsheets.schemas import VaultExport
 from waxfolio.vault.fields import Condition
@@ -30,6 +31,10 @@ def quote_tag(tag: str) -> str:
     """Tags share one cell as a CSV record of their own."""
     is_plain = tag == tag.strip() and set(tag).isdisjoint(',"\r\n')
     return tag if is_plain else '"' + tag.replace('"', '""') + '"'
+
+
+def format_amount(money: Money | Valuation | None) -> str | None:
+    return f"{money.amount:.2f}" if money else None
 
 
 def describe_basis(valuation: Valuation) -> str:
@@ -60,16 +65,16 @@ def build_row(item: VaultItem) -> dict[str, object]:
         "Grader": item.grader if is_graded else None,
         "Grade": f"{item.grade:g}" if is_graded else None,
         "Cert number": item.cert_number,
-        "Market value": valuation and valuation.amount,
+        "Market value": format_amount(valuation),
         "Market value currency": valuation and valuation.currency,
         "Market value basis": valuation and describe_basis(valuation),
-        "Purchase price": purchase and purchase.amount,
+        "Purchase price": format_amount(purchase),
         "Purchase currency": purchase and purchase.currency,
-        "Own value": own_value and own_value.amount,
+        "Own value": format_amount(own_value),
         "Own value currency": own_value and own_value.currency,
         "Own value source": own_value and own_value.source,
         "Own value date": own_value and own_value.date,
-        "Sale price": sale and sale.amount,
+        "Sale price": format_amount(sale),
         "Sale currency": sale and sale.currency,
         "Sale date": sale and sale.date,
         "Folder": item.folder,

@@ -1,6 +1,7 @@
 """Resolves the rows' cards against the catalog, in bulk and without storing anything."""
 
 from collections.abc import Sequence
+from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
@@ -12,41 +13,52 @@ from waxfolio.catalog.vocabulary import wording
 from waxfolio.pricing.titles.print_runs import parse_print_run
 from waxfolio.spreadsheets.card_details import RowCard
 
-FLAG_TERMS = frozenset({"rc", "base", "raw"})
+NON_NAME_WORDS = frozenset({"rc", "base", "raw"})
+MAX_SUBSET_WORD_COUNT = 8
 
 
-def list_readings(card: RowCard) -> list[CardDetails]:
-    """Return what the variation may mean. The first reading applies unless another is listed."""
-    details = card.details
-    if not card.variation:
-        return [details]
+class Reading(NamedTuple):
+    """`result` applies if the catalog lists exactly `probe`."""
+
+    probe: CardDetails
+    result: CardDetails
+
+
+def split_variation(card: RowCard) -> tuple[CardDetails, list[str]]:
+    """Move the variation's print run and flags to the details, and return its other words."""
     print_run, text = parse_print_run(card.variation.lower())
     spellings = {word.lower(): word for word in card.variation.split()}
-    words = [spellings.get(word, word) for word in text.split() if split_terms(word)]
-    name_words = [word for word in words if word.lower() not in FLAG_TERMS]
-    name = " ".join(name_words)
-    details = details.model_copy(
-        update={
-            "serial_total": details.serial_total or print_run,
-            "rookie": details.rookie or "rc" in spellings,
-            "autograph": details.autograph or wording.is_autograph_name(name),
-        }
-    )
+    words = [word for word in text.split() if split_terms(word) and word not in NON_NAME_WORDS]
+    update = {
+        "serial_total": card.details.serial_total or print_run,
+        "rookie": card.details.rookie or "rc" in spellings,
+        "autograph": card.details.autograph or wording.is_autograph_name(text),
+    }
+    return card.details.model_copy(update=update), [spellings.get(word, word) for word in words]
 
-    def build_reading(subset: str | None, parallel: str | None) -> CardDetails:
-        update = {
-            "subset": details.subset or subset or None,
-            "parallel": details.parallel or parallel,
-        }
-        return details.model_copy(update=update)
 
-    parallel, subset_words = cut_parallel(name_words)
-    return [
-        build_reading(" ".join(subset_words), parallel),
-        build_reading(name, None),
-        build_reading(None, name),
-        details.model_copy(update={"set": f"{details.set} {name}"}),
+def list_readings(card: RowCard) -> tuple[list[Reading], CardDetails]:
+    """Return what the variation may mean, best first, and the details if none is listed."""
+    if not card.variation:
+        return [], card.details
+    details, words = split_variation(card)
+
+    def build_details(subset_words: list[str], parallel: str | None) -> CardDetails:
+        subset = details.subset or " ".join(subset_words) or None
+        return details.model_copy(
+            update={"subset": subset, "parallel": details.parallel or parallel or None}
+        )
+
+    # The longest listed subset comes first; the words after it name its parallel.
+    readings = [
+        Reading(build_details(words[:end], None), build_details(words[:end], " ".join(words[end:])))
+        for end in range(min(len(words), MAX_SUBSET_WORD_COUNT), 0, -1)
     ]
+    base_parallel = build_details([], " ".join(words))
+    longer_set = details.model_copy(update={"set": " ".join([details.set, *words])})
+    readings += [Reading(base_parallel, base_parallel), Reading(longer_set, longer_set)]
+    parallel, subset_words = cut_parallel(words)
+    return readings, build_details(subset_words, parallel)
 
 
 def is_exact_match(details: CardDetails, card: CardRef) -> bool:
@@ -56,11 +68,14 @@ def is_exact_match(details: CardDetails, card: CardRef) -> bool:
 
 def match_row_cards(session: Session, row_cards: Sequence[RowCard]) -> list[CardRef]:
     readings_by_row = [list_readings(card) for card in row_cards]
-    all_readings = [reading for readings in readings_by_row for reading in readings]
-    resolved_cards = iter(preview_card_details(session, details_list=all_readings))
-    cards = []
-    for readings in readings_by_row:
-        pairs = [(reading, next(resolved_cards)) for reading in readings]
-        exact_cards = (card for reading, card in pairs if is_exact_match(reading, card))
-        cards.append(next(exact_cards, pairs[0][1]))
-    return cards
+    probes = [reading.probe for readings, _ in readings_by_row for reading in readings]
+    probed_cards = iter(preview_card_details(session, details_list=probes))
+    details_list = []
+    for readings, default_details in readings_by_row:
+        results = [
+            reading.result
+            for reading in readings
+            if is_exact_match(reading.probe, next(probed_cards))
+        ]
+        details_list.append(results[0] if results else default_details)
+    return preview_card_details(session, details_list=details_list)
