@@ -5,6 +5,10 @@ import { createRequire } from 'node:module';
 const require = createRequire(import.meta.url);
 
 export const {
+  createI18n,
+  getLanguageCode,
+}: typeof import('../../src/i18n/createI18n') = require('../../src/i18n/createI18n');
+export const {
   createApiClient,
 }: typeof import('../../src/services/api/client') = require('../../src/services/api/client');
 export const {
@@ -25,3 +29,6 @@ export const {
   createMemoryKeychain,
   createMemoryStorage,
 }: typeof import('../../tests/support/memoryStorage') = require('../../tests/support/memoryStorage');
+export const {
+  getMessages,
+}: typeof import('../../tests/support/messages') = require('../../tests/support/messages');

@@ -3,6 +3,7 @@ import type { PermissionStatus } from '../../src/services/platform';
 import { createEmail, receiveSignInCode } from './mail';
 import { launchApp, setDeviceState, showSample } from './phone';
 import { runServerCommand } from './server';
+import { translate } from './translation';
 
 export const tapButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
@@ -21,15 +22,21 @@ export const startApp = async (
 ) => {
   await launchApp(page);
   await setDeviceState(page, { cameraPermission });
-  await tapButton(page, 'Skip');
-  await expect(page.getByRole('tab', { name: 'Scan' })).toBeVisible();
+  await tapButton(page, translate('onboarding.skip'));
+  await expect(
+    page.getByRole('tab', { name: translate('common.tabs.scan') }),
+  ).toBeVisible();
 };
 
 /** Completes the sign-in screen, which must be open. */
 export const enterCredentials = async (page: Page, email = createEmail()) => {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await tapButton(page, 'Send code');
-  const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
+  await page
+    .getByRole('textbox', { name: translate('account.email.label') })
+    .fill(email);
+  await tapButton(page, translate('account.email.submit'));
+  const codeField = page.getByRole('textbox', {
+    name: translate('account.code.label'),
+  });
   await codeField.fill(await receiveSignInCode(email));
   await expect(codeField).toBeHidden();
   return email;
@@ -37,8 +44,8 @@ export const enterCredentials = async (page: Page, email = createEmail()) => {
 
 /** Signs in from the Settings tab, and stays there. Returns the email address. */
 export const signIn = async (page: Page, email?: string) => {
-  await openTab(page, 'Settings');
-  await tapButton(page, 'Sign in');
+  await openTab(page, translate('common.tabs.settings'));
+  await tapButton(page, translate('account.signIn'));
   return enterCredentials(page, email);
 };
 
@@ -46,15 +53,19 @@ export const signIn = async (page: Page, email?: string) => {
 export const signInAsPro = async (page: Page) => {
   await runServerCommand('waxfolio', 'grant-pro', await signIn(page));
   await launchApp(page);
-  await openTab(page, 'Settings');
-  await expect(page.getByText(/^Pro/).first()).toBeVisible();
-  await openTab(page, 'Scan');
+  await openTab(page, translate('common.tabs.settings'));
+  await expect(
+    findText(page, translate('settings.status.proBadge')),
+  ).toBeVisible();
+  await openTab(page, translate('common.tabs.scan'));
 };
 
 /** Photographs a sample card with the shutter, from any tab. */
 export const scanSample = async (page: Page, name: string) => {
-  await openTab(page, 'Scan');
-  await page.getByRole('radio', { name: 'Manual' }).click();
+  await openTab(page, translate('common.tabs.scan'));
+  await page
+    .getByRole('radio', { name: translate('scan.captureMode.manual') })
+    .click();
   await showSample(page, name);
-  await tapButton(page, 'Capture');
+  await tapButton(page, translate('scan.capture'));
 };

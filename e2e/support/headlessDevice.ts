@@ -12,6 +12,7 @@ import {
 } from './appModules';
 import { API_URL } from './environment';
 import { receiveSignInCode } from './mail';
+import { getLanguage } from './translation';
 
 export const sendOverHttp = axios.getAdapter('http');
 
@@ -54,10 +55,11 @@ export type HeadlessDevice = Awaited<ReturnType<typeof createHeadlessDevice>>;
 
 export const createCredentials = async (email: string) => {
   const { api } = await createHeadlessDevice(null);
-  await api.post('/auth/request-code', { body: { email, language: 'en' } });
+  const language = getLanguage();
+  await api.post('/auth/request-code', { body: { email, language } });
   const code = await receiveSignInCode(email);
   return api.post('/auth/verify', {
-    body: { email, code, language: 'en', currency: 'USD' },
+    body: { email, code, language, currency: 'USD' },
   });
 };
 

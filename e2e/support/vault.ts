@@ -7,6 +7,7 @@ import {
   searchCards,
 } from './headlessDevice';
 import { createEmail } from './mail';
+import { translate } from './translation';
 
 /** Search queries for two seed cards. Trout's sample value is 40 raw and 150 in PSA 9; Griffey's is 60 raw. */
 export const TROUT = 'Mike Trout 2020 Topps Chrome 1';
@@ -35,6 +36,6 @@ export const openVaultWith = async (page: Page, queries: string[]) => {
 export const openVault = async (page: Page, email: string) => {
   await startApp(page);
   await signIn(page, email);
-  await openTab(page, 'Vault');
+  await openTab(page, translate('common.tabs.vault'));
   await expect(getHeadline(page)).toBeVisible();
 };

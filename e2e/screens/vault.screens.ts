@@ -1,0 +1,105 @@
+import { signIn, startApp } from '../support/flows';
+import { launchApp, setAirplaneMode } from '../support/phone';
+import { openVault, openVaultWith, TROUT } from '../support/vault';
+import { createCollection, UNPRICED_PLAYER } from './support/collection';
+import { test } from './support/fixtures';
+import { failRequests, holdRequests } from './support/requests';
+
+test('an empty Vault', async ({ page, user, capture }) => {
+  await startApp(page);
+  await user.openTab('vault');
+  await capture('vault-signed-out');
+  const restoreVault = await failRequests(page, '/vault');
+  await signIn(page);
+  await user.openTab('vault');
+  await user.waitFor('vault.notLoaded.title');
+  await capture('vault-error');
+  restoreVault();
+  const releaseVault = await holdRequests(page, '/vault');
+  await launchApp(page);
+  await user.openTab('vault');
+  await capture('vault-loading');
+  releaseVault();
+  await user.waitFor('vault.empty.title');
+  await capture('vault-empty');
+  await user.tap('vault.more');
+  await capture('vault-menu');
+  await user.tapRow('vault.sold.title');
+  await capture('vault-sold-empty');
+});
+
+test('a first card', async ({ page, user, capture, captureAllPages }) => {
+  await openVaultWith(page, [TROUT]);
+  await capture('vault-free');
+  await user.tap('vault.more');
+  await user.tapRow('vault.insights.title');
+  await capture('vault-insights-first-day');
+  await user.goBack();
+  await user.tapCard('Mike Trout');
+  await captureAllPages('card-free');
+  await failRequests(page, '/vault', { status: 401, code: 'unauthorized' });
+  await launchApp(page);
+  await user.openTab('vault');
+  await user.waitFor('vault.notices.sessionExpired');
+  await capture('vault-session-expired');
+});
+
+test('a collection', async ({ page, user, capture, captureAllPages }) => {
+  await openVault(page, await createCollection(page));
+  await captureAllPages('vault-pro');
+  await user.tap('vault.filters.sport.chip');
+  await capture('vault-sheet-sports');
+  await user.close();
+  await user.tap('vault.more');
+  await user.tapRow('vault.insights.title');
+  await captureAllPages('vault-insights');
+  await user.goBack();
+  await user.tap('vault.more');
+  await user.tapRow('vault.sold.title');
+  await capture('vault-sold');
+  await user.tapCard('Lewis Hamilton');
+  await capture('card-sold');
+  await user.goBack();
+  await user.goBack();
+
+  await user.tap('vault.search.label');
+  await user.fill('vault.search.placeholder', 'zzz');
+  await capture('vault-no-matches');
+  await user.fill('vault.search.placeholder', UNPRICED_PLAYER);
+  await user.tapCard(UNPRICED_PLAYER);
+  await capture('card-unpriced');
+  await user.goBack();
+  await user.fill('vault.search.placeholder', 'wembanyama');
+  await capture('vault-search');
+  await page.getByRole('button', { name: 'Wembanyama' }).click({ delay: 900 });
+  await capture('vault-sheet-actions');
+  await user.tapRow('vault.actions.move');
+  await capture('vault-sheet-folders');
+  await user.close();
+
+  await user.tapCard('Wembanyama');
+  await user.waitFor('result.condition.aspects.centering');
+  await captureAllPages('card-pro');
+  await user.tap('common.actions.delete');
+  await capture('card-delete');
+  await user.tap('common.actions.cancel');
+  await user.tapRow('vault.sale.title');
+  await capture('card-sale');
+  await user.fill('vault.sale.month', '13');
+  await user.tap('common.actions.save');
+  await capture('card-sale-invalid');
+  await user.close();
+  await user.tap('common.actions.edit');
+  await captureAllPages('card-edit');
+  await user.select('vault.conditions.graded');
+  await user.fill('vault.fields.grade', '11');
+  await user.tap('common.actions.save');
+  await capture('card-edit-invalid');
+
+  await setAirplaneMode(page, true);
+  await launchApp(page);
+  await user.openTab('vault');
+  await capture('vault-offline');
+  await user.tapCard('Connor McDavid');
+  await capture('card-offline');
+});
