@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Row, showToast } from '../../components';
 import { useScanQueue, useStores, useVault } from '../../stores/hooks';
-import { selectWaitingCount } from '../../stores/scans/scanEntry';
+import { selectUnsavedCount } from '../../stores/scans/scanEntry';
 
 export const SignOutRow = () => {
   const { t } = useTranslation();
   const { accountService } = useStores();
   const [isConfirming, setIsConfirming] = useState(false);
   const changeCount = useVault(({ outbox }) => outbox.length);
-  const scanCount = useScanQueue(selectWaitingCount);
+  const scanCount = useScanQueue(selectUnsavedCount);
   const { mutate: signOut, isPending } = useMutation({
     mutationFn: accountService.signOut,
     onError: () => showToast(t('errors.unexpected'), 'error'),
@@ -18,7 +18,7 @@ export const SignOutRow = () => {
   const warnings = [
     changeCount > 0 &&
       t('account.signOut.unsentChanges', { count: changeCount }),
-    scanCount > 0 && t('account.signOut.unsentScans', { count: scanCount }),
+    scanCount > 0 && t('account.signOut.unsavedScans', { count: scanCount }),
   ].filter(Boolean);
   const losesData = warnings.length > 0;
 

@@ -40,6 +40,10 @@ export const getImageFileName = (entry: ScanEntry): string =>
 export const isWaiting = (entry: ScanEntry): boolean =>
   entry.uploadState !== 'settled';
 
+/** A single scan whose result the user has opened, and left without saving. */
+export const isHistory = (entry: ScanEntry): boolean =>
+  entry.isSeen && !entry.isInBatch && !isWaiting(entry);
+
 export const getScanStage = (entry: ScanEntry): ScanStage => {
   if (isWaiting(entry)) {
     return 'waiting';
@@ -83,3 +87,7 @@ export const selectHeldEntry = ({
   entries,
 }: HasEntries): ScanEntry | undefined =>
   entries.find(entry => entry.uploadState === 'held');
+
+/** The scans that are waiting, in the batch, or not yet opened. */
+export const selectUnsavedCount = ({ entries }: HasEntries): number =>
+  entries.filter(entry => !isHistory(entry)).length;

@@ -4,7 +4,7 @@ import { createSerialQueue } from '../../services/createSerialQueue';
 import type { Photo, PlatformServices } from '../../services/platform';
 import {
   getPhotoFileName,
-  isWaiting,
+  isHistory,
   MAX_WAITING_SCANS,
   selectWaitingCount,
   type ScanEntry,
@@ -41,10 +41,9 @@ export interface ScanQueueState {
   removeEntries(scanIds: string[]): Promise<void>;
 }
 
-// Results that the user has opened and not saved are only a history, so the oldest ones expire.
 const listExpiredIds = (entries: ScanEntry[]): string[] =>
   entries
-    .filter(entry => entry.isSeen && !entry.isInBatch && !isWaiting(entry))
+    .filter(isHistory)
     .slice(0, -MAX_SEEN_SCANS)
     .map(entry => entry.id);
 
