@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { getHeadlineValue } from '../../pricing/headline';
 import { createPriceQuoteOptions } from '../../queries/prices';
 import type { Money } from '../../services/api/types';
@@ -13,10 +15,12 @@ export interface CardToSave extends Pick<NewCard, 'card' | 'slab' | 'folder'> {
   entries: ScanEntry[];
 }
 
-/** Saves cards to the Vault, then removes their scans. `onSaved` is not called if nothing was saved. */
+/** Saves cards to the Vault, then removes their scans. `onSaved` runs if the screen is still shown. */
 export const useSaveCards = (onSaved: () => void) => {
   const { platform, api, queryClient, settings, scanQueue } = useStores();
+  const navigation = useNavigation();
   const saveToVault = useSaveToVault();
+  const isSavingRef = useRef(false);
 
   const toNewCard = ({ entries, ownValue, ...fields }: CardToSave): NewCard => {
     const { queryKey } = createPriceQuoteOptions(
@@ -40,7 +44,9 @@ export const useSaveCards = (onSaved: () => void) => {
   const { mutate, isPending } = useMutation({
     mutationFn: async (cards: CardToSave[]) => {
       if (await saveToVault(cards.map(toNewCard))) {
-        onSaved();
+        if (navigation.isFocused()) {
+          onSaved();
+        }
         await scanQueue
           .getState()
           .removeEntries(
@@ -48,6 +54,17 @@ export const useSaveCards = (onSaved: () => void) => {
           );
       }
     },
+    onSettled: () => {
+      isSavingRef.current = false;
+    },
   });
-  return { saveCards: mutate, isSaving: isPending };
+
+  // A second tap can arrive before the button is disabled, or while the screen slides away.
+  const saveCards = (cards: CardToSave[]) => {
+    if (!isSavingRef.current && navigation.isFocused()) {
+      isSavingRef.current = true;
+      mutate(cards);
+    }
+  };
+  return { saveCards, isSaving: isPending };
 };
