@@ -32,7 +32,7 @@ export interface Gain extends Money {
 }
 
 /** A sold item is worth its price. The owner's own value counts only until the card has sales. */
-export const getUnitValue = (item: LocalItem): Money | null =>
+const getUnitValue = (item: LocalItem): Money | null =>
   item.sale ?? item.valuation ?? item.ownValue;
 
 export const isEstimate = (item: LocalItem): boolean =>

@@ -64,6 +64,23 @@ describe('signOut', () => {
     ]).toEqual([0, null]);
   });
 
+  it('removes the cards even if the keychain fails', async () => {
+    const server = createFakeAccountServer();
+    server.getUser().vault.putItem(createItem());
+    const { stores, platform } = await createSignedInDevice(server);
+    platform.keychain.clearToken = () => Promise.reject(new Error('Locked'));
+    await expect(stores.accountService.signOut()).rejects.toThrow('Locked');
+    await flushTasks();
+    expect(listItems(stores)).toEqual([]);
+  });
+
+  it('clears the notice of rejected changes', async () => {
+    const { stores } = await createSignedInDevice();
+    stores.sync.setState({ rejectedCount: 1 });
+    await stores.accountService.signOut();
+    expect(stores.sync.getState().rejectedCount).toBe(0);
+  });
+
   it("removes the account's cards, outbox and images, also offline", async () => {
     const server = createFakeAccountServer();
     server.getUser().vault.putItem(createItem({ thumbnailUrl: '/media/1' }));

@@ -84,8 +84,7 @@ export const createAccountService = ({
   const clearAccountData = async () => {
     const { outbox, removeFromOutbox, openVault } = vault.getState();
     await removeFromOutbox(outbox);
-    await session.getState().endSession();
-    await openVault(null);
+    await Promise.all([session.getState().endSession(), openVault(null)]);
   };
 
   return {

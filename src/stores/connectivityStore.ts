@@ -21,5 +21,3 @@ export const createConnectivityStore = () =>
       }
     },
   }));
-
-export type ConnectivityStore = ReturnType<typeof createConnectivityStore>;

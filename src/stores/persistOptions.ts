@@ -8,6 +8,14 @@ export const createPersistOptions = <State>(
 ): PersistOptions<State, Partial<State>> => ({
   name,
   version: 1,
-  storage: createJSONStorage(() => storage),
+  storage: createJSONStorage(() => ({
+    getItem: key => storage.getItem(key),
+    removeItem: key => storage.removeItem(key),
+    // `set` returns this promise. On a full disk the state still holds until the app exits.
+    setItem: (key, value) =>
+      storage
+        .setItem(key, value)
+        .catch(error => console.warn(`Could not store ${key}.`, error)),
+  })),
   skipHydration: true,
 });

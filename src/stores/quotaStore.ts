@@ -26,8 +26,6 @@ export const createQuotaStore = (storage: KeyValueStorage, api: ApiClient) =>
     ),
   );
 
-export type QuotaStore = ReturnType<typeof createQuotaStore>;
-
 /** Null until the server has reported a quota. The count of an earlier day no longer applies. */
 export const selectRemainingScans = ({ quota }: QuotaState): number | null => {
   if (quota === null) {

@@ -25,5 +25,3 @@ export const createRatesStore = (storage: KeyValueStorage, api: ApiClient) =>
       createPersistOptions<RatesState>(storage, 'rates'),
     ),
   );
-
-export type RatesStore = ReturnType<typeof createRatesStore>;

@@ -69,5 +69,3 @@ export const createSyncStore = ({ api, session, vault }: Dependencies) =>
       dismissRejections: () => set({ rejectedCount: 0 }),
     };
   });
-
-export type SyncStore = ReturnType<typeof createSyncStore>;

@@ -120,5 +120,3 @@ export const createThumbnailStore = ({
         }),
     };
   });
-
-export type ThumbnailStore = ReturnType<typeof createThumbnailStore>;

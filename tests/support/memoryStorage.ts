@@ -4,6 +4,16 @@ import type {
   PhotoFiles,
 } from '../../src/services/platform';
 
+const SQLITE_MAX_PARAMETER_COUNT = 999;
+
+/** Fails like AsyncStorage before Android 12. */
+const limitKeys = (keys: string[]): string[] => {
+  if (keys.length > SQLITE_MAX_PARAMETER_COUNT) {
+    throw new Error(`Too many SQL variables: ${keys.length} keys.`);
+  }
+  return keys;
+};
+
 export const createMemoryStorage = (
   values = new Map<string, string>(),
 ): KeyValueStorage => ({
@@ -15,10 +25,12 @@ export const createMemoryStorage = (
     values.delete(key);
   },
   getMany: async keys =>
-    Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    Object.fromEntries(
+      limitKeys(keys).map(key => [key, values.get(key) ?? null]),
+    ),
   setMany: async entries =>
     Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
-  removeMany: async keys => keys.forEach(key => values.delete(key)),
+  removeMany: async keys => limitKeys(keys).forEach(key => values.delete(key)),
   getAllKeys: async () => [...values.keys()],
 });
 

@@ -30,10 +30,7 @@ type ResponseBody<Operation> = Operation extends {
   ? Content[keyof Content]
   : void;
 
-export interface TransportOptions extends Pick<
-  AxiosRequestConfig,
-  'signal' | 'onUploadProgress' | 'responseType'
-> {
+export interface TransportOptions extends Pick<AxiosRequestConfig, 'signal'> {
   timeoutMs?: number;
 }
 

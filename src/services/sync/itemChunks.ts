@@ -1,7 +1,7 @@
 import type { VaultItem } from '../api/types';
 
 /** Keeps a chunk of items with the longest notes and tags under Android's 2 MB per value. */
-export const CHUNK_CAPACITY = 50;
+const CHUNK_CAPACITY = 50;
 
 /**
  * Returns `chunks` with `items` inserted or replaced and `deletedItemIds` removed. A chunk that

@@ -1,11 +1,10 @@
 import type { Snapshot, VaultItem } from '../api/types';
+import { listKeys, readValues, removeKeys } from '../jsonStorage';
 import type { KeyValueStorage } from '../platform';
 import type { OutboxEntry } from './outbox';
 
 /** The format version is part of every key. docs/sync.md describes the layout. */
 const KEY_PREFIX = 'vault/v1/';
-/** SQLite takes at most 999 parameters before Android 12. */
-const MAX_KEYS_PER_CALL = 500;
 
 export interface LocalSnapshot extends Snapshot {
   isUnsent?: boolean;
@@ -31,20 +30,6 @@ interface Manifest extends Pick<Replica, 'cursor' | 'isComplete'> {
   chunkCount: number;
 }
 
-const splitKeys = (keys: string[]): string[][] =>
-  Array.from(
-    { length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) },
-    (_, index) =>
-      keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
-
-/** In order, so that a kill leaves the end of an outbox and never its start. */
-const removeKeys = async (storage: KeyValueStorage, keys: string[]) => {
-  for (const batch of splitKeys(keys)) {
-    await storage.removeMany(batch);
-  }
-};
-
 export const createVaultStorage = (
   storage: KeyValueStorage,
   accountId: string,
@@ -56,28 +41,22 @@ export const createVaultStorage = (
     `${KEY_PREFIX}${accountId}/items/${index}`;
   const getOutboxKey = (entry: OutboxEntry) => outboxPrefix + entry.changeId;
 
-  /** Throws a SyntaxError if a value is missing or damaged. */
-  const readValues = async <Value>(keys: string[]): Promise<Value[]> => {
-    const batches = await Promise.all(
-      splitKeys(keys).map(batch => storage.getMany(batch)),
-    );
-    const values: Record<string, string | null> = Object.assign({}, ...batches);
-    return keys.map(key => JSON.parse(values[key] ?? ''));
-  };
-
   const readReplica = async (): Promise<Replica> => {
     try {
-      const [{ chunkCount, ...manifest }] = await readValues<Manifest>([
-        manifestKey,
+      const [{ chunkCount, ...manifest }] = await readValues<Manifest>(
+        storage,
+        [manifestKey],
+      );
+      const [snapshots] = await readValues<LocalSnapshot[]>(storage, [
+        snapshotsKey,
       ]);
-      const [snapshots] = await readValues<LocalSnapshot[]>([snapshotsKey]);
       const chunkKeys = Array.from({ length: chunkCount }, (_, index) =>
         getChunkKey(index),
       );
       return {
         ...manifest,
         snapshots,
-        chunks: await readValues<VaultItem[]>(chunkKeys),
+        chunks: await readValues<VaultItem[]>(storage, chunkKeys),
       };
     } catch (error) {
       if (error instanceof SyntaxError) {
@@ -108,10 +87,8 @@ export const createVaultStorage = (
   };
 
   const readOutbox = async () => {
-    const keys = (await storage.getAllKeys()).filter(key =>
-      key.startsWith(outboxPrefix),
-    );
-    const entries = await readValues<OutboxEntry>(keys);
+    const keys = await listKeys(storage, outboxPrefix);
+    const entries = await readValues<OutboxEntry>(storage, keys);
     return entries.sort((first, second) => first.sequence - second.sequence);
   };
 
@@ -142,12 +119,11 @@ export const removeOtherReplicas = async (
   storage: KeyValueStorage,
   accountId: string | null,
 ) => {
-  const keys = await storage.getAllKeys();
+  const keys = await listKeys(storage, KEY_PREFIX);
   await removeKeys(
     storage,
     keys.filter(
       key =>
-        key.startsWith(KEY_PREFIX) &&
         !key.startsWith(`${KEY_PREFIX}${accountId}/`) &&
         !key.includes('/outbox/'),
     ),

@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../../services/createSerialQueue';
+import { listKeys, readValues, removeKeys } from '../../services/jsonStorage';
 import type { PlatformServices } from '../../services/platform';
 import {
   getPhotoFileName,
@@ -26,12 +27,8 @@ export const createScanStorage = ({
   return {
     /** Oldest first. Also deletes the photos that an interrupted write left without an entry. */
     loadEntries: async (): Promise<ScanEntry[]> => {
-      const keys = (await storage.getAllKeys()).filter(key =>
-        key.startsWith(KEY_PREFIX),
-      );
-      const entries = Object.values(await storage.getMany(keys)).flatMap(
-        value => (value === null ? [] : [JSON.parse(value) as ScanEntry]),
-      );
+      const keys = await listKeys(storage, KEY_PREFIX);
+      const entries = await readValues<ScanEntry>(storage, keys);
       const usedNames = new Set(entries.flatMap(listPhotoFileNames));
       const fileNames = await photoFiles.listFileNames();
       await removeFiles(
@@ -51,7 +48,10 @@ export const createScanStorage = ({
 
     deleteEntries: (entries: ScanEntry[]) =>
       runExclusively(async () => {
-        await storage.removeMany(entries.map(({ id }) => KEY_PREFIX + id));
+        await removeKeys(
+          storage,
+          entries.map(({ id }) => KEY_PREFIX + id),
+        );
         await removeFiles(entries.flatMap(listPhotoFileNames));
       }),
   };

@@ -7,6 +7,7 @@ export const watchAccount = ({
   session,
   settings,
   quota,
+  sync,
 }: Stores) => {
   const unsubscribeSession = session.subscribe((state, previous) => {
     if (
@@ -14,6 +15,7 @@ export const watchAccount = ({
       state.account?.id !== previous.account.id
     ) {
       queryClient.resetQueries();
+      sync.getState().dismissRejections();
     } else if (state.token !== previous.token) {
       queryClient.invalidateQueries();
     } else if (state.account?.isPro !== previous.account?.isPro) {

@@ -1,6 +1,7 @@
 import { EMAIL, SIGN_IN_CODE } from '../../../tests/support/fakeAccountServer';
 import { createFakeScanServer } from '../../../tests/support/fakeScanServer';
 import { createMemoryPlatform } from '../../../tests/support/memoryPlatform';
+import { createEntry } from '../../../tests/support/scanFixtures';
 import {
   launchStores,
   stopDevices,
@@ -10,6 +11,7 @@ import { createAddition } from '../../services/sync/changes';
 import type { Stores } from '../createStores';
 import { getPhotoFileName, getScanStage } from '../scans/scanEntry';
 import { QueueFullError, type NewScanOptions } from '../scans/scanQueueStore';
+import { createScanStorage } from '../scans/scanStorage';
 
 const PHOTO = { uri: 'memory://camera/card' };
 const SERVER_ERROR = { status: 500, code: 'internal_error' } as const;
@@ -166,6 +168,32 @@ describe('storage', () => {
     platform.photoFiles.save = () => Promise.reject(new Error('Disk full'));
     await expect(addScans(1)).rejects.toThrow('Disk full');
     expect(listStages(stores)).toEqual([]);
+  });
+
+  test('a full disk does not stop the queue', async () => {
+    const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
+    const { server, platform, controls, stores, addScans } =
+      await createDevice();
+    server.limit = 0;
+    controls.setOnline(false);
+    await addScans(1);
+    platform.storage.setItem = () => Promise.reject(new Error('Disk full'));
+    controls.setOnline(true);
+    await advanceSeconds(0);
+    server.limit = 1;
+    await stores.quota.getState().refreshQuota();
+    await advanceSeconds(0);
+    expect(listStages(stores)).toEqual(['identified']);
+    consoleWarn.mockRestore();
+  });
+
+  test('a batch of 1,000 scans survives a restart', async () => {
+    const { platform, restart } = await createDevice();
+    const { writeEntry } = createScanStorage(platform);
+    await Promise.all(
+      Array.from({ length: 1000 }, () => writeEntry(createEntry())),
+    );
+    expect(listStages(await restart())).toHaveLength(1000);
   });
 
   test('a photo without an entry is deleted at the next start', async () => {
