@@ -73,7 +73,7 @@ def find_back_number_clues(lines: Sequence[Line], front: Sequence[Line]) -> Iter
         elif match := INSERT_COUNT_PATTERN.fullmatch(text):
             yield {match[1]: 0.9}
         elif HYPHENATED_PATTERN.fullmatch(text):
-            yield _build_clue(text, (0.6 + 0.38 * prominence) * line.confidence**2)
+            yield _build_clue(text, (0.8 + 0.18 * prominence) * line.confidence**3)
         elif LETTERED_PATTERN.fullmatch(text):
             yield _build_clue(text, 0.95 * prominence)
         elif match := DIGITS_PATTERN.fullmatch(text):
@@ -92,8 +92,9 @@ def get_number_prior(number: str) -> float:
 
 def _measure_prominence(line: Line, lines: Sequence[Line]) -> float:
     """Return 0 to 1: a card number stands alone at the edge of the text, usually at the top."""
-    top = min(other.box.top for other in lines)
-    bottom = max(other.box.bottom for other in lines)
+    card_lines = [other for other in lines if not other.is_outside_card or other is line]
+    top = min(other.box.top for other in card_lines)
+    bottom = max(other.box.bottom for other in card_lines)
     depth = (line.box.top - top) / max(bottom - top, 0.3)
     prominence = 1.0 if depth < 0.12 else 0.6 if depth < 0.22 else 0.6 if depth > 0.85 else 0.25
     if line.is_table_cell:

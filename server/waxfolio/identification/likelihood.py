@@ -32,7 +32,7 @@ RELEASE_BASE_FACTOR = 5
 # A misread product line is nearly always a garbled name, not the name of another product.
 OTHER_RELEASE_FACTOR = 0.01
 ROOKIE_LOGO_FIRST_YEAR = 2006
-CONFUSABLE_CHARACTERS = str.maketrans("oqdilszbg", "000115286")
+CONFUSABLE_CHARACTERS = str.maketrans("oqdilszbga", "0001152864")
 
 
 @lru_cache(maxsize=4096)

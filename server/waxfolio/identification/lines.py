@@ -45,6 +45,7 @@ class Line:
     key: str
     role: Role
     is_table_cell: bool
+    is_outside_card: bool
     box: Box
     height: float
     rotation: int
@@ -72,6 +73,7 @@ def classify_lines(text_lines: Sequence[TextLine]) -> list[Line]:
                     key="".join(words),
                     role=_get_role(line.text, words),
                     is_table_cell=_is_table_cell(line, cells),
+                    is_outside_card=line.is_outside_card,
                     box=line.box,
                     height=line.text_height,
                     rotation=line.rotation,

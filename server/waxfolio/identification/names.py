@@ -31,7 +31,11 @@ CITY_KEYS = frozenset(
 )
 FIRST_NAMES = frozenset(CARD_WORDS["first_names"].split())
 MIN_RUN_ON_PART_LENGTH = 4
-POSITION = r"(?:[123]B|SS|OF|DH|[LRC]F|[LR]HP|QB|RB|WR|TE|LB|CB|DE|DT|[PS][GF]|[LR]W|GK|[CPFGDK]|RC|AU|JSY|SP|UER)"
+# Positions, and the marks that a grader appends to a name.
+POSITION = (
+    r"(?:[123]B|SS|OF|DH|[LRC]F|[LR]HP|QB|RB|WR|TE|LB|CB|DE|DT|[PS][GF]|[LR]W|GK|[CPFGDK]"
+    r"|RC|AU|JSY|SP|UER)"
+)
 SEPARATOR_PATTERN = re.compile(
     rf"[·•|/®]| - |(?:[ -]+{POSITION})+$|^{POSITION} |^#\S+ |^[A-Z]{{1,3}}-[A-Z]{{1,3}}\b"
 )

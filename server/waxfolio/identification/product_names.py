@@ -14,6 +14,12 @@ from waxfolio.catalog.vocabulary.wording import find_sport, is_hobby_term
 MIN_FUZZY_KEY_LENGTH = 6
 MAX_ABBREVIATED_LENGTH = 36
 FUZZY_KEYS = [key for key in PRODUCTS_BY_KEY if len(key) >= MIN_FUZZY_KEY_LENGTH]
+PRODUCT_WORDS = frozenset(
+    word for product in PRODUCTS_BY_KEY.values() for word in split_words(product.name)
+)
+LEAGUE_SUFFIX_PATTERN = re.compile(
+    r"(uefa|uefachampionsleague|bundesliga|premierleague|laliga|seriea|mls|fifa|wnba|wwe|ufc|formula1)$"
+)
 BRAND_PATTERN = re.compile(r"(topps|panini|upperdeck|bowman|donruss|fleer|leaf|pacific)(?=.)")
 ABBREVIATIONS = {
     "pl": "Premier League",
@@ -54,7 +60,11 @@ def find_nearest_product(key: str, min_score: int) -> Product | None:
 
 
 def is_known_product(product: Product, index: CatalogIndex) -> bool:
-    return compact_text(product.name) in index.products.values_by_key
+    """A known product stays known with a league after its name."""
+    key = compact_text(product.name)
+    return (
+        key in index.products.values_by_key or LEAGUE_SUFFIX_PATTERN.sub("", key) in PRODUCTS_BY_KEY
+    )
 
 
 def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
@@ -67,7 +77,10 @@ def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
     if is_known_product(product, index):
         return product
     key = compact_text(name)
-    nearest = find_nearest_product(key, 88)
+    # A name of familiar words is a product that the catalog lacks, not a misreading.
+    if PRODUCT_WORDS.issuperset(split_words(name)):
+        return index.products.values_by_key.get(key, product)
+    nearest = find_nearest_product(key, 82)
     return (
         index.products.values_by_key.get(key)
         or (nearest if nearest and _is_misreading(key, nearest) else None)

@@ -3,6 +3,9 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from functools import cache
+
+from rapidfuzz import fuzz
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import compact_text
@@ -15,13 +18,13 @@ from waxfolio.identification.sides import CardText
 from waxfolio.identification.years import find_copyright_year
 
 MANUFACTURER_PATTERNS = {
-    "Topps": re.compile(r"t[oe]pps|bowman|tcgpr"),
+    "Topps": re.compile(r"t[oeu]pps|bowman|tcgpr"),
     "Panini": re.compile(r"panini|[pf]amimi"),
-    "Upper Deck": re.compile(r"upperdec|\dudc|caminoreal|mcwilliam"),
+    "Upper Deck": re.compile(r"up+erde?c|\dudc|caminoreal|mcwilliam"),
     "O-Pee-Chee": re.compile(r"opcp[rt]|opeecheeco"),
     "Fleer": re.compile(r"fleer"),
     "Donruss": re.compile(r"leafinc|donrussplayoff|donrusstrading"),
-    "Leaf": re.compile(r"lea.tr.ding"),
+    "Leaf": re.compile(r"l[eo]a.tr.di.g"),
     "Pacific": re.compile(r"pacifictrading"),
     "In The Game": re.compile(r"inthegameinc"),
     "Pinnacle": re.compile(r"pinnaclebrand"),
@@ -47,6 +50,7 @@ GENERIC_WORD_KEYS = frozenset(
     {"total", "gold", "stars", "big", "one", "black", "prime", "legends", "signatures", "fire"}
     | {"three", "complete", "draft", "bundesliga", "premierleague", "mls", "uefa", "worldcup"}
     | {"uefachampionsleague", "formula1", "teamcanada", "traded", "magic", "instant", "premier"}
+    | {"stickers", "thenational", "premium", "classics", "champs"}
 )
 LEAGUE_NAMES = ("UEFA", "Bundesliga", "Premier League", "Formula 1")
 # Before this year a maker had little but its flagship set.
@@ -73,7 +77,7 @@ def find_product_mentions(
     if any(mention.is_reliable_release for mention in release_mentions):
         return release_mentions
     mentions = [
-        *_find_trademarks(text, index),
+        *_find_trademarks(text, index, manufacturer),
         *_find_logos(text.front, manufacturer),
         *_find_logos(text.back, manufacturer),
     ]
@@ -105,12 +109,18 @@ def _add_league(mention: ProductMention, text: CardText, index: CatalogIndex) ->
     key = join_keys([line for line in text.lines if line.role is not Role.PROSE])
     for league in LEAGUE_NAMES:
         product = get_product(f"{mention.product.name} {league}")
-        if compact_text(league) in key and is_known_product(product, index):
+        if (
+            compact_text(league) in key
+            and league not in mention.product.name
+            and is_known_product(product, index)
+        ):
             return replace(mention, product=product)
     return mention
 
 
-def _find_trademarks(text: CardText, index: CatalogIndex) -> Iterator[ProductMention]:
+def _find_trademarks(
+    text: CardText, index: CatalogIndex, manufacturer: str | None
+) -> Iterator[ProductMention]:
     """Read a notice such as "Topps and Topps Chrome are registered trademarks"."""
     key = join_keys([line for line in text.back if line.role is not Role.VITALS])
     for notice in TRADEMARK_PATTERN.finditer(key):
@@ -119,10 +129,42 @@ def _find_trademarks(text: CardText, index: CatalogIndex) -> Iterator[ProductMen
         if product := product or find_nearest_product(name, 78):
             yield ProductMention(product, 0.96)
             return
-    legal_text = " ".join(line.text for line in text.back if line.role is Role.LEGAL)
-    for product in dict.fromkeys(match.value for match in index.find_products(legal_text)):
-        if not product.is_short_name and product.manufacturer not in ("", product.name):
-            yield ProductMention(product, 0.85)
+    yield from _find_product_words(text, manufacturer)
+
+
+def _find_product_words(text: CardText, manufacturer: str | None) -> Iterator[ProductMention]:
+    """Find a distinctive word, such as "Pristine", in a garbled notice or within a heading."""
+    lines = [line for line in text.back if line.role is Role.LEGAL or line.confidence < 0.9]
+    notice_key = join_keys(lines)
+    heading_key = join_keys([line for line in text.display_lines if len(line.words) > 1])
+    found = {
+        name: product
+        for name, product in _get_product_words(manufacturer).items()
+        if name in heading_key
+        or (
+            len(notice_key) > len(name)
+            and fuzz.partial_ratio(name, notice_key, score_cutoff=83 if len(name) > 7 else 90)
+        )
+    }
+    for name, product in found.items():
+        if not any(name in other and name != other for other in found):
+            yield ProductMention(product, 0.85 if name in notice_key else 0.65)
+
+
+@cache
+def _get_product_words(manufacturer: str | None) -> dict[str, Product]:
+    """Return the manufacturer's products by the key of their name without the manufacturer's."""
+    products = {
+        compact_text(product.name.removeprefix(f"{manufacturer} ")): product
+        for product in PRODUCTS_BY_KEY.values()
+        if product.manufacturer == manufacturer != product.name
+    }
+    excluded_keys = COMMON_WORD_KEYS | GENERIC_WORD_KEYS | CITY_KEYS
+    return {
+        key: product
+        for key, product in products.items()
+        if len(key) >= 6 and key not in excluded_keys
+    }
 
 
 def _find_logos(lines: Sequence[Line], manufacturer: str | None) -> Iterator[ProductMention]:
@@ -152,4 +194,12 @@ def _match_logo(key: str, manufacturer: str | None) -> Product | None:
     if len(key) < 3:
         return None
     exact = PRODUCTS_BY_KEY.get(compact_text(manufacturer or "") + key) or PRODUCTS_BY_KEY.get(key)
-    return exact or find_nearest_product(key, 83 if len(key) < 10 else 86)
+    return (
+        exact
+        or find_nearest_product(key, 83 if len(key) < 10 else 86)
+        or (
+            find_nearest_product(compact_text(manufacturer) + key, 86)
+            if manufacturer and len(key) > 5
+            else None
+        )
+    )

@@ -20,11 +20,12 @@ RELEASE_PATTERN = re.compile(
 )
 INTRODUCTION_PATTERN = re.compile(r"(from|received an?)( the)? ?$", re.IGNORECASE)
 SPORT_PATTERN = re.compile(
-    r" ?(bas[ek]\w{0,3}ba|f[o0]{1,2}tba|h[o0]ckey|s[o0]ccer|racing|nascar|wrestling|golf|tennis).*",
+    r" ?([b8]a[s5][ek]\w{0,3}[b8]a|f\w{1,2}t[b8]a|h\wc[kx]ey|s\wccer|racing|nascar|wrestling|golf|tennis).*",
     re.IGNORECASE,
 )
 ZEROS_IN_WORD_PATTERN = re.compile(r"(?<=[A-Z])0+(?=[A-Z])|(?<= )0(?=[A-Z]{3})")
 MAX_NAME_LENGTH = 70
+MIN_CLEAR_CONFIDENCE = 0.96
 
 
 @dataclass(frozen=True)
@@ -57,7 +58,10 @@ def find_release_mentions(
     ]
     for title in _read_label_title(text.label, index) if text.label else ():
         # A label shortens the name that the card prints in full.
-        if not any(other.product.name.startswith(f"{title.product.name} ") for other in mentions):
+        if not any(
+            other.is_reliable_release and other.product.name.startswith(f"{title.product.name} ")
+            for other in mentions
+        ):
             mentions.append(title)
     return mentions
 
@@ -101,13 +105,19 @@ def _read_product_line(
         product = parse_product(f"{manufacturer} {name}", season[0], index)
     if not product.manufacturer:
         return None
-    is_known = is_known_product(product, index)
-    if has_sport or is_introduced or ("panini" in line.key and line.role is Role.DISPLAY):
-        return ProductMention(product, 0.997 if is_known else 0.9, season)
-    if line.role is Role.LEGAL or (product.is_short_name and line.role is not Role.DISPLAY):
+    is_certain = has_sport or is_introduced or ("panini" in line.key and line.role is Role.DISPLAY)
+    if not is_certain and (
+        line.role is Role.LEGAL or (product.is_short_name and line.role is Role.PROSE)
+    ):
         return None
-    is_only_maker = product.name == product.manufacturer
-    return None if is_only_maker else ProductMention(product, 0.98 if is_known else 0.8, season)
+    if product.name == product.manufacturer and not (has_sport or is_introduced):
+        # The rest of the line is unread, but its year holds.
+        return ProductMention(product, 0.3, season) if is_certain else None
+    if is_known_product(product, index):
+        return ProductMention(product, 0.997 if is_certain else 0.98, season)
+    # An unfamiliar name is a new product if it was read clearly, and else a misreading.
+    is_clear = is_certain and line.confidence > MIN_CLEAR_CONFIDENCE
+    return ProductMention(product, 0.92 if is_clear else 0.55, season)
 
 
 def _append_wrapped_line(name: str, line: Line, side: Sequence[Line], index: CatalogIndex) -> str:

@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from waxfolio.identification.lines import Line
 
-SERIAL_PATTERN = re.compile(r"(?<![\d/,-])(?<!\d\.)(\d{1,5}) ?/ ?(\d{1,5})(?![\d/.,%-])")
+SERIAL_PATTERN = re.compile(r"(?<![\d/,-])(?<!\d\.)(\d{1,5}) ?[/|] ?(\d{1,5})(?![\d/.,%-])")
 # OCR often reads the slash of a foil stamp as 1 or 7, or drops it.
 MISREAD_SLASH_PATTERN = re.compile(r"(\d{2})[17](\d{2})|(\d{3})[17]?(\d{3})")
 COMMON_PRINT_RUNS = frozenset(

@@ -73,8 +73,11 @@ def read_slab_label(lines: Sequence[Line], reverse_lines: Sequence[Line]) -> Sla
         cert_line = _find_cert_line(label_lines)
         grade_name = next(filter(None, map(_match_grade_name, label_lines)), None)
         has_number = any("#" in line.text for line in label_lines)
-        if sum(map(bool, (cert_line, grade_name, has_number))) < 2 and not (
-            cert_line and _find_named_grader(label_lines)
+        has_grade = grade_name or any(GRADE_PATTERN.fullmatch(line.text) for line in label_lines)
+        has_grader = _find_named_grader(label_lines)
+        if not (
+            (cert_line and (has_grade or has_number or has_grader))
+            or (grade_name and (has_number or has_grader))
         ):
             continue
         if cert_line:

@@ -10,8 +10,8 @@ from waxfolio.identification.sides import CardText
 from waxfolio.schemas import Sport
 
 SEASON_SPORTS = frozenset({Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER})
-YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|2[0OoQa])[\dOoSsIlB]{2}(?![\d/])")
-DIGIT_REPAIRS = str.maketrans("OoQaSsIlB", "000055118")
+YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|2[0OoQa])[\dOoSsIlBZz]{2}(?![\d/])")
+DIGIT_REPAIRS = str.maketrans("OoQaSsIlBZz", "00005511822")
 FRONT_YEAR_PATTERN = re.compile(
     r"(\d{4})(?:-\d\d)?|(?:'|(?:fleer|donruss|topps|score|leaf) ?'?)(\d\d)", re.IGNORECASE
 )
