@@ -15,6 +15,7 @@ def catalog(session):
         f"{RELEASE},Base,280,Luka Dončić,Dallas Mavericks,RC",
         f"{RELEASE},Base Prizms Blue,280,Luka Dončić,Dallas Mavericks,/199",
         f"{RELEASE},Emergent,3,Luka Dončić,Dallas Mavericks,",
+        f"{RELEASE},Luck of the Lottery,7,Luka Dončić,Dallas Mavericks,/99",
     )
 
 
@@ -51,6 +52,34 @@ def test_other_card_is_not_forced_onto_the_listed_one(client, changes):
 
     assert not card["isListed"]
     assert card["id"] != resolve_card(client)["id"]
+
+
+@pytest.mark.parametrize(
+    "card", [{"cardNumber": "281"}, {"cardNumber": "7", "subset": "Luck of the Lottery"}]
+)
+def test_copy_with_an_unlisted_print_run_is_not_the_plain_card(client, card):
+    assert resolve_card(client, **card, serialTotal=5)["id"] != resolve_card(client, **card)["id"]
+
+
+def test_edited_print_run_replaces_the_parallel_that_was_named_after_it(client):
+    card = resolve_card(client, serialTotal=25)
+    assert resolve_card(client, **card | {"serialTotal": 199})["parallel"] == "Blue Prizm"
+
+
+def test_numbered_copy_is_linked_to_the_parallel_with_its_print_run(client, session):
+    card = resolve_card(client, serialTotal=10)
+    import_checklist(
+        session, f"{RELEASE},Base,280,Luka Doncic,,", f"{RELEASE},Base Gold,280,Luka Doncic,,/10"
+    )
+    assert client.get(f"/cards/{card['id']}").json()["parallel"] == "Gold"
+
+
+def test_unlisted_parallel_follows_its_card_to_a_listing_with_another_id(client, session):
+    card = resolve_card(client, cardNumber="24", parallel="Tiger Stripe")
+    import_checklist(session, f"{RELEASE},Freshman Phenoms,24,Luka Dončić,,")
+    linked = client.get(f"/cards/{card['id']}").json()
+    assert (linked["subset"], linked["parallel"]) == ("Freshman Phenoms", "Tiger Stripe")
+    assert client.get(f"/cards/{linked['id']}").json() == linked
 
 
 def test_print_run_names_the_parallel(client):

@@ -35,17 +35,18 @@ def get_card_refs(
     """
     owned = get_unlisted_cards(session, card_ref_ids=card_ref_ids, owner_key=owner_key)
     links = {row.card_ref_id: row.listed_card_ref_id for row in owned if row.listed_card_ref_id}
-    listed_ids = {card_ref_id: links.get(card_ref_id, card_ref_id) for card_ref_id in card_ref_ids}
-    listed = get_listed_card_refs(session, card_ref_ids=set(listed_ids.values()))
-    card_refs = {
-        card_ref_id: listed[listed_id]
-        for card_ref_id, listed_id in listed_ids.items()
-        if listed_id in listed
-    }
+    if links:
+        owned += get_unlisted_cards(session, card_ref_ids=links.values(), owner_key=owner_key)
+    current_ids = {card_ref_id: links.get(card_ref_id, card_ref_id) for card_ref_id in card_ref_ids}
+    cards = get_listed_card_refs(session, card_ref_ids=set(current_ids.values()))
     for row in owned:
-        if row.is_correction or row.card_ref_id not in card_refs:
-            card_refs[row.card_ref_id] = CardRef.model_validate(row.details)
-    return card_refs
+        if row.is_correction or row.card_ref_id not in cards:
+            cards[row.card_ref_id] = CardRef.model_validate(row.details)
+    return {
+        card_ref_id: cards[current_id]
+        for card_ref_id, current_id in current_ids.items()
+        if current_id in cards
+    }
 
 
 def get_card_ref(session: Session, *, card_ref_id: str, owner_key: str) -> CardRef:

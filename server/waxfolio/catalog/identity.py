@@ -14,6 +14,7 @@ from waxfolio.catalog.vocabulary.wording import is_base_section
 
 ID_BYTE_COUNT = 8
 PARALLEL_SEPARATOR = "_"
+NUMBERED_PARALLEL_PREFIX = "Numbered to "
 
 
 def hash_identity(*parts: object) -> str:
@@ -43,6 +44,11 @@ def split_card_ref_id(card_ref_id: str) -> tuple[str, str]:
     return card_id, parallel_key
 
 
+def format_numbered_parallel(print_run: int) -> str:
+    """Name a parallel of which only the print run is known."""
+    return f"{NUMBERED_PARALLEL_PREFIX}{print_run}"
+
+
 def get_unlisted_card_ref_id(details: CardDetails) -> str:
     """Return the id of the card that `details` describes, without consulting the catalog."""
     subset = "" if is_base_section(details.subset or "") else details.subset
@@ -57,4 +63,7 @@ def get_unlisted_card_ref_id(details: CardDetails) -> str:
         player=details.player,
         card_number=details.card_number,
     )
+    if details.serial_total and not get_parallel_key(details.parallel):
+        # The copy may be a numbered parallel, and must not get the unnumbered card's price.
+        return get_card_ref_id(card_id, format_numbered_parallel(details.serial_total))
     return get_card_ref_id(card_id, details.parallel)

@@ -1,6 +1,7 @@
+from datetime import datetime
 from typing import Annotated, Any
 
-from sqlalchemy import ForeignKey, Text
+from sqlalchemy import ForeignKey, Text, func
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -117,3 +118,4 @@ class UnlistedCard(Base):
     listed_card_ref_id: Mapped[str | None]
     # The card's words, for search. Null unless the owner entered the card by hand.
     search_text: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now(), deferred=True)

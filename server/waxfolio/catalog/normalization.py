@@ -6,6 +6,8 @@ from functools import lru_cache
 from anyascii import anyascii
 
 PLAYER_SEPARATOR = " / "
+# The key is part of a CardRef id, which is indexed and appears in URLs.
+MAX_PARALLEL_KEY_LENGTH = 250
 NAME_SUFFIXES = frozenset({"jr", "sr", "ii", "iii", "iv"})
 NO_NUMBER_KEYS = frozenset({"nno", "na", "none"})
 SUBSET_STOP_WORDS = frozenset({"base", "set", "card", "insert", "the", "and", "checklist"})
@@ -86,7 +88,7 @@ def get_parallel_key(parallel: str | None) -> str:
     terms = set(split_terms(re.sub(r"/\s*\d+", "", text))) - PARALLEL_STOP_WORDS
     if terms == {"prizm"}:
         return "silver"
-    return "-".join(sorted(terms - FINISH_WORDS or terms))
+    return "-".join(sorted(terms - FINISH_WORDS or terms))[:MAX_PARALLEL_KEY_LENGTH]
 
 
 def parse_season(text: str) -> tuple[int, str] | None:

@@ -28,7 +28,7 @@ CARD_COLUMNS: list[Any] = [
 ]
 
 
-def is_any_of(column: QueryableAttribute[str], values: Collection[str]) -> ColumnElement[bool]:
+def is_any_of(column: QueryableAttribute[Any], values: Collection[str]) -> ColumnElement[bool]:
     """Compare with one array parameter, since IN takes a limited number of parameters."""
     return column == any_(literal(list(values), ARRAY(Text)))
 

@@ -5,7 +5,13 @@ from collections.abc import Sequence
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog import queries
-from waxfolio.catalog.identity import get_card_ref_id, get_unlisted_card_ref_id, split_card_ref_id
+from waxfolio.catalog.identity import (
+    NUMBERED_PARALLEL_PREFIX,
+    format_numbered_parallel,
+    get_card_ref_id,
+    get_unlisted_card_ref_id,
+    split_card_ref_id,
+)
 from waxfolio.catalog.listed_card import ListedCard, ListedParallel, build_card_ref
 from waxfolio.catalog.normalization import (
     PLAYER_SEPARATOR,
@@ -36,7 +42,15 @@ def parse_details(details: CardDetails) -> ParsedCard:
     )
 
 
+def get_stated_parallel(details: CardDetails) -> str | None:
+    """Return the parallel's name, unless it is blank or only stands for a print run."""
+    name = details.parallel or ""
+    is_generated = bool(details.serial_total) and name.startswith(NUMBERED_PARALLEL_PREFIX)
+    return name if get_parallel_key(name) and not is_generated else None
+
+
 def build_unlisted_card_ref(details: CardDetails) -> CardRef:
+    details = details.model_copy(update={"parallel": get_stated_parallel(details)})
     product = get_product(details.set, details.year)
     year, season = parse_season(details.season or "") or (None, None)
     if year != details.year:
@@ -52,7 +66,6 @@ def build_unlisted_card_ref(details: CardDetails) -> CardRef:
             "manufacturer": details.manufacturer or product.manufacturer,
             "subset": details.subset if get_subset_key(details.subset) else None,
             "card_number": details.card_number.lstrip("# "),
-            "parallel": details.parallel if get_parallel_key(details.parallel) else None,
         }
     )
 
@@ -61,16 +74,19 @@ def build_listed_card_ref(
     details: CardDetails, card: ListedCard, parallels: list[ListedParallel]
 ) -> CardRef:
     """Return `card` in the parallel that `details` implies, which the catalog may lack."""
-    name = details.parallel if get_parallel_key(details.parallel) else None
+    name = get_stated_parallel(details)
     print_run = details.serial_total if name or details.serial_total != card.print_run else None
     parallel = match_parallel(parallels, name=name, print_run=print_run)
     if parallel is None and name is None and details.short_print and not card.short_print:
         short_prints = [parallel for parallel in parallels if parallel.short_print]
         parallel = short_prints[0] if len(short_prints) == 1 else None
         name = "Short Print"
-    if parallel is None and name is None and print_run and card.is_base:
-        # A numbered copy of a base card is some parallel, and must not get the base card's price.
-        name = f"Numbered to {print_run}"
+    # Checklists often omit a subset's own print run, so there a number alone proves no parallel.
+    has_known_print_run = (
+        card.is_base or card.print_run or any(item.print_run == print_run for item in parallels)
+    )
+    if parallel is None and name is None and print_run and has_known_print_run:
+        name = format_numbered_parallel(print_run)
     card_ref = build_card_ref(card, parallel)
     if parallel is None and name:
         card_ref.id = get_card_ref_id(card.id, name)
@@ -91,13 +107,19 @@ def choose_listed_card(details: CardDetails, match: CardMatch) -> ListedCard | N
     return None if is_unnamed_insert and match.card.is_base else match.card
 
 
-def preview_card_details(session: Session, *, details_list: Sequence[CardDetails]) -> list[CardRef]:
-    """Return the listed card that each item describes, or else an unlisted one."""
+def match_listed_cards(
+    session: Session, *, details_list: Sequence[CardDetails]
+) -> list[ListedCard | None]:
     matches = match_cards(session, parsed_cards=[parse_details(item) for item in details_list])
-    cards = [choose_listed_card(*pair) for pair in zip(details_list, matches, strict=True)]
+    return [choose_listed_card(*pair) for pair in zip(details_list, matches, strict=True)]
+
+
+def build_card_refs(
+    session: Session, *, pairs: Sequence[tuple[CardDetails, ListedCard | None]]
+) -> list[CardRef]:
     card_ids = {
         card.id
-        for details, card in zip(details_list, cards, strict=True)
+        for details, card in pairs
         if card and (details.parallel or details.serial_total or details.short_print)
     }
     parallels = queries.get_parallels(session, card_ids=card_ids)
@@ -105,5 +127,11 @@ def preview_card_details(session: Session, *, details_list: Sequence[CardDetails
         build_listed_card_ref(details, card, parallels.get(card.id, []))
         if card
         else build_unlisted_card_ref(details)
-        for details, card in zip(details_list, cards, strict=True)
+        for details, card in pairs
     ]
+
+
+def preview_card_details(session: Session, *, details_list: Sequence[CardDetails]) -> list[CardRef]:
+    """Return the listed card that each item describes, or else an unlisted one."""
+    cards = match_listed_cards(session, details_list=details_list)
+    return build_card_refs(session, pairs=list(zip(details_list, cards, strict=True)))

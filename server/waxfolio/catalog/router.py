@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 from sqlalchemy.orm import Session
 
+from waxfolio.accounts.users import prevent_account_deletion
 from waxfolio.accounts.viewer import CurrentViewer
 from waxfolio.catalog import card_refs, service
 from waxfolio.catalog.schemas import (
@@ -54,6 +55,7 @@ def resolve_card(
         SafeText | None, Query(alias="editedCardId", description="The card that filled the form.")
     ] = None,
 ) -> CardRef:
+    prevent_account_deletion(session, user_id=viewer.user_id)
     return service.correct_card_details(
         session, details=details, owner_key=viewer.owner_key, edited_card_ref_id=edited_card_ref_id
     )

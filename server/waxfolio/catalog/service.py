@@ -1,7 +1,5 @@
 """Resolves a description to a listed card, or else to an unlisted card of its owner."""
 
-from collections.abc import Sequence
-
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog import unlisted
@@ -11,19 +9,6 @@ from waxfolio.catalog.schemas import CardDetails, CardRef
 
 # The fields that are no part of a card's identity, so an owner's edit leaves it the same card.
 CORRECTABLE_FIELDS = {"team", "manufacturer", "rookie", "insert"}
-
-
-def resolve_many_card_details(
-    session: Session, *, details_list: Sequence[CardDetails], owner_key: str
-) -> list[CardRef]:
-    cards = preview_card_details(session, details_list=details_list)
-    unlisted_cards = [card for card in cards if not card.is_listed]
-    unlisted.add_unlisted_cards(session, cards=unlisted_cards, owner_key=owner_key)
-    return cards
-
-
-def resolve_card_details(session: Session, *, details: CardDetails, owner_key: str) -> CardRef:
-    return resolve_many_card_details(session, details_list=[details], owner_key=owner_key)[0]
 
 
 def correct_card_details(

@@ -2,17 +2,14 @@
 
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import delete, literal, select, update
+from sqlalchemy import delete, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.models import UnlistedCard
 from waxfolio.catalog.normalization import split_words
 from waxfolio.catalog.queries import is_any_of
-from waxfolio.catalog.resolution import preview_card_details
-from waxfolio.catalog.schemas import CardDetails, CardRef
-
-LINK_BATCH_SIZE = 2000
+from waxfolio.catalog.schemas import CardRef
 
 
 def build_row(card: CardRef, owner_key: str) -> dict[str, object]:
@@ -71,27 +68,20 @@ def search_unlisted_cards(
     return [CardRef.model_validate(details) for details in session.scalars(statement.limit(limit))]
 
 
-def link_unlisted_cards(session: Session) -> None:
-    """Point each unlisted card that the catalog now lists at its listing."""
-    statement = select(
-        UnlistedCard.owner_key, UnlistedCard.card_ref_id, UnlistedCard.details
-    ).where(~UnlistedCard.is_correction, UnlistedCard.listed_card_ref_id.is_(None))
-    result = session.execute(statement.execution_options(yield_per=LINK_BATCH_SIZE))
-    for rows in result.partitions():
-        # A listed card's subset, number or players can be longer than CardDetails allows.
-        details_list = [CardDetails.model_construct(**row.details) for row in rows]
-        cards = preview_card_details(session, details_list=details_list)
-        links = [
-            {"owner_key": owner_key, "card_ref_id": card_ref_id, "listed_card_ref_id": card.id}
-            for (owner_key, card_ref_id, _), card in zip(rows, cards, strict=True)
-            if card.is_listed
-        ]
-        if links:
-            session.execute(update(UnlistedCard), links)
+def list_linked_ids(session: Session, *, listed_card_ref_id: str, owner_key: str) -> Sequence[str]:
+    """Return the ids under which the owner knew a card before an import listed it."""
+    query = select(UnlistedCard.card_ref_id).filter_by(
+        owner_key=owner_key, listed_card_ref_id=listed_card_ref_id
+    )
+    return session.scalars(query).all()
 
 
 def transfer_unlisted_cards(session: Session, *, from_owner_key: str, to_owner_key: str) -> None:
-    columns = [column for column in UnlistedCard.__table__.columns if column.name != "owner_key"]
+    columns = [
+        column
+        for column in UnlistedCard.__table__.columns
+        if column.name not in ("owner_key", "created_at")
+    ]
     rows = select(literal(to_owner_key), *columns).where(UnlistedCard.owner_key == from_owner_key)
     column_names = ["owner_key", *(column.name for column in columns)]
     session.execute(insert(UnlistedCard).from_select(column_names, rows).on_conflict_do_nothing())

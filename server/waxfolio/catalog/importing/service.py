@@ -7,7 +7,7 @@ from waxfolio.catalog.importing.cardlists import read_cardlists_json
 from waxfolio.catalog.importing.checklist_csv import read_checklist_csv
 from waxfolio.catalog.importing.records import ReleaseRecords
 from waxfolio.catalog.importing.storage import publish_catalog, store_releases
-from waxfolio.catalog.unlisted import link_unlisted_cards
+from waxfolio.catalog.linking import link_unlisted_cards
 from waxfolio.database import lock_key
 from waxfolio.tabular.reader import TableError
 from waxfolio.tabular.report import ImportReport
@@ -55,6 +55,7 @@ def import_catalog(session: Session, *, paths: Iterable[Path]) -> ImportReport:
         session.commit()
     lock_key(session, IMPORT_LOCK_KEY)
     publish_catalog(session)
+    session.commit()
     link_unlisted_cards(session)
     session.commit()
     return report
