@@ -15,12 +15,11 @@ from waxfolio.catalog.queries import get_parallels, load_cards, select_cards
 from waxfolio.catalog.schemas import CardRef
 from waxfolio.pricing.conditions import RAW, Condition
 from waxfolio.pricing.estimator import Observation, estimate_value
-from waxfolio.pricing.exchange import round_amount
 from waxfolio.pricing.grade_ratios import get_era
 from waxfolio.pricing.importing.exchange_rates import store_exchange_rates
 from waxfolio.pricing.models import Sale
 from waxfolio.pricing.valuation import announce_values, update_card_values
-from waxfolio.schemas import Currency
+from waxfolio.schemas import Currency, round_amount
 
 HISTORY_DAY_COUNT = 365
 

@@ -1,6 +1,6 @@
 """The base model and the value types that several packages share."""
 
-from decimal import Decimal
+from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
 from typing import Annotated
 
@@ -69,8 +69,10 @@ Amount = Annotated[
 ]
 
 
+def round_amount(amount: Decimal | float) -> Decimal:
+    return Decimal(amount).quantize(CENT, ROUND_HALF_UP)
+
+
 class Money(ApiModel):
-    amount: Annotated[
-        Amount, Field(ge=0, le=MAX_AMOUNT), AfterValidator(lambda amount: amount.quantize(CENT))
-    ]
+    amount: Annotated[Amount, Field(ge=0, le=MAX_AMOUNT), AfterValidator(round_amount)]
     currency: Currency

@@ -89,6 +89,13 @@ def test_unreadable_file_does_not_block_the_others(session, write_feed):
     assert get_dollar_rate(session) == 1.25
 
 
+def test_broken_link_does_not_block_the_other_files(session, write_feed, tmp_path):
+    write_feed("exchange-rates/b.csv", RATES)
+    (tmp_path / "exchange-rates/a.csv").symlink_to(tmp_path / "deleted.csv")
+    jobs.import_feeds()
+    assert get_dollar_rate(session) == 1.25
+
+
 def test_run_is_skipped_while_another_holds_the_lock(session, write_feed):
     write_feed("exchange-rates/daily.csv", RATES)
     lock_key(session, "feeds")

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import delete
 
 from tests.support import (
     build_change,
@@ -12,6 +13,7 @@ from tests.support import (
     run_concurrently,
     save_item,
 )
+from waxfolio.catalog.models import UnlistedCard
 
 ATTRIBUTES = {
     "rookie": True,
@@ -161,6 +163,8 @@ def test_pages_cover_items_that_were_saved_concurrently(phone):
         {"attributes": ATTRIBUTES | {"serialNumber": 100}},
         {"notes": "a\0b"},
         {"addedAt": "0001-01-01T00:00:00+14:00"},
+        {"addedAt": "1880-01-01T00:00:00+14:00"},
+        {"addedAt": "2999-12-31T23:00:00-12:00"},
     ],
 )
 def test_invalid_change_is_rejected_without_blocking_the_next(phone, fields):
@@ -186,6 +190,22 @@ def test_first_snapshot_of_a_date_stays(phone, tablet):
     assert get_page(tablet)["snapshots"] == [snapshot]
 
 
+@pytest.mark.parametrize("total_value", ["1e-99999", "999999999999999999.999"])
+def test_extreme_snapshot_total_leaves_the_vault_readable(phone, total_value):
+    snapshot = {"date": "2026-01-01", "totalValue": total_value, "currency": "USD", "itemCount": 1}
+
+    response = phone.put("/vault", json={"changes": [], "snapshots": [snapshot]})
+
+    assert response.status_code < 500
+    assert phone.get("/vault").status_code == 200
+
+
+def test_card_with_the_longest_parallel_name_can_be_saved(phone):
+    save_item(phone, create_card(phone, parallel="x" * 300))
+
+    assert get_only_item(phone)["card"]["parallel"] == "x" * 300
+
+
 def test_item_saved_from_a_scan_has_its_photo(phone):
     scan = post_scan(phone).json()
 
@@ -198,6 +218,23 @@ def test_item_with_an_unknown_scan_is_saved_without_a_photo(phone):
     save_item(phone, scanId=str(uuid4()))
 
     assert get_only_item(phone)["imageUrl"] is None
+
+
+class TestItemWhoseCardIsMissing:
+    @pytest.fixture
+    def item_id(self, phone, session):
+        item_id = save_item(phone, notes="From the show")
+        session.execute(delete(UnlistedCard))
+        session.commit()
+        return item_id
+
+    def test_keeps_the_fields_of_its_owner(self, phone, item_id):
+        assert get_only_item(phone)["notes"] == "From the show"
+
+    def test_does_not_stop_a_price_refresh(self, phone, item_id):
+        response = phone.post("/vault/refresh-prices", json={"itemIds": [item_id]})
+
+        assert response.json()["refreshedCount"] == 1
 
 
 class TestAnotherUser:

@@ -3,6 +3,7 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 from sqlalchemy import update
 
+from tests.catalog.checklists import import_checklist
 from tests.pricing.factories import add_sales
 from tests.support import build_change, create_card, get_only_item, put_changes, save_item
 from waxfolio.pricing.schemas import UnitValue
@@ -83,6 +84,16 @@ def test_refresh_of_a_named_item_finds_new_sales(owner, session):
     owner.post("/vault/refresh-prices", json={"itemIds": [item_id]})
 
     assert get_only_item(owner)["valuation"]["amount"] == 25
+
+
+def test_card_saved_under_its_id_from_before_an_import_has_the_listed_value(owner, session):
+    unlisted_id = create_card(owner, cardNumber="")
+    import_checklist(session, "Baseball,2011,2011 Topps Update,Base,US175,Mike Trout,,")
+    add_sales(session, create_card(owner), [40])
+
+    save_item(owner, unlisted_id)
+
+    assert get_only_item(owner)["valuation"]["amount"] == 40
 
 
 def test_period_start_amounts_come_from_the_recorded_history():

@@ -12,9 +12,8 @@ from sqlalchemy.orm import Session
 
 from waxfolio.catalog.queries import is_any_of
 from waxfolio.pricing.conditions import RAW, Condition
-from waxfolio.pricing.exchange import round_amount
 from waxfolio.pricing.models import CardValue, GradeRatio
-from waxfolio.schemas import Currency, Grader
+from waxfolio.schemas import Currency, Grader, round_amount
 
 # Another grader's row is used only when it is more than this many grades nearer.
 OTHER_GRADER_DISTANCE = 1

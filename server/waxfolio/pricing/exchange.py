@@ -1,13 +1,13 @@
 """Currency conversion at the latest stored reference rates."""
 
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from waxfolio.pricing.models import ExchangeRate
 from waxfolio.pricing.schemas import ExchangeRates
-from waxfolio.schemas import CENT, Currency
+from waxfolio.schemas import Currency, round_amount
 
 QUOTED_CURRENCIES = [currency for currency in Currency if currency != Currency.EUR]
 
@@ -28,10 +28,6 @@ def get_exchange_rates(session: Session) -> ExchangeRates:
         rates={Currency.EUR: Decimal(1)}
         | {rate.currency: rate.units_per_euro for rate in latest_rates},
     )
-
-
-def round_amount(amount: Decimal | float) -> Decimal:
-    return Decimal(amount).quantize(CENT, ROUND_HALF_UP)
 
 
 def convert_amount(

@@ -8,11 +8,11 @@ from sqlalchemy.orm import Session
 
 from waxfolio.pricing.conditions import Condition
 from waxfolio.pricing.estimator import Observation, estimate_value
-from waxfolio.pricing.exchange import convert_amount, get_exchange_rates, round_amount
+from waxfolio.pricing.exchange import convert_amount, get_exchange_rates
 from waxfolio.pricing.models import CardValue, Sale
 from waxfolio.pricing.schemas import SalesHistory, SaleSummary, ValuePoint
 from waxfolio.pricing.valuation import NEWEST_FIRST, list_observations
-from waxfolio.schemas import Currency
+from waxfolio.schemas import Currency, round_amount
 
 MAX_LISTED_SALE_COUNT = 200
 MAX_HISTORY_SALE_COUNT = 1000

@@ -8,9 +8,9 @@ from sqlalchemy.orm import Session
 from waxfolio.pricing.card_prices import Value, load_card_prices
 from waxfolio.pricing.conditions import RAW, Condition
 from waxfolio.pricing.estimator import compute_range
-from waxfolio.pricing.exchange import convert_amount, get_exchange_rates, round_amount
+from waxfolio.pricing.exchange import convert_amount, get_exchange_rates
 from waxfolio.pricing.schemas import ExchangeRates, PriceSummary, UnitValue
-from waxfolio.schemas import Currency, Grader
+from waxfolio.schemas import Currency, Grader, round_amount
 
 
 def summarize_value(value: Value, *, currency: Currency, rates: ExchangeRates) -> PriceSummary:

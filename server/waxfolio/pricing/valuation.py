@@ -14,11 +14,11 @@ from waxfolio.catalog.queries import is_any_of
 from waxfolio.database import lock_key
 from waxfolio.live.events import EventType, publish_event
 from waxfolio.pricing.estimator import MAX_SALE_COUNT, Observation, estimate_value
-from waxfolio.pricing.exchange import convert_amount, get_exchange_rates, round_amount
+from waxfolio.pricing.exchange import convert_amount, get_exchange_rates
 from waxfolio.pricing.grade_ratios import update_grade_ratios
 from waxfolio.pricing.models import CardValue, Sale
 from waxfolio.pricing.schemas import ExchangeRates
-from waxfolio.schemas import Currency
+from waxfolio.schemas import Currency, round_amount
 
 NEWEST_FIRST = (Sale.sold_at.desc(), Sale.id.desc())
 REFRESH_BATCH_SIZE = 1000
@@ -66,7 +66,7 @@ def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
             func.count().over(partition_by=series).label("sale_count"),
             func.bool_and(Sale.is_sample).over(partition_by=Sale.card_ref_id).label("only_samples"),
         )
-        .where(Sale.card_ref_id.in_(card_ref_ids))
+        .where(is_any_of(Sale.card_ref_id, card_ref_ids))
         .subquery()
     )
     rows = session.execute(

@@ -3,10 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, select, type_coerce, update
+from sqlalchemy import delete, exists, select, type_coerce, update
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
+from waxfolio.catalog.schemas import CardRef
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.scans.models import ScanRecord
 from waxfolio.schemas import Grader
@@ -39,19 +40,21 @@ def get_front_image_ids(session: Session, *, scan_ids: Collection[UUID]) -> dict
     return dict(session.execute(query).all())
 
 
-def has_scanned_slab(
-    session: Session, *, owner_key: str, card_ref_id: str, grader: Grader, grade: float
-) -> bool:
-    slab_of_card = {
-        "slab": {"grader": grader, "grade": grade},
-        "candidates": [{"card": {"id": card_ref_id}}],
-    }
-    query = (
-        select(ScanRecord.id)
+def has_scans(session: Session, *, owner_key: str) -> bool:
+    return bool(session.scalar(select(exists().where(ScanRecord.owner_key == owner_key))))
+
+
+def list_slab_candidates(
+    session: Session, *, owner_key: str, grader: Grader, grade: float
+) -> list[CardRef]:
+    """Return the candidates of the owner's scans whose slab label has `grader` and `grade`."""
+    slab = {"slab": {"grader": grader, "grade": grade}}
+    identifications = session.scalars(
+        select(ScanRecord.identification)
         .filter_by(owner_key=owner_key)
-        .where(type_coerce(ScanRecord.identification, JSONB).contains(slab_of_card))
+        .where(type_coerce(ScanRecord.identification, JSONB).contains(slab))
     )
-    return session.scalar(query.limit(1)) is not None
+    return [candidate.card for result in identifications for candidate in result.candidates]
 
 
 def transfer_scans(session: Session, *, from_owner_key: str, to_owner_key: str) -> None:

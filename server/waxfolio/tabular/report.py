@@ -37,7 +37,8 @@ def list_import_files(path: Path, suffixes: Collection[str]) -> list[Path]:
     """Return `path` if it is a file, else the files below it that have one of `suffixes`."""
     if not path.is_dir():
         return [path]
-    return sorted(file for file in path.rglob("*") if file.suffix.lower() in suffixes)
+    files = (file for file in path.rglob("*") if file.is_file())
+    return sorted(file for file in files if file.suffix.lower() in suffixes)
 
 
 def track_progress(

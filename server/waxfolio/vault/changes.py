@@ -32,7 +32,7 @@ def apply_changes(
             if error_code := batch.apply_change(change):
                 rejected.append(RejectedChange(change_id=change.change_id, code=error_code))
         unpriced_items = [item for item in batch.changed_items.values() if not item.valuation]
-        price_items(session, unpriced_items)
+        price_items(session, user_id=user_id, items=unpriced_items)
         for item in batch.changed_items.values():
             item.revision = assign_revision(user)
         session.add_all(batch.changed_items.values())

@@ -14,12 +14,14 @@ MAX_LABEL_LENGTH = 60
 MAX_TAG_COUNT = 20
 MAX_NOTES_LENGTH = 2000
 MAX_SERIAL = 999_999
+# Instants, so that a stored value stays valid in whichever time zone PostgreSQL returns it.
+MIN_TIMESTAMP = datetime.datetime(1880, 1, 1, tzinfo=datetime.UTC)
+MAX_TIMESTAMP = datetime.datetime(3000, 1, 1, tzinfo=datetime.UTC)
 
 
 def check_timestamp_range(timestamp: datetime.datetime) -> datetime.datetime:
-    """Keep years 1 and 9999 out: in another time zone they overflow Python's datetime."""
-    if not 1880 <= timestamp.year <= 2999:
-        raise ValueError(f"year must be between 1880 and 2999, got {timestamp.year}")
+    if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
+        raise ValueError(f"timestamp must be between {MIN_TIMESTAMP} and {MAX_TIMESTAMP}")
     return timestamp
 
 

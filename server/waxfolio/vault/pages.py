@@ -7,10 +7,9 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.users import get_user
-from waxfolio.accounts.viewer import format_user_key
-from waxfolio.catalog.card_refs import get_card_refs
 from waxfolio.media.service import format_image_url, format_thumbnail_url
 from waxfolio.scans.records import get_front_image_ids
+from waxfolio.vault.cards import get_item_cards
 from waxfolio.vault.fields import ItemFields
 from waxfolio.vault.models import ItemRecord, SnapshotRecord, Tombstone
 from waxfolio.vault.schemas import Snapshot, VaultItem, VaultPage
@@ -52,11 +51,7 @@ def get_page(session: Session, *, user_id: UUID, cursor: int, limit: int) -> Vau
 def build_items(
     session: Session, *, user_id: UUID, records: Sequence[ItemRecord]
 ) -> list[VaultItem]:
-    cards = get_card_refs(
-        session,
-        card_ref_ids=[record.card_ref_id for record in records],
-        owner_key=format_user_key(user_id),
-    )
+    cards = get_item_cards(session, user_id=user_id, items=records)
     image_ids = get_front_image_ids(
         session, scan_ids=[record.scan_id for record in records if record.scan_id]
     )

@@ -3,12 +3,12 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, SkipValidation
+from pydantic import AfterValidator, Field, SkipValidation
 
 from waxfolio.catalog.schemas import CardRef
 from waxfolio.errors import ErrorCode
 from waxfolio.pricing.schemas import UnitValue
-from waxfolio.schemas import Amount, ApiModel, Currency
+from waxfolio.schemas import Amount, ApiModel, Currency, round_amount
 from waxfolio.vault.fields import ItemFields
 
 MAX_CHANGE_COUNT = 500
@@ -38,7 +38,7 @@ class VaultItem(ItemFields):
 
 class Snapshot(ApiModel):
     date: datetime.date
-    total_value: Annotated[Amount, Field(ge=0, lt=10**18)]
+    total_value: Annotated[Amount, Field(ge=0, le=10**18), AfterValidator(round_amount)]
     currency: Currency
     item_count: int = Field(ge=0, lt=2**31)
 

@@ -8,11 +8,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from waxfolio.accounts.viewer import format_user_key
-from waxfolio.catalog.card_refs import get_card_refs
 from waxfolio.pricing.schemas import UnitValue, ValuePoint
 from waxfolio.pricing.service import get_unit_values
 from waxfolio.schemas import Grader
+from waxfolio.vault.cards import get_item_cards
 from waxfolio.vault.fields import Condition
 from waxfolio.vault.models import ItemRecord
 from waxfolio.vault.revisions import assign_revision, lock_vault
@@ -29,9 +28,15 @@ def get_price_key(item: ItemRecord) -> tuple[str, Grader | None, float | None]:
     return item.card_ref_id, None, None
 
 
-def price_items(session: Session, items: Sequence[ItemRecord]) -> None:
+def price_items(session: Session, *, user_id: UUID, items: Sequence[ItemRecord]) -> None:
+    """An item of an unlisted card first moves to the listing that an import has linked."""
+    if not items:
+        return
     now = datetime.now(UTC)
     with session.no_autoflush:  # New items are incomplete until they are priced.
+        cards = get_item_cards(session, user_id=user_id, items=items)
+        for item in items:
+            item.card_ref_id = cards[item.card_ref_id].id
         unit_values = get_unit_values(session, [get_price_key(item) for item in items])
     for item, unit_value in zip(items, unit_values, strict=True):
         record_unit_value(item, unit_value, today=now.date())
@@ -66,14 +71,6 @@ def find_point_index(history: list[ValuePoint], day: date) -> int:
     return max((index for index, point in enumerate(history) if point.date <= day), default=0)
 
 
-def link_listed_cards(session: Session, items: Sequence[ItemRecord], *, user_id: UUID) -> None:
-    """Move items of an unlisted card to the catalog's card, if an import has since listed it."""
-    card_ref_ids = [item.card_ref_id for item in items]
-    cards = get_card_refs(session, card_ref_ids=card_ref_ids, owner_key=format_user_key(user_id))
-    for item in items:
-        item.card_ref_id = cards[item.card_ref_id].id
-
-
 def refresh_prices(
     session: Session, *, user_id: UUID, item_ids: list[UUID] | None
 ) -> PriceRefreshResult:
@@ -88,8 +85,7 @@ def refresh_prices(
             query = query.where(ItemRecord.id.in_(item_ids))
         matches = session.scalars(query.limit(MAX_PAGE_SIZE + 1)).all()
         items = matches[:MAX_PAGE_SIZE]
-        link_listed_cards(session, items, user_id=user_id)
-        price_items(session, items)
+        price_items(session, user_id=user_id, items=items)
         for item in items:
             item.revision = assign_revision(user)
     return PriceRefreshResult(refreshed_count=len(items), has_more=len(matches) > len(items))

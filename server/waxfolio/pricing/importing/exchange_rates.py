@@ -89,6 +89,6 @@ def import_exchange_rates(session: Session, *, paths: Sequence[Path]) -> ImportR
     for path in paths:
         try:
             store_exchange_rates(session, read_rates(path, report))
-        except TableError as error:
+        except (TableError, OSError) as error:
             report.reject_file(path, error)
     return report

@@ -7,8 +7,7 @@ from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from pathlib import Path
 
-from waxfolio.pricing.exchange import round_amount
-from waxfolio.schemas import CENT, MAX_AMOUNT, Currency
+from waxfolio.schemas import CENT, MAX_AMOUNT, Currency, round_amount
 from waxfolio.tabular.reader import Row, RowError, open_csv, read_table
 from waxfolio.tabular.report import ImportReport
 from waxfolio.tabular.values import (

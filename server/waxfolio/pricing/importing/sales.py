@@ -75,7 +75,7 @@ def import_sales(session: Session, *, paths: Sequence[Path]) -> SalesReport:
     for path in paths:
         try:
             survey = survey_file(path)
-        except TableError as error:
+        except (TableError, OSError) as error:
             report.reject_file(path, error)
             continue
         rows = track_progress(read_sale_rows(path, survey, report), path.name, survey.row_count)
