@@ -3,7 +3,8 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import update
 
-from tests.support import post_scan, save_item
+from tests.support import build_change, create_card, post_scan, put_changes, save_item
+from waxfolio.catalog.models import UnlistedCard
 from waxfolio.maintenance import run_maintenance
 from waxfolio.media.models import StoredImage
 from waxfolio.scans.models import ScanRecord
@@ -13,8 +14,8 @@ from waxfolio.scans.models import ScanRecord
 def run_maintenance_after(session):
     def run(day_count):
         created_at = datetime.now(UTC) - timedelta(days=day_count)
-        session.execute(update(ScanRecord).values(created_at=created_at))
-        session.execute(update(StoredImage).values(created_at=created_at))
+        for table in (ScanRecord, StoredImage, UnlistedCard):
+            session.execute(update(table).values(created_at=created_at))
         session.commit()
         run_maintenance()
 
@@ -46,3 +47,54 @@ def test_saved_photos_are_kept(sign_in, run_maintenance_after):
 
     assert client.get(scan["imageUrl"]).status_code == 200
     assert client.get(scan["backImageUrl"]).status_code == 200
+
+
+class TestUnlistedCard:
+    @pytest.fixture
+    def owner(self, sign_in):
+        return sign_in()
+
+    @pytest.fixture
+    def card_id(self, owner):
+        return post_scan(owner).json()["candidates"][0]["card"]["id"]
+
+    def test_of_an_unsaved_scan_is_deleted_after_a_year(
+        self, owner, card_id, run_maintenance_after
+    ):
+        run_maintenance_after(366)
+
+        assert owner.get(f"/cards/{card_id}").status_code == 404
+
+    def test_can_be_saved_after_its_scan_expired(self, owner, card_id, run_maintenance_after):
+        run_maintenance_after(364)
+
+        assert put_changes(owner, build_change("create", cardRefId=card_id)) == []
+
+    def test_in_the_vault_is_kept(self, owner, card_id, run_maintenance_after):
+        save_item(owner, card_id)
+
+        run_maintenance_after(366)
+
+        assert owner.get(f"/cards/{card_id}").status_code == 200
+
+    def test_on_the_watchlist_is_kept(self, owner, card_id, run_maintenance_after):
+        owner.put(f"/watchlist/cards/{card_id}").raise_for_status()
+
+        run_maintenance_after(366)
+
+        assert owner.get(f"/cards/{card_id}").status_code == 200
+
+    def test_that_was_scanned_again_is_kept(self, owner, card_id, session):
+        session.execute(update(UnlistedCard).values(created_at=datetime(2020, 1, 1, tzinfo=UTC)))
+        session.commit()
+
+        run_maintenance()
+
+        assert owner.get(f"/cards/{card_id}").status_code == 200
+
+    def test_added_by_hand_is_kept(self, owner, run_maintenance_after):
+        card_id = create_card(owner)
+
+        run_maintenance_after(366)
+
+        assert owner.get(f"/cards/{card_id}").status_code == 200

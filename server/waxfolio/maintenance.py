@@ -2,26 +2,32 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, exists, func
-from sqlalchemy.orm import Session
+from sqlalchemy import Uuid, cast, delete, exists, func, type_coerce
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Session, aliased
 
 from waxfolio.accounts.codes import delete_expired_codes
 from waxfolio.accounts.tokens import delete_expired_tokens
+from waxfolio.accounts.viewer import USER_KEY_PREFIX
+from waxfolio.catalog.models import UnlistedCard
 from waxfolio.database import open_session
 from waxfolio.media.models import StoredImage
 from waxfolio.media.service import delete_images
 from waxfolio.media.stores import MediaStore, create_media_store
-from waxfolio.quota.service import delete_past_charges
+from waxfolio.quota.charges import delete_past_charges
 from waxfolio.rate_limits.service import delete_past_windows
 from waxfolio.scans.models import ScanRecord
 from waxfolio.settings import Settings
 from waxfolio.spreadsheets.batches import delete_old_batches
 from waxfolio.vault.changes import delete_old_change_ids
 from waxfolio.vault.models import ItemRecord
+from waxfolio.watchlist.models import WatchRecord
 
 UNSAVED_SCAN_RETENTION = timedelta(days=30)
 # An image without a scan belongs to an upload that is still running, or to one that failed.
 UNUSED_IMAGE_RETENTION = timedelta(hours=1)
+# A save can wait in an outbox long after its scan expired, and is rejected without its card.
+UNUSED_CARD_RETENTION = timedelta(days=365)
 
 
 def run_maintenance() -> None:
@@ -33,6 +39,7 @@ def run_maintenance() -> None:
         delete_old_change_ids(session)
         delete_old_batches(session)
         delete_unsaved_scans(session)
+        delete_unused_cards(session)
     with open_session() as session:
         delete_unused_images(session, create_media_store(Settings()))
 
@@ -42,6 +49,34 @@ def delete_unsaved_scans(session: Session) -> None:
         delete(ScanRecord).where(
             ScanRecord.created_at < func.now() - UNSAVED_SCAN_RETENTION,
             ~exists().where(ItemRecord.scan_id == ScanRecord.id),
+        )
+    )
+
+
+def delete_unused_cards(session: Session) -> None:
+    """Delete the unlisted cards that a scan or an import added, and that nothing refers to."""
+    card, earlier_card = UnlistedCard, aliased(UnlistedCard)
+    user_id = cast(func.substring(card.owner_key, f"^{USER_KEY_PREFIX}(.+)"), Uuid)
+    candidate = func.jsonb_build_object("card", func.jsonb_build_object("id", card.card_ref_id))
+    candidates = type_coerce(ScanRecord.identification, JSONB)["candidates"]
+    session.execute(
+        delete(card).where(
+            card.created_at < func.now() - UNUSED_CARD_RETENTION,
+            card.search_text.is_(None),
+            ~card.is_correction,
+            *(
+                ~exists().where(table.user_id == user_id, table.card_ref_id == card.card_ref_id)
+                for table in (ItemRecord, WatchRecord)
+            ),
+            ~exists().where(
+                ScanRecord.owner_key == card.owner_key,
+                candidates.contains(func.jsonb_build_array(candidate)),
+            ),
+            ~exists().where(
+                earlier_card.owner_key == card.owner_key,
+                earlier_card.listed_card_ref_id == card.card_ref_id,
+                earlier_card.card_ref_id != card.card_ref_id,
+            ),
         )
     )
 

@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 
 from tests.support import run_concurrently
 from waxfolio.accounts.models import SignInCode
+from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.schemas import Language
 
 EMAIL = "collector@example.com"
@@ -104,6 +105,18 @@ def test_code_requests_for_one_email_are_rate_limited(client, settings):
 
     assert [response.status_code for response in responses] == [204, 204, 429]
     assert int(responses[-1].headers["Retry-After"]) > 0
+
+
+def test_undelivered_code_does_not_count_against_the_email(client, settings, mailer, monkeypatch):
+    async def fail_delivery(message):
+        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "SMTP is stopped.")
+
+    settings.code_requests_per_email_per_hour = 1
+    with monkeypatch.context() as patch:
+        patch.setattr(mailer, "send_message", fail_delivery)
+        assert request_code(client).json()["code"] == "mail_unavailable"
+
+    assert request_code(client).status_code == 204
 
 
 def test_code_requests_from_one_client_address_are_rate_limited(client, settings):

@@ -51,6 +51,18 @@ def test_photo_is_decoded_upright(image_format, orientation):
     assert min(photo.getpixel((10, 10))) > 240
 
 
+@pytest.mark.parametrize("image_format", FORMATS)
+def test_malformed_exif_tag_does_not_affect_the_orientation(image_format):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Phone"
+    # Give the text of Make (0x010F) the tag of XResolution (0x011A), which must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+    content = encode_image(Image.new("RGB", (100, 60)), image_format, exif=malformed_exif)
+
+    assert decode_photo(BytesIO(content)).size == (60, 100)
+
+
 def test_large_photo_is_reduced_to_1600_pixels():
     content = encode_image(Image.new("RGB", (3000, 4000)), "JPEG")
 

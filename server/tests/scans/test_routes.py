@@ -73,6 +73,16 @@ def test_picked_candidate_becomes_the_first(client, seed_catalog):
     assert (picked["status"], picked["candidates"][0]["card"]["id"]) == ("identified", card_id)
 
 
+def test_back_that_shows_nothing_new_keeps_the_picked_candidate(client, seed_catalog):
+    scan = post_scan(client, "ambiguous-front").json()
+    card_id = scan["candidates"][-1]["card"]["id"]
+    client.put(f"/scans/{scan['id']}/card", json={"cardRefId": card_id})
+
+    scan = post_back(client, scan["id"], "ambiguous-front").json()
+
+    assert (scan["status"], scan["candidates"][0]["card"]["id"]) == ("identified", card_id)
+
+
 def test_pick_of_a_card_that_is_no_candidate_is_refused(client):
     scan_id = post_scan(client).json()["id"]
 

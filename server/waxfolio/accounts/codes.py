@@ -47,5 +47,9 @@ def redeem_code(session: Session, *, email: str, code: str) -> bool:
     return True
 
 
+def delete_code(session: Session, *, email: str) -> None:
+    session.execute(delete(SignInCode).where(SignInCode.email == email))
+
+
 def delete_expired_codes(session: Session) -> None:
     session.execute(delete(SignInCode).where(SignInCode.expires_at < func.now()))

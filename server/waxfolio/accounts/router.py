@@ -1,7 +1,7 @@
 from http import HTTPStatus
 
-from anyio import from_thread
 from fastapi import APIRouter
+from fastapi.concurrency import run_in_threadpool
 
 from waxfolio.accounts import service
 from waxfolio.accounts.codes import redeem_code
@@ -10,7 +10,7 @@ from waxfolio.accounts.schemas import Account, AccountUpdate, CodeRequest, CodeV
 from waxfolio.accounts.tokens import revoke_token
 from waxfolio.accounts.users import get_user
 from waxfolio.accounts.viewer import CurrentUser, CurrentViewer
-from waxfolio.database import DatabaseSession
+from waxfolio.database import AppSessionFactory, DatabaseSession
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.http.dependencies import AppSettings, ClientAddress
 from waxfolio.live.events import EventType, publish_event
@@ -20,22 +20,33 @@ router = APIRouter(tags=["accounts"])
 
 
 @router.post("/auth/request-code", status_code=HTTPStatus.NO_CONTENT)
-def request_code(
+async def request_code(
     body: CodeRequest,
-    session: DatabaseSession,
+    session_factory: AppSessionFactory,
     settings: AppSettings,
     services: AppServices,
     client_address: ClientAddress,
 ) -> None:
-    code = service.start_sign_in(
-        session, email=body.email, client_address=client_address, settings=settings
-    )
-    # The code must be stored before it can arrive, and a slow SMTP server must hold no lock.
-    session.commit()
+    # A slow SMTP server must occupy no lock, database connection or thread.
+    def start_sign_in() -> str:
+        with session_factory.begin() as session:
+            return service.start_sign_in(
+                session, email=body.email, client_address=client_address, settings=settings
+            )
+
+    def cancel_sign_in() -> None:
+        with session_factory.begin() as session:
+            service.cancel_sign_in(session, email=body.email)
+
+    code = await run_in_threadpool(start_sign_in)
     message = build_code_message(
         sender=settings.mail_sender, recipient=body.email, code=code, language=body.language
     )
-    from_thread.run(services.mailer.send_message, message)
+    try:
+        await services.mailer.send_message(message)
+    except ApiError:
+        await run_in_threadpool(cancel_sign_in)
+        raise
 
 
 @router.post("/auth/verify")

@@ -2,23 +2,25 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from waxfolio.accounts.codes import create_code
-from waxfolio.accounts.models import SignInCode
+from waxfolio.accounts.codes import create_code, delete_code
+from waxfolio.accounts.device_data import transfer_device_data
 from waxfolio.accounts.schemas import Account, AccountUpdate, CodeVerification, SignIn
 from waxfolio.accounts.tokens import issue_token
 from waxfolio.accounts.users import get_or_create_user, get_user
 from waxfolio.accounts.viewer import format_user_key
-from waxfolio.catalog.unlisted import delete_unlisted_cards, transfer_unlisted_cards
+from waxfolio.catalog.unlisted import delete_unlisted_cards
 from waxfolio.live.events import EventType, publish_event
-from waxfolio.media.service import delete_owner_images, transfer_images
+from waxfolio.media.service import delete_owner_images
 from waxfolio.media.stores import MediaStore
-from waxfolio.quota.service import transfer_charges
-from waxfolio.rate_limits.service import count_request
-from waxfolio.scans.records import delete_owner_scans, transfer_scans
+from waxfolio.rate_limits.service import count_request, refund_request
+from waxfolio.scans.records import delete_owner_scans
 from waxfolio.settings import ApiSettings
+
+
+def format_email_limit_key(email: str) -> str:
+    return f"code-email:{email}"
 
 
 def start_sign_in(
@@ -31,9 +33,17 @@ def start_sign_in(
         hourly_limit=settings.code_requests_per_address_per_hour,
     )
     count_request(
-        session, key=f"code-email:{email}", hourly_limit=settings.code_requests_per_email_per_hour
+        session,
+        key=format_email_limit_key(email),
+        hourly_limit=settings.code_requests_per_email_per_hour,
     )
     return create_code(session, email=email)
+
+
+def cancel_sign_in(session: Session, *, email: str) -> None:
+    """Withdraw a code that was not delivered, so that an SMTP outage locks nobody out."""
+    refund_request(session, key=format_email_limit_key(email))
+    delete_code(session, email=email)
 
 
 def complete_sign_in(
@@ -46,11 +56,9 @@ def complete_sign_in(
         language=verification.language,
         currency=verification.currency,
     )
-    user_key = format_user_key(user.id)
-    transfer_scans(session, from_owner_key=device_key, to_owner_key=user_key)
-    transfer_images(session, from_owner_key=device_key, to_owner_key=user_key)
-    transfer_unlisted_cards(session, from_owner_key=device_key, to_owner_key=user_key)
-    transfer_charges(session, device_key=device_key, user_id=user.id)
+    transfer_device_data(
+        session, device_key=device_key, user_id=user.id, user_key=format_user_key(user.id)
+    )
     token = issue_token(session, user_id=user.id, signing_secret=signing_secret)
     return SignIn(token=token, account=Account.model_validate(user))
 
@@ -67,7 +75,7 @@ def delete_account(session: Session, *, user_id: UUID, media_store: MediaStore) 
     """Delete every row and image of the user. Tables with a `user_id` column cascade."""
     user = get_user(session, user_id=user_id, lock=True)
     user_key = format_user_key(user_id)
-    session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    delete_code(session, email=user.email)
     session.delete(user)
     delete_owner_scans(session, owner_key=user_key)
     delete_unlisted_cards(session, owner_key=user_key)

@@ -18,8 +18,21 @@ def get_user(session: Session, *, user_id: UUID, lock: bool = False) -> User:
         populate_existing=lock,
     )
     if user is None:
-        raise ApiError(ErrorCode.UNAUTHORIZED, f"The account {user_id} was deleted.")
+        raise build_deleted_error(user_id)
     return user
+
+
+def prevent_account_deletion(session: Session, *, user_id: UUID | None) -> None:
+    """Hold the lock that a foreign key would, before writing rows that only have an owner key."""
+    if user_id is None:
+        return
+    query = select(User.id).filter_by(id=user_id)
+    if session.scalar(query.with_for_update(read=True, key_share=True)) is None:  # FOR KEY SHARE
+        raise build_deleted_error(user_id)
+
+
+def build_deleted_error(user_id: UUID) -> ApiError:
+    return ApiError(ErrorCode.UNAUTHORIZED, f"The account {user_id} was deleted.")
 
 
 def find_user(session: Session, *, email: str) -> User | None:

@@ -10,16 +10,20 @@ from zoneinfo import ZoneInfo, available_timezones
 from fastapi import Depends, Header
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from waxfolio.accounts.device_data import transfer_device_data
 from waxfolio.accounts.tokens import decode_token_id, get_token_user
+from waxfolio.accounts.users import prevent_account_deletion
 from waxfolio.database import AppSessionFactory
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.http.dependencies import AppSettings
+from waxfolio.scans.records import has_scans
 
+USER_KEY_PREFIX = "user:"
 TIME_ZONE_NAMES = available_timezones()
 
 
 def format_user_key(user_id: UUID) -> str:
-    return f"user:{user_id}"
+    return f"{USER_KEY_PREFIX}{user_id}"
 
 
 @dataclass(frozen=True)
@@ -62,8 +66,14 @@ def get_viewer(
     signing_secret = settings.signing_secret.get_secret_value()
     token_id = decode_token_id(credentials.credentials, signing_secret=signing_secret)
     # A session of its own returns the connection before a scan waits for a worker.
-    with session_factory() as session:
+    with session_factory.begin() as session:
         user = get_token_user(session, token_id=token_id)
+        # An upload that was running during sign-in is stored under the device afterwards.
+        if has_scans(session, owner_key=device_key):
+            prevent_account_deletion(session, user_id=user.id)
+            transfer_device_data(
+                session, device_key=device_key, user_id=user.id, user_key=format_user_key(user.id)
+            )
     return SignedInViewer(device_key, time_zone, user.id, user.is_pro, token_id)
 
 

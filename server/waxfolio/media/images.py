@@ -1,12 +1,13 @@
 """Decodes uploaded photos, and encodes them again without their metadata."""
 
+import struct
 import warnings
 from io import BytesIO
 from typing import BinaryIO
 
 import numpy as np
 from numpy.typing import NDArray
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from waxfolio.errors import ApiError, ErrorCode
 
@@ -15,6 +16,7 @@ MAX_PIXEL_COUNT = 50_000_000
 MAX_SIDE_PIXELS = 1600
 THUMBNAIL_SIDE_PIXELS = 420
 JPEG_QUALITY = 88
+UPRIGHT_ORIENTATION = 1
 
 # MAX_PIXEL_COUNT is below the size at which Pillow warns, and such a file is refused.
 warnings.simplefilter("ignore", Image.DecompressionBombWarning)
@@ -26,30 +28,40 @@ def decode_photo(file: BinaryIO) -> Image.Image:
     if len(content) > MAX_FILE_BYTES:
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, "The image file exceeds 15 MB.")
     try:
-        image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
+        image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         scale = MAX_SIDE_PIXELS / max(image.size)
         image.draft("RGB", (round(image.width * scale) or 1, round(image.height * scale) or 1))
-        ImageOps.exif_transpose(image, in_place=True)
-        image = convert_to_rgb(image)
+        photo = reduce_to_rgb(image)
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, "The image exceeds 50 megapixels.") from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(
             ErrorCode.IMAGE_UNREADABLE, "The file is not a complete JPEG, PNG or WebP image."
         ) from error
-    image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
-    return image
+    # exif_transpose writes the other EXIF tags back, which fails on a malformed one.
+    photo.getexif()[ExifTags.Base.Orientation] = read_orientation(image)
+    return ImageOps.exif_transpose(photo)
 
 
-def convert_to_rgb(image: Image.Image) -> Image.Image:
+def read_orientation(image: Image.Image) -> object:
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION)
+    except (SyntaxError, ValueError, IndexError, struct.error):  # The EXIF data is malformed.
+        return UPRIGHT_ORIENTATION
+
+
+def reduce_to_rgb(image: Image.Image) -> Image.Image:
+    """Return a new image within MAX_SIDE_PIXELS, without transparency or metadata."""
     if image.mode == "I;16":  # `convert` would clip 16-bit gray values to white.
         image = image.point(lambda value: value / 256)
-    if image.has_transparency_data:  # `convert` would reveal the colors of transparent pixels.
-        background = Image.new("RGBA", image.size, "white")
-        image = Image.alpha_composite(background, image.convert("RGBA"))
-    return image.convert("RGB")
+    has_transparency = image.has_transparency_data
+    image = image.convert("RGBA" if has_transparency else "RGB")
+    image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
+    photo = Image.new("RGB", image.size, "white")
+    photo.paste(image, mask=image if has_transparency else None)
+    return photo
 
 
 def convert_to_bgr_array(image: Image.Image) -> NDArray[np.uint8]:

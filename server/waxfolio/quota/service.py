@@ -1,8 +1,6 @@
 """The daily scan quota, counted against the device and the account together."""
 
-from uuid import UUID
-
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.viewer import Viewer
@@ -13,7 +11,6 @@ from waxfolio.quota.schemas import Quota
 
 FREE_DAILY_LIMIT = 3
 PRO_DAILY_LIMIT = 200
-RETENTION_DAYS = 3
 
 
 def get_quota(session: Session, *, viewer: Viewer) -> Quota:
@@ -48,17 +45,3 @@ def charge_scan(session: Session, *, viewer: Viewer) -> None:
     lock_key(session, viewer.owner_key)
     quota = require_remaining_quota(session, viewer=viewer)
     session.add(ScanCharge(device_key=viewer.device_key, user_id=viewer.user_id, date=quota.date))
-
-
-def transfer_charges(session: Session, *, device_key: str, user_id: UUID) -> None:
-    session.execute(
-        update(ScanCharge)
-        .where(ScanCharge.device_key == device_key, ScanCharge.user_id.is_(None))
-        .values(user_id=user_id)
-    )
-
-
-def delete_past_charges(session: Session) -> None:
-    session.execute(
-        delete(ScanCharge).where(ScanCharge.date < func.current_date() - RETENTION_DAYS)
-    )

@@ -12,6 +12,7 @@ from waxfolio.identification.schemas import IdentificationStatus
 from waxfolio.media.service import format_image_url, format_thumbnail_url
 from waxfolio.quota.service import charge_scan, get_quota
 from waxfolio.scans.models import ScanRecord
+from waxfolio.scans.picks import apply_pick
 from waxfolio.scans.records import get_scan
 from waxfolio.scans.schemas import Scan
 
@@ -31,9 +32,13 @@ def build_scan(session: Session, *, record: ScanRecord, viewer: Viewer) -> Scan:
 
 
 def lock_scan(session: Session, *, scan_id: UUID, viewer: Viewer) -> None:
-    """Serialize the writes to one scan, and refuse them once the account is deleted."""
+    """Serialize the writes to a scan with each other, with sign-in and with account deletion.
+
+    Every transaction takes its locks in this order: the user's row, the device, then other rows.
+    """
     if viewer.user_id:
         get_user(session, user_id=viewer.user_id, lock=True)
+    lock_key(session, viewer.device_key)
     lock_key(session, f"scan:{scan_id}")
 
 
@@ -49,17 +54,9 @@ def count_scan_once(session: Session, *, record: ScanRecord, viewer: Viewer) -> 
 def pick_candidate(session: Session, *, scan_id: UUID, card_ref_id: str, viewer: Viewer) -> Scan:
     lock_scan(session, scan_id=scan_id, viewer=viewer)
     record = get_scan(session, scan_id=scan_id, owner_key=viewer.owner_key)
-    previous = record.identification
-    candidates = sorted(previous.candidates, key=lambda candidate: candidate.card.id != card_ref_id)
-    if not candidates or candidates[0].card.id != card_ref_id:
+    picked = apply_pick(record.identification, card_ref_id)
+    if picked is None:
         raise ApiError(ErrorCode.INVALID_REQUEST, f"cardRefId is no candidate of scan {scan_id}.")
-    record.identification = previous.model_copy(
-        update={
-            "status": IdentificationStatus.IDENTIFIED,
-            "candidates": candidates,
-            "confidence": candidates[0].confidence,
-            "is_verified": previous.is_verified and candidates[0] is previous.candidates[0],
-        }
-    )
+    record.identification = picked
     count_scan_once(session, record=record, viewer=viewer)
     return build_scan(session, record=record, viewer=viewer)

@@ -1,12 +1,15 @@
 """An upload's two phases: a quick admission check, then recognition on a scan worker."""
 
-from dataclasses import dataclass
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, replace
 from typing import BinaryIO
 from uuid import UUID
 
 from PIL.Image import Image
 from sqlalchemy.orm import Session
 
+from waxfolio.accounts.users import prevent_account_deletion
 from waxfolio.accounts.viewer import Viewer
 from waxfolio.database import SessionFactory
 from waxfolio.identification.schemas import IdentificationError
@@ -19,6 +22,7 @@ from waxfolio.recognition.reader import CardReader
 from waxfolio.recognition.reading import SideReading, Verdict
 from waxfolio.scans.analysis import ScanAnalysis, analyze_sides, restore_front_reading
 from waxfolio.scans.models import ScanRecord
+from waxfolio.scans.picks import merge_back_result
 from waxfolio.scans.records import find_scan, get_scan
 from waxfolio.scans.schemas import Scan
 from waxfolio.scans.service import build_scan, count_scan_once, lock_scan
@@ -62,7 +66,8 @@ class UploadHandler:
     def create_scan(self, scan_id: UUID, files: list[BinaryIO], release_id: str | None) -> Scan:
         self.count_upload()
         photos = [decode_photo(file) for file in files]
-        analysis = self.analyze(photos, release_id)
+        readings = [self.reader.read_side(convert_to_bgr_array(photo)) for photo in photos]
+        analysis = self.analyze_readings(readings, release_id)
         image_ids = [
             self.store_photo(photo, reading)
             for photo, reading in zip(photos, analysis.readings, strict=True)
@@ -87,12 +92,14 @@ class UploadHandler:
                 scan = build_scan(session, record=record, viewer=self.viewer)
                 return scan.model_copy(update={"back_error_code": error_code})
         front = restore_front_reading(record, self.media_store)
-        analysis = self.analyze([front, back], record.release_id)
+        analysis = self.analyze_readings([front, back], record.release_id)
         image_ids = [record.front_image_id, self.store_photo(photo, back)]
         with self.session_factory.begin() as session:
             lock_scan(session, scan_id=scan_id, viewer=self.viewer)
             record = get_scan(session, scan_id=scan_id, owner_key=self.viewer.owner_key)
             if record.back_image_id is None:
+                identification = merge_back_result(record.identification, analysis.identification)
+                analysis = replace(analysis, identification=identification)
                 self.save_analysis(session, record, analysis, image_ids)
             return build_scan(session, record=record, viewer=self.viewer)
 
@@ -115,23 +122,29 @@ class UploadHandler:
     def rate_limit_key(self) -> str:
         return f"upload:{self.viewer.owner_key}"
 
-    def analyze(
-        self, sides: list[Image] | list[SideReading], release_id: str | None
-    ) -> ScanAnalysis:
+    @contextmanager
+    def begin_owner_transaction(self) -> Iterator[Session]:
+        """What is written in this block is either refused or seen by an account deletion."""
         with self.session_factory.begin() as session:
+            prevent_account_deletion(session, user_id=self.viewer.user_id)
+            yield session
+
+    def analyze_readings(self, readings: list[SideReading], release_id: str | None) -> ScanAnalysis:
+        with self.begin_owner_transaction() as session:
             return analyze_sides(
                 session,
                 self.reader,
-                sides=sides,
+                sides=readings,
                 owner_key=self.viewer.owner_key,
                 release_id=release_id,
             )
 
     def store_photo(self, photo: Image, reading: SideReading) -> UUID:
-        with self.session_factory.begin() as session:
-            image_id = register_image(session, owner_key=self.viewer.owner_key)
         card = photo if reading.card_image is None else convert_from_bgr_array(reading.card_image)
-        save_image_files(self.media_store, image_id=image_id, photo=photo, card=card)
+        with self.begin_owner_transaction() as session:
+            image_id = register_image(session, owner_key=self.viewer.owner_key)
+        with self.begin_owner_transaction():
+            save_image_files(self.media_store, image_id=image_id, photo=photo, card=card)
         return image_id
 
     def save_analysis(
