@@ -1,7 +1,9 @@
 """Tests talk HTTP to the real API, which runs in a thread on a temporary PostgreSQL database."""
 
+import hashlib
 import re
 import socket
+import ssl
 import threading
 from contextlib import ExitStack
 from uuid import UUID, uuid4
@@ -19,12 +21,17 @@ from dev.seed_catalog import import_seed_catalog
 from waxfolio.app import create_app
 from waxfolio.billing.service import grant_pro
 from waxfolio.database import get_session_factory
+from waxfolio.logs import configure_logging
 from waxfolio.media.stores import DiskMediaStore
 from waxfolio.models import metadata
+from waxfolio.recognition.reader import CardReader
 from waxfolio.services import Services
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+# Without a shared context, each client would load the certificate bundle again.
+SSL_CONTEXT = ssl.create_default_context()
 
 
 class InMemoryMailer:
@@ -36,6 +43,20 @@ class InMemoryMailer:
 
     def get_latest_code(self):
         return re.search(r"\d{6}", self.messages[-1]["Subject"])[0]
+
+
+class CachingCardReader(CardReader):
+    """The real reader. Many tests upload the same few photos, so it reads each one once."""
+
+    def __init__(self):
+        super().__init__()
+        self.readings_by_digest = {}
+
+    def read_side(self, image):
+        digest = hashlib.sha1(image.tobytes()).digest()
+        if digest not in self.readings_by_digest:
+            self.readings_by_digest[digest] = super().read_side(image)
+        return self.readings_by_digest[digest]
 
 
 @pytest.fixture(scope="session")
@@ -75,6 +96,7 @@ def mailer():
 
 @pytest.fixture(scope="session")
 def running_app(database_url):
+    configure_logging()
     app = create_app(DevelopmentSettings(), services=None)
     server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=600))
     with socket.create_server(("127.0.0.1", 0)) as listener:
@@ -82,6 +104,7 @@ def running_app(database_url):
         thread = threading.Thread(target=server.run, args=([listener],))
         thread.start()
         wait_until(lambda: server.started)
+        app.state.card_reader = CachingCardReader()
         yield app, f"http://127.0.0.1:{listener.getsockname()[1]}"
         server.should_exit = True
         thread.join()
@@ -105,7 +128,9 @@ def create_client(api_url):
 
         def create():
             headers = {"X-Device-Id": str(uuid4()), "X-Time-Zone": "UTC"}
-            client = httpx.Client(base_url=api_url, headers=headers, timeout=120)
+            client = httpx.Client(
+                base_url=api_url, headers=headers, timeout=120, verify=SSL_CONTEXT
+            )
             return stack.enter_context(client)
 
         yield create

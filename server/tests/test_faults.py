@@ -3,7 +3,7 @@
 import json
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from itertools import cycle
 from uuid import uuid4
 
@@ -25,10 +25,28 @@ from tests.support import (
 )
 
 
+@pytest.fixture(scope="module")
+def get_running_api(database_url, tmp_path_factory):
+    """A process takes seconds to start, so tests share one until a test kills it."""
+    environment = {
+        "CODE_REQUESTS_PER_EMAIL_PER_HOUR": "2",
+        "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
+    }
+    api = None
+    with ExitStack() as stack:
+
+        def start_unless_running():
+            nonlocal api
+            if api is None or api.process.poll() is not None:
+                api = stack.enter_context(start_api_process(**environment))
+            return api
+
+        yield start_unless_running
+
+
 @pytest.fixture
-def second_api(api_url):
-    with start_api_process(CODE_REQUESTS_PER_EMAIL_PER_HOUR="2") as api:
-        yield api
+def second_api(get_running_api):
+    return get_running_api()
 
 
 @pytest.fixture
@@ -53,6 +71,7 @@ def kill_during_request(api, session, *, blocked_table, send_request):
         request = executor.submit(send_request)
         wait_until(lambda: session.scalar(waiting_locks, {"name": blocked_table}))
         api.process.kill()
+        api.process.wait()
         assert isinstance(request.exception(), httpx.TransportError)
     session.rollback()
 

@@ -11,7 +11,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.exc import OperationalError
 
 from waxfolio.catalog.index import get_catalog_index
-from waxfolio.database import get_session_factory
+from waxfolio.database import MAX_REQUEST_SESSION_COUNT, get_session_factory
 from waxfolio.http.body_limit import BodyLimitMiddleware
 from waxfolio.http.error_handlers import register_error_handlers
 from waxfolio.http.request_log import RequestLogMiddleware
@@ -33,6 +33,7 @@ def preload_catalog_index(database_url: str) -> None:
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: ApiSettings = app.state.settings
     preload_catalog_index(settings.database_url)
+    app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
     app.state.card_reader = CardReader()
     app.state.scan_scheduler = ScanScheduler(
         worker_count=settings.scan_worker_count, queue_length=settings.scan_queue_length

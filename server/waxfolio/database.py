@@ -1,6 +1,6 @@
 """The declarative base, and sessions for routes, jobs and commands."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from functools import cache
@@ -14,6 +14,10 @@ from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 from waxfolio.settings import Settings
 
 SessionFactory = sessionmaker[Session]
+
+MAX_REQUEST_SESSION_COUNT = 10
+# For the sessions that begin and end within one call: token checks and the steps of an upload.
+SHORT_SESSION_CONNECTION_COUNT = 5
 
 
 class Base(DeclarativeBase):
@@ -34,7 +38,13 @@ def get_session_factory(database_url: str) -> SessionFactory:
     """Return the process's session factory for `database_url`."""
     # pool_pre_ping replaces the connections that a PostgreSQL restart closed.
     # hide_parameters keeps email addresses and code hashes out of logged exceptions.
-    engine = create_engine(database_url, pool_pre_ping=True, hide_parameters=True)
+    engine = create_engine(
+        database_url,
+        pool_size=MAX_REQUEST_SESSION_COUNT,
+        max_overflow=SHORT_SESSION_CONNECTION_COUNT,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
     return sessionmaker(engine, expire_on_commit=False)
 
 
@@ -58,7 +68,20 @@ async def get_app_session_factory(connection: HTTPConnection) -> SessionFactory:
 AppSessionFactory = Annotated[SessionFactory, Depends(get_app_session_factory)]
 
 
-def open_request_session(session_factory: AppSessionFactory) -> Iterator[Session]:
+async def acquire_session_slot(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Wait on the event loop, not in a thread, until a database connection is available.
+
+    A request keeps its connection while it moves between threads. If other requests occupied all
+    threads to wait for the pool, neither they nor it could proceed.
+    """
+    async with connection.app.state.session_semaphore:
+        yield
+
+
+def open_request_session(
+    session_factory: AppSessionFactory,
+    _slot: Annotated[None, Depends(acquire_session_slot, scope="function")],
+) -> Iterator[Session]:
     with session_factory() as session:
         yield session
         session.commit()

@@ -4,11 +4,13 @@ from datetime import timedelta
 
 from celery import Celery
 from celery.schedules import crontab
+from celery.signals import worker_init
 from sqlalchemy import make_url
 
 from waxfolio import maintenance
 from waxfolio.database import open_session
 from waxfolio.feeds.service import import_new_feed_files
+from waxfolio.logs import configure_logging
 from waxfolio.pricing.valuation import refresh_card_values
 from waxfolio.scans.design_indexing import index_saved_scans
 from waxfolio.settings import Settings
@@ -26,6 +28,11 @@ def get_broker_url(settings: Settings) -> str:
 
 
 app = Celery("waxfolio", broker=get_broker_url(Settings()))
+
+
+@worker_init.connect
+def configure_worker_logging(**_signal_arguments: object) -> None:
+    configure_logging()
 
 
 @app.task

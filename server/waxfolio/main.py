@@ -5,7 +5,7 @@ from fastapi import FastAPI
 from waxfolio.accounts.mail import SmtpMailer
 from waxfolio.app import create_app
 from waxfolio.billing.receipts import RejectingReceiptVerifier
-from waxfolio.http.request_log import configure_logging
+from waxfolio.logs import configure_logging
 from waxfolio.media.stores import create_media_store
 from waxfolio.services import Services
 from waxfolio.settings import ApiSettings

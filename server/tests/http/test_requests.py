@@ -1,11 +1,15 @@
 import json
 import socket
+import threading
 from urllib.parse import urlparse
 
 import pytest
 from pydantic import ValidationError
+from sqlalchemy import text
+from structlog.contextvars import merge_contextvars
 from structlog.testing import capture_logs
 
+from tests.support import run_concurrently
 from waxfolio.http.body_limit import MAX_JSON_BYTES
 from waxfolio.main import create_production_app
 
@@ -66,3 +70,28 @@ def test_production_refuses_to_start_without_a_signing_secret(monkeypatch):
 
     with pytest.raises(ValidationError, match="signing_secret"):
         create_production_app()
+
+
+def test_more_simultaneous_requests_than_threads_and_connections_all_succeed(client, session):
+    session.execute(text("LOCK TABLE scan_charges"))
+    release_timer = threading.Timer(2, session.rollback)
+    release_timer.start()
+
+    responses = run_concurrently(lambda: client.get("/quota"), 90)
+
+    release_timer.join()
+    assert {response.status_code for response in responses} == {200}
+
+
+def test_unexpected_error_is_logged_with_the_request_id_of_its_response(client, running_app):
+    app, _ = running_app
+    app.state.services = None
+
+    with capture_logs(processors=[merge_contextvars]) as entries:
+        response = client.post(
+            "/auth/request-code", json={"email": "a@b.example.com", "language": "en"}
+        )
+
+    [failure] = [entry for entry in entries if entry["event"] == "request_failed"]
+    assert response.json()["code"] == "internal_error"
+    assert failure["request_id"] == response.headers["X-Request-Id"]

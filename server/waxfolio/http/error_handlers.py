@@ -1,4 +1,4 @@
-"""Turns every exception into an ErrorResponse."""
+"""Turns the expected exceptions into an ErrorResponse. RequestLogMiddleware answers the rest."""
 
 from http import HTTPStatus
 
@@ -62,7 +62,3 @@ def register_error_handlers(app: FastAPI) -> None:
                 retry_after_seconds=OUTAGE_RETRY_SECONDS,
             )
         )
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "The request failed."))

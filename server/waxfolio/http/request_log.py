@@ -7,19 +7,10 @@ import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from waxfolio.errors import ApiError, ErrorCode
+from waxfolio.http.error_handlers import build_error_response
+
 logger = structlog.get_logger()
-
-
-def configure_logging() -> None:
-    structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
-            structlog.processors.JSONRenderer(),
-        ]
-    )
 
 
 class RequestLogMiddleware:
@@ -34,7 +25,7 @@ class RequestLogMiddleware:
             return
         request_id = uuid4().hex
         start_time = time.perf_counter()
-        status = 500
+        status: int | None = None
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status
@@ -46,6 +37,12 @@ class RequestLogMiddleware:
         with structlog.contextvars.bound_contextvars(request_id=request_id):
             try:
                 await self.app(scope, receive, send_with_request_id)
+            except Exception:
+                # Starlette's own handler runs outside this middleware, without the request id.
+                logger.exception("request_failed")
+                if status is None:
+                    error = ApiError(ErrorCode.INTERNAL_ERROR, "The request failed.")
+                    await build_error_response(error)(scope, receive, send_with_request_id)
             finally:
                 logger.info(
                     "request",
