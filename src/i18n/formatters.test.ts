@@ -43,6 +43,29 @@ test.each([
   );
 });
 
+test.each([
+  ['de', '8. Juni 2026', 'vor 2 Tagen'],
+  ['es', '8 jun 2026', 'hace 2 días'],
+  ['fr', '8 juin 2026', 'il y a 2 jours'],
+  ['it', '8 giu 2026', '2 giorni fa'],
+  ['pt', '8 de jun. de 2026', 'há 2 dias'],
+])('dates follow the locale %s', (locale, expectedDate, expectedAge) => {
+  const { formatDate, formatRelativeTime } = getFormatters(locale);
+  expect(formatDate('2026-06-08')).toBe(expectedDate);
+  expect(formatRelativeTime('2026-06-08', new Date(2026, 5, 10))).toBe(
+    expectedAge,
+  );
+});
+
+test.each([
+  ['de-DE', 1200, '1.200 Karten'],
+  ['fr', 0, '0 carte'],
+  ['it', 1_000_000, '1.000.000 di carte'],
+  ['pt-BR', 1200, '1.200 cards'],
+])('a count follows the locale %s', (locale, count, expected) => {
+  expect(createI18n(locale).t('vault.cardCount', { count })).toBe(expected);
+});
+
 test("the locale takes the device's region only for the same language", () => {
   expect(selectLocale('de', ['fr-CH', 'de-CH'])).toBe('de-CH');
   expect(selectLocale('it', ['fr-CH'])).toBe('it');

@@ -1,21 +1,14 @@
 import openApi from '../../server/openapi.json';
+import { getMessages } from '../../tests/support/messages';
 import { LANGUAGES } from '../stores/settingsStore';
-import { resources } from './createI18n';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER = /\{\{.*?\}\}/g;
 
-const flattenMessages = (messages: object, prefix = ''): [string, string][] =>
-  Object.entries(messages).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : flattenMessages(value, `${prefix}${key}.`),
-  );
-
 const getPlaceholders = (message = '') =>
   [...(message.match(PLACEHOLDER) ?? [])].sort();
 
-const english = new Map(flattenMessages(resources.en.translation));
+const english = getMessages('en');
 
 const getExpectedKeys = (language: string) => {
   const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
@@ -32,7 +25,7 @@ const getEnglishMessage = (key: string) =>
   english.get(key) ?? english.get(key.replace(PLURAL_SUFFIX, '_other'));
 
 describe.each(LANGUAGES)('%s', language => {
-  const messages = new Map(flattenMessages(resources[language].translation));
+  const messages = getMessages(language);
   const expectedKeys = getExpectedKeys(language);
 
   test('has a message for every key and plural form', () => {
