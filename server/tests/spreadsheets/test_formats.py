@@ -120,3 +120,16 @@ def test_team_gives_the_sport_unless_two_sports_share_its_name(collector, team, 
     [item] = import_file(collector, f"{HEADER},Team", f"Al Kay,1990,Score,7,{team}")
 
     assert item["card"]["sport"] == expected
+
+
+def test_total_row_is_not_a_card(collector):
+    preview = preview_file(collector, f"{HEADER},Qty", f"{TROUT},2", "Total,,,,2")
+
+    assert preview["rows"][0]["rejection"]["reason"] == "total_row"
+    assert preview["cardCount"] == 2
+
+
+def test_card_number_that_was_saved_as_a_decimal_still_matches(collector):
+    [item] = import_file(collector, HEADER, "Mike Trout,2020.0,Topps Chrome,1.0")
+
+    assert item["card"]["isListed"]

@@ -7,6 +7,7 @@ from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import (
     PLAYER_SEPARATOR,
     SEASON_PATTERN,
+    compact_text,
     get_player_keys,
     parse_season,
     split_terms,
@@ -17,11 +18,14 @@ from waxfolio.catalog.text_parser import parse_card_text
 from waxfolio.catalog.vocabulary import wording
 from waxfolio.pricing.titles.grades import parse_grade
 from waxfolio.pricing.titles.print_runs import parse_print_run
-from waxfolio.spreadsheets.card_marks import infer_sport, read_flags, read_serial, read_sport
+from waxfolio.spreadsheets.card_marks import read_flags, read_serial, read_sport
 from waxfolio.spreadsheets.cells import RejectedRowError, RowCells
 from waxfolio.spreadsheets.schemas import ImportField, ImportSource, RejectionReason
 
 MAX_CARD_NUMBER_LENGTH = 40
+TOTAL_KEYS = frozenset(
+    {"total", "totals", "subtotal", "grandtotal", "sum", "summe", "gesamt", "totale", "somme"}
+)
 SET_SEPARATOR = re.compile(r" - |: ")
 LEADING_SEASON = re.compile(rf"^{SEASON_PATTERN.pattern}[\s-]*")
 
@@ -111,7 +115,7 @@ def read_card(cells: RowCells, index: CatalogIndex, description: str) -> RowCard
         "season": season,
         "set": set_name,
         "subset": cells.get_text(ImportField.SUBSET),
-        "card_number": cells.get_text(ImportField.CARD_NUMBER, MAX_CARD_NUMBER_LENGTH),
+        "card_number": cells.get_identifier(ImportField.CARD_NUMBER, MAX_CARD_NUMBER_LENGTH),
         "manufacturer": cells.get_text(ImportField.MANUFACTURER),
         "parallel": cells.get_text(ImportField.PARALLEL),
         "serial_number": serial_number,
@@ -122,6 +126,6 @@ def read_card(cells: RowCells, index: CatalogIndex, description: str) -> RowCard
     values = {name: value for name, value in [*described.items(), *stated.items()] if value}
     if not get_player_keys(values.get("player", "")):
         raise RejectedRowError(RejectionReason.MISSING_PLAYER)
-    if "sport" not in values:
-        values["sport"] = infer_sport(index, player=values["player"], team=values.get("team", ""))
+    if compact_text(values["player"]) in TOTAL_KEYS and "set" not in values:
+        raise RejectedRowError(RejectionReason.TOTAL_ROW)
     return RowCard(CardDetails.model_validate(values), variation)

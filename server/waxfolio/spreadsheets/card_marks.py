@@ -71,11 +71,9 @@ def read_sport(cells: RowCells) -> Sport | None:
 
 
 def infer_sport(index: CatalogIndex, *, player: str, team: str) -> Sport:
-    """Return the only sport of the team or player. A wrong guess would rule out the right card."""
-    known_player = index.players.get(player)
-    player_sports = frozenset(known_player.sports if known_player else ()) - {Sport.OTHER}
+    """Return the team's only sport, else the one in which the player has the most cards."""
     team_sports = find_team_sports(team)
-    for sports in (team_sports, team_sports & player_sports, player_sports):
-        if len(sports) == 1:
-            return next(iter(sports))
-    return Sport.OTHER
+    if len(team_sports) == 1:
+        return next(iter(team_sports))
+    known_player = index.players.get(player)
+    return known_player.sports[0] if known_player else Sport.OTHER

@@ -1,5 +1,6 @@
 """Typed access to the cells of one row. A bad cell raises RejectedRowError."""
 
+import re
 from contextlib import suppress
 from datetime import date, datetime, time
 from decimal import Decimal
@@ -54,6 +55,12 @@ class RowCells:
         if len(text) > max_length:
             raise self.build_error(RejectionReason.TEXT_TOO_LONG, field)
         return text
+
+    def get_identifier(self, field: ImportField, max_length: int) -> str:
+        """A spreadsheet that takes a card number for a decimal number writes 114 as "114.0"."""
+        text = self.get_text(field, max_length)
+        is_exported = self.layout.source == ImportSource.WAXFOLIO
+        return text if is_exported else re.sub(r"^(\d+)[.,]0+$", r"\1", text)
 
     def get_uuid(self, field: ImportField) -> UUID | None:
         text = self.get_text(field)

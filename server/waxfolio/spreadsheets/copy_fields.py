@@ -101,7 +101,7 @@ def read_copy_fields(cells: RowCells, description: str) -> ItemFields:
         condition=Condition.GRADED if grading.grade else Condition.RAW,
         grader=grading.grader,
         grade=grading.grade,
-        cert_number=cells.get_text(ImportField.CERT_NUMBER, MAX_LABEL_LENGTH) or None,
+        cert_number=cells.get_identifier(ImportField.CERT_NUMBER, MAX_LABEL_LENGTH) or None,
         folder=cells.get_text(ImportField.FOLDER, MAX_LABEL_LENGTH) or None,
         tags=read_tags(cells, grading.wording),
         notes=cells.get_text(ImportField.NOTES, MAX_NOTES_LENGTH),

@@ -10,7 +10,9 @@ from sqlalchemy.orm import Session
 from waxfolio.catalog.card_refs import get_card_refs
 from waxfolio.catalog.index import CatalogIndex, get_catalog_index
 from waxfolio.catalog.schemas import CardDetails, CardRef
+from waxfolio.schemas import Sport
 from waxfolio.spreadsheets.card_details import RowCard, get_description, read_card
+from waxfolio.spreadsheets.card_marks import infer_sport
 from waxfolio.spreadsheets.cells import RejectedRowError, RowCells
 from waxfolio.spreadsheets.copy_fields import read_copy_fields
 from waxfolio.spreadsheets.layout import Layout
@@ -106,5 +108,9 @@ def build_entries(
         same_cards = (card for card in candidates if is_same_card(card, parsed_row.card.details))
         exported_card = next(same_cards, None) if parsed_row.card_id else None
         card = exported_card or matched_card
+        # The sport is guessed only now, since a wrong guess would rule out the listed card.
+        is_sport_stated = "sport" in parsed_row.card.details.model_fields_set
+        if not (card.is_listed or is_sport_stated) and card.sport == Sport.OTHER:
+            card.sport = infer_sport(index, player=card.player, team=card.team)
         entries.append(build_entry(parsed_row, card, is_exported=exported_card is not None))
     return entries, rejections

@@ -31,6 +31,7 @@ from waxfolio.tabular.reader import Row
 
 MAX_LISTED_ROW_COUNT = 500
 EXAMPLE_ROW_COUNT = 500
+MAX_EXAMPLE_LENGTH = 24
 
 
 def describe_columns(sheet: Sheet, layout: Layout) -> list[PreviewColumn]:
@@ -42,7 +43,7 @@ def describe_columns(sheet: Sheet, layout: Layout) -> list[PreviewColumn]:
         columns.append(
             PreviewColumn(
                 name=name.strip()[:MAX_QUOTED_LENGTH],
-                example=next(filter(None, cells), "")[:MAX_QUOTED_LENGTH],
+                example=next(filter(None, cells), "")[:MAX_EXAMPLE_LENGTH],
                 field=fields_by_index.get(index),
             )
         )

@@ -79,6 +79,7 @@ class ImportOptions(ApiModel):
 
 class RejectionReason(StrEnum):
     MISSING_PLAYER = "missing_player"
+    TOTAL_ROW = "total_row"
     MALFORMED_ROW = "malformed_row"
     INVALID_YEAR = "invalid_year"
     INVALID_QUANTITY = "invalid_quantity"

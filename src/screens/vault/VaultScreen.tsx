@@ -11,6 +11,7 @@ import { EmptyVault } from './EmptyVault';
 import { VaultList } from './VaultList';
 import { VaultMenu } from './VaultMenu';
 import { VaultNotices } from './VaultNotices';
+import { WhileFocused } from './WhileFocused';
 
 /** Refreshes whenever the Vault comes into view, and returns the props for pull to refresh. */
 const useVaultRefresh = () => {
@@ -67,7 +68,13 @@ export const VaultScreen = () => {
       {...refreshProps}
     >
       {hasItems ? (
-        <VaultList items={items} isSearching={isSearching} {...refreshProps} />
+        <WhileFocused>
+          <VaultList
+            items={items}
+            isSearching={isSearching}
+            {...refreshProps}
+          />
+        </WhileFocused>
       ) : (
         <>
           <VaultNotices />
