@@ -4,13 +4,14 @@ import type { VaultStore } from '../stores/vaultStore';
 import { getErrorCode, ignoreApiError } from './api/apiError';
 import type { ApiClient } from './api/client';
 import type { Account } from './api/types';
-import { createSerialQueue } from './createSerialQueue';
+import { createSerialQueue, type SerialQueue } from './createSerialQueue';
 
 interface Dependencies {
   api: ApiClient;
   session: SessionStore;
   settings: SettingsStore;
   vault: VaultStore;
+  runWithOwnerLock: SerialQueue;
 }
 
 export const createAccountService = ({
@@ -18,6 +19,7 @@ export const createAccountService = ({
   session,
   settings,
   vault,
+  runWithOwnerLock,
 }: Dependencies) => {
   // Account responses are applied in request order, so an old one never undoes a purchase.
   const runExclusively = createSerialQueue();
@@ -96,14 +98,15 @@ export const createAccountService = ({
         body: { email, language: getPreferences().language },
       }),
 
-    signIn: async (email: string, code: string) => {
-      const { token, account } = await api.post('/auth/verify', {
-        body: { email, code, ...getPreferences() },
-      });
-      await session.getState().startSession(token, account);
-      storeAccount(account);
-      await vault.getState().openVault(account.id);
-    },
+    signIn: (email: string, code: string) =>
+      runWithOwnerLock(async () => {
+        const { token, account } = await api.post('/auth/verify', {
+          body: { email, code, ...getPreferences() },
+        });
+        await session.getState().startSession(token, account);
+        storeAccount(account);
+        await vault.getState().openVault(account.id);
+      }),
 
     /** Discards unsent changes. Offline, the token is only deleted here and expires on the server. */
     signOut: async () => {

@@ -7,3 +7,5 @@ export const createSerialQueue = () => {
     return result;
   };
 };
+
+export type SerialQueue = ReturnType<typeof createSerialQueue>;

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { createAccountService } from '../services/accountService';
 import { isTransientError } from '../services/api/apiError';
 import { createApiClient } from '../services/api/client';
+import { createSerialQueue } from '../services/createSerialQueue';
 import type { PlatformServices } from '../services/platform';
 import { createConnectivityStore } from './connectivityStore';
 import { createQuotaStore } from './quotaStore';
@@ -43,12 +44,21 @@ export const createStores = (platform: PlatformServices) => {
   });
   const quota = createQuotaStore(storage, api);
   const vault = createVaultStore(storage);
+  // Signing in transfers the device's scans to the account, and would miss one that is uploading.
+  const runWithOwnerLock = createSerialQueue();
 
   return {
     platform,
     api,
     queryClient: createQueryClient(),
-    accountService: createAccountService({ api, session, settings, vault }),
+    accountService: createAccountService({
+      api,
+      session,
+      settings,
+      vault,
+      runWithOwnerLock,
+    }),
+    runWithOwnerLock,
     session,
     settings,
     connectivity,

@@ -35,6 +35,7 @@ export const createFakeScanServer = () => {
   const accountServer = createFakeAccountServer();
   const state = {
     limit: 200,
+    uploadDurationMs: 0,
     /** Each of the next uploads takes one of these and fails with it. */
     faults: [] as Fault[],
     /** The fields of the next scans. */
@@ -80,6 +81,11 @@ export const createFakeScanServer = () => {
       headers: {},
     });
     if (config.method === 'post' && config.url!.startsWith('/scans')) {
+      if (state.uploadDurationMs > 0) {
+        await new Promise<void>(resolve =>
+          setTimeout(resolve, state.uploadDurationMs),
+        );
+      }
       return respond(handleUpload(config));
     }
     const data =

@@ -162,6 +162,17 @@ test('a held front and its back are uploaded as one scan with the release', asyn
   ]);
 });
 
+test('signing in waits for the upload in progress, so that the account gets its scan', async () => {
+  const { server, stores, addScans } = await createDevice();
+  server.uploadDurationMs = 3000;
+  await addScans(1);
+  const scanCountAtSignIn = stores.accountService
+    .signIn(EMAIL, SIGN_IN_CODE)
+    .then(() => server.uploads.length);
+  await advanceSeconds(3);
+  expect(await scanCountAtSignIn).toBe(1);
+});
+
 describe('storage', () => {
   test('a failed write rejects and adds no scan', async () => {
     const { platform, stores, addScans } = await createDevice();

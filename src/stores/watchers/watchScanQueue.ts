@@ -24,6 +24,7 @@ export const watchScanQueue = ({
   connectivity,
   quota,
   scanQueue,
+  runWithOwnerLock,
 }: Stores) => {
   const { updateEntry } = scanQueue.getState();
   let isUploading = false;
@@ -58,7 +59,8 @@ export const watchScanQueue = ({
   const identifyEntry = async (entry: ScanEntry) => {
     try {
       const scan = await retryOnce(
-        () => uploadScan(api, platform.photoFiles, entry),
+        () =>
+          runWithOwnerLock(() => uploadScan(api, platform.photoFiles, entry)),
         error => !isPostponed(error),
       );
       await updateEntry(entry.id, {
