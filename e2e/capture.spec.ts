@@ -8,6 +8,9 @@ import {
   showSample,
 } from './support/phone';
 
+/** Longer than leaving the frame and coming to rest take together. */
+const RECAPTURE_DURATION_MS = 2500;
+
 test.beforeEach(({ page }) => startApp(page));
 
 test('a card under the camera is identified without a tap', async ({
@@ -23,8 +26,19 @@ test('returning from Result does not capture the same card again', async ({
   await showSample(page, 'base');
   await expect(page.getByText('Mike Trout')).toBeVisible();
   await tapButton(page, 'Back');
-  // Longer than leaving the frame and coming to rest take together.
-  await page.waitForTimeout(2500);
+  await page.waitForTimeout(RECAPTURE_DURATION_MS);
+  await expect(page.getByText('Got it. Show the next card')).toBeVisible();
+  await expect(page.getByText('2 scans left')).toBeVisible();
+});
+
+test('the back of a card is not captured as a new card', async ({ page }) => {
+  await showSample(page, 'ambiguous');
+  await tapButton(page, /Scan the back/);
+  await showSample(page, 'ambiguous', 'back');
+  await tapButton(page, 'Capture');
+  await expect(page.getByText('Save to Vault')).toBeVisible();
+  await tapButton(page, 'Back');
+  await page.waitForTimeout(RECAPTURE_DURATION_MS);
   await expect(page.getByText('Got it. Show the next card')).toBeVisible();
   await expect(page.getByText('2 scans left')).toBeVisible();
 });

@@ -2,12 +2,18 @@ import { useEffect, useImperativeHandle } from 'react';
 import { createPortal } from 'react-dom';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useAutoCapture } from '../../src/capture/useAutoCapture';
+import {
+  createCaptureHistory,
+  useAutoCapture,
+} from '../../src/capture/useAutoCapture';
 import type { CameraProps } from '../../src/services/platform';
 import { deviceState, EMPTY_TABLE_IMAGE } from './deviceState';
+import { FramedSample } from './FramedSample';
 import { finishSwap, getCurrentAnalysis, SAMPLE_URLS } from './samples';
 
 const FRAME_INTERVAL_MS = 100;
+
+const captureHistory = createCaptureHistory();
 
 const SamplePicker = ({ value }: { value: string }) =>
   createPortal(
@@ -34,7 +40,10 @@ const SamplePicker = ({ value }: { value: string }) =>
 export const SampleCamera = (props: CameraProps) => {
   const { ref, style, isActive } = props;
   const fileName = useStore(deviceState, state => state.cameraImage);
-  const { handleAnalysis, markCaptured } = useAutoCapture(props);
+  const { handleAnalysis, markCaptured } = useAutoCapture(
+    captureHistory,
+    props,
+  );
 
   useEffect(() => {
     if (!isActive) {
@@ -62,11 +71,7 @@ export const SampleCamera = (props: CameraProps) => {
         source={{ uri: SAMPLE_URLS[EMPTY_TABLE_IMAGE] }}
         style={StyleSheet.absoluteFill}
       />
-      <Image
-        source={{ uri: SAMPLE_URLS[fileName] }}
-        resizeMode="contain"
-        style={styles.sample}
-      />
+      <FramedSample url={SAMPLE_URLS[fileName]} isActive={isActive} />
       {isActive && <SamplePicker value={fileName} />}
     </View>
   );
@@ -74,6 +79,4 @@ export const SampleCamera = (props: CameraProps) => {
 
 const styles = StyleSheet.create({
   camera: { overflow: 'hidden' },
-  // The Scan screen's frame is above the centre, clear of the controls.
-  sample: { width: '100%', height: '84%' },
 });

@@ -17,13 +17,15 @@ const locateSample = (start: number, end: number, index: number): number =>
 
 export const getAppearance = (grid: LumaGrid, outline: Outline): Appearance => {
   const cells = new Array<number>(CELLS_PER_SIDE ** 2).fill(0);
+  const columns = Array.from({ length: SAMPLES_PER_SIDE }, (_, column) =>
+    locateSample(outline.left, outline.right, column),
+  );
   for (let row = 0; row < SAMPLES_PER_SIDE; row++) {
     const y = locateSample(outline.top, outline.bottom, row);
     const firstCell = Math.floor(row / SAMPLES_PER_CELL_SIDE) * CELLS_PER_SIDE;
     for (let column = 0; column < SAMPLES_PER_SIDE; column++) {
-      const x = locateSample(outline.left, outline.right, column);
       cells[firstCell + Math.floor(column / SAMPLES_PER_CELL_SIDE)] +=
-        grid.pixels[y * grid.width + x] ?? 0;
+        grid.pixels[y * grid.width + columns[column]] ?? 0;
     }
   }
   const mean = sum(cells) / cells.length;

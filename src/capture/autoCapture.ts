@@ -1,5 +1,6 @@
 import type { OutlineState } from '../services/platform';
-import { getAppearance, getSimilarity, type Appearance } from './appearance';
+import { getAppearance, getSimilarity } from './appearance';
+import { describeCard, findCard, type CardView } from './cardView';
 import type { FrameAnalysis, Outline } from './outlineDetector';
 
 export const STABLE_DURATION_MS = 800;
@@ -9,16 +10,11 @@ const REARM_DURATION_MS = 500;
 const MAX_DROPOUT_MS = 250;
 /** A longer gap between frames means that the camera was stopped. */
 const MAX_FRAME_GAP_MS = 400;
+/** After a restart, exposure and focus must settle, and the user must aim again. */
+const RESTART_DURATION_MS = 2000;
 /** In grid cells: about 2% of the frame, which allows for a hand's tremor. */
 const MAX_DRIFT = 2.5;
-const MAX_COMPARED_OUTLINES = 3;
 const MIN_STILL_SIMILARITY = 0.8;
-const MIN_SAME_CARD_SIMILARITY = 0.6;
-
-interface CardView {
-  outline: Outline;
-  appearance: Appearance;
-}
 
 export type AutoCaptureState =
   | { phase: Extract<OutlineState, 'searching'> }
@@ -35,6 +31,8 @@ export type AutoCaptureState =
       /** Null after a manual capture of a card whose outline has not been found yet. */
       card: CardView | null;
       missingMs: number;
+      /** For this long, a frame without an outline does not mean that the card has left. */
+      restartMs: number;
     };
 
 type StateOf<Phase> = Extract<AutoCaptureState, { phase: Phase }>;
@@ -51,11 +49,6 @@ const getDrift = (first: Outline, second: Outline): number => {
   );
 };
 
-const describeCard = ({ grid }: FrameAnalysis, outline: Outline): CardView => ({
-  outline,
-  appearance: getAppearance(grid, outline),
-});
-
 /** The state after a photo of the frame that `analysis` describes. */
 export const createCapturedState = (
   analysis: FrameAnalysis | null,
@@ -65,6 +58,7 @@ export const createCapturedState = (
     ? describeCard(analysis, analysis.outlines[0])
     : null,
   missingMs: 0,
+  restartMs: 0,
 });
 
 const startSteadying = (analysis: FrameAnalysis): AutoCaptureState =>
@@ -108,36 +102,22 @@ const advanceSteadying = (
     : { ...state, stableMs, missingMs };
 };
 
-/**
- * An outline that was never lost is the same card. After a loss, the card is recognised by its
- * appearance, at a detected outline or where it was last seen.
- */
-const findCapturedCard = (
-  { card, missingMs }: StateOf<'captured'>,
-  analysis: FrameAnalysis,
-): CardView | undefined => {
-  const candidates = analysis.outlines
-    .slice(0, MAX_COMPARED_OUTLINES)
-    .map(outline => describeCard(analysis, outline));
-  if (card === null || (missingMs === 0 && candidates.length > 0)) {
-    return candidates[0];
-  }
-  const isSameCard = ({ appearance }: CardView) =>
-    getSimilarity(appearance, card.appearance) >= MIN_SAME_CARD_SIMILARITY;
-  return (
-    candidates.find(isSameCard) ??
-    (isSameCard(describeCard(analysis, card.outline)) ? card : undefined)
-  );
-};
-
 const advanceCaptured = (
   state: StateOf<'captured'>,
   analysis: FrameAnalysis,
   elapsedMs: number,
 ): AutoCaptureState => {
-  const card = findCapturedCard(state, analysis);
-  if (card !== undefined) {
-    return { phase: 'captured', card, missingMs: 0 };
+  const { outlines } = analysis;
+  // An outline that was never lost is the same card.
+  const card =
+    outlines.length > 0 && (state.card === null || state.missingMs === 0)
+      ? describeCard(analysis, outlines[0])
+      : state.card && findCard(analysis, state.card);
+  if (card) {
+    return { phase: 'captured', card, missingMs: 0, restartMs: 0 };
+  }
+  if (outlines.length === 0 && state.restartMs > 0) {
+    return { ...state, restartMs: state.restartMs - elapsedMs };
   }
   const missingMs = state.missingMs + elapsedMs;
   return missingMs >= REARM_DURATION_MS ? SEARCHING : { ...state, missingMs };
@@ -160,7 +140,7 @@ export const advanceAutoCapture = (
     case 'captured':
       // A stop counts as the briefest loss: the card may or may not have been replaced.
       return wasStopped
-        ? { ...state, missingMs: 1 }
+        ? { ...state, missingMs: 1, restartMs: RESTART_DURATION_MS }
         : advanceCaptured(state, analysis, elapsedMs);
   }
 };

@@ -15,6 +15,8 @@ export interface Axes {
 export interface Line {
   offset: number;
   slope: number;
+  /** The grid's extent along the line. */
+  length: number;
   /** The running count of edge pixels on the line. */
   hitSums: number[];
   /** The running sum of their gradients. */
@@ -34,6 +36,8 @@ const MAX_GRADIENT_THRESHOLD = 24;
 const TEXTURE_FACTOR = 2;
 const LINES_PER_SIDE = 4;
 const MIN_VOTES = 6;
+/** A card with a side this close to the edge of the frame would be cut off in the photo. */
+const MIN_MARGIN = 2;
 /** Every second row crosses a side often enough, at half the cost. */
 const SCAN_STEP = 2;
 /** A line that runs on into the rim of the frame belongs to the table, so the rim votes against it. */
@@ -63,13 +67,14 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
   const { alongLength, acrossLength, alongStride, acrossStride } = axes;
   const threshold = Math.round(getGradientThreshold(pixels, axes));
   const slopeCount = SLOPES.length;
+  const voteCount = acrossLength * slopeCount;
   const rowLimit = (acrossLength - 2) * slopeCount;
   const gradientStride = 2 * acrossStride;
   const edges = new Uint8Array(pixels.length);
   // Separate counts keep a line from drifting between the two edges of a card's border.
   const [rising, falling] = [0, 1].map(() => ({
-    center: new Uint8Array(acrossLength * slopeCount),
-    rim: new Uint8Array(acrossLength * slopeCount),
+    center: new Uint8Array(voteCount),
+    rim: new Uint8Array(voteCount),
   }));
   const voteOffsets = new Int32Array(slopeCount);
 
@@ -98,8 +103,10 @@ const findEdges = (pixels: Uint8Array, axes: Axes) => {
             pixels[index + acrossStride] > pixels[index - acrossStride];
           const votes = isRising ? risingVotes : fallingVotes;
           for (let slopeIndex = 0; slopeIndex < slopeCount; slopeIndex++) {
-            // A typed array ignores the votes for offsets outside the grid.
-            votes[row + voteOffsets[slopeIndex]]++;
+            const voteIndex = row + voteOffsets[slopeIndex];
+            if (voteIndex >= 0 && voteIndex < voteCount) {
+              votes[voteIndex]++;
+            }
           }
         }
       }
@@ -151,7 +158,12 @@ const findPeaks = ({ center, rim }: Votes, acrossLength: number) => {
     previousCount = bestCount;
     previousIndex = bestIndex;
   }
-  return peaks.filter(({ score }) => score >= MIN_VOTES);
+  return peaks.filter(
+    ({ score, offset }) =>
+      score >= MIN_VOTES &&
+      offset >= MIN_MARGIN &&
+      offset <= acrossLength - 1 - MIN_MARGIN,
+  );
 };
 
 const traceLine = (
@@ -179,7 +191,7 @@ const traceLine = (
     hitSums.push(hitSum);
     strengthSums.push(strengthSum);
   }
-  return { offset, slope, hitSums, strengthSums };
+  return { offset, slope, length: alongLength, hitSums, strengthSums };
 };
 
 /** The mean of one of a line's running sums from `start` to `end` along it, within the grid. */

@@ -31,7 +31,8 @@ export const sampleGrid = (frame: LumaFrame): LumaGrid => {
     const rowStart = Math.floor(y * step) * bytesPerRow;
     for (let x = 0; x < width; x++) {
       const index = rowStart + columns[x];
-      pixels[target++] = (source[index] + source[index + diagonalOffset]) / 2;
+      // eslint-disable-next-line no-bitwise -- a division leaves integer arithmetic, which is slower
+      pixels[target++] = (source[index] + source[index + diagonalOffset]) >> 1;
     }
   }
   return { pixels, width, height };

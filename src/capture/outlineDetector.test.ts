@@ -20,6 +20,17 @@ test.each(BACKGROUND_NAMES)('finds nothing on empty %s', backgroundName => {
   expect(analyzeFrame(render(null)).outlines).toEqual([]);
 });
 
+test.each(['tiles', 'checkedCloth'] as const)(
+  'finds nothing on empty %s, wherever the frame cuts the pattern',
+  backgroundName => {
+    const outlines = Array.from({ length: 60 }, (_, seed) => {
+      const render = createFrameRenderer(backgroundName, createRandom(seed));
+      return analyzeFrame(render(null)).outlines;
+    });
+    expect(outlines.flat()).toEqual([]);
+  },
+);
+
 test.each([240, 480, 720])(
   'locates the sides in a frame %i pixels wide',
   width => {

@@ -40,6 +40,8 @@ const MIN_MEAN_COVERAGE = 0.75;
 const MAX_OVERRUN_RATIO = 0.3;
 const MAX_OUTLINE_COUNT = 12;
 const OVERRUN_LENGTH = 8;
+const MIN_OVERRUN_LENGTH = 5;
+const MIN_VISIBLE_END_COUNT = 4;
 
 const pairLines = (
   { before, after }: ReturnType<typeof findLines>,
@@ -114,18 +116,37 @@ const isCovered = (sides: Side[]): boolean => {
   return coverageSum / sides.length >= MIN_MEAN_COVERAGE;
 };
 
-/** A card's edges end at its corners, unlike those of planks, tiles or a checked cloth. */
+/**
+ * A card's edges end at its corners, unlike those of planks, tiles or a checked cloth. An edge that
+ * leaves the frame at its corner shows neither, so it is not counted.
+ */
 const endsAtCorners = (sides: Side[]): boolean => {
   'worklet';
   let insideStrength = 0;
   let overrunStrength = 0;
+  let endCount = 0;
   for (const { line, start, end } of sides) {
-    insideStrength += 2 * getMean(line.strengthSums, start + 1, end);
-    overrunStrength +=
-      getMean(line.strengthSums, start - OVERRUN_LENGTH, start - 1) +
-      getMean(line.strengthSums, end + 2, end + OVERRUN_LENGTH);
+    const { strengthSums, length } = line;
+    const strength = getMean(strengthSums, start + 1, end);
+    if (start >= MIN_OVERRUN_LENGTH) {
+      overrunStrength += getMean(
+        strengthSums,
+        start - OVERRUN_LENGTH,
+        start - 1,
+      );
+      insideStrength += strength;
+      endCount++;
+    }
+    if (end <= length - 1 - MIN_OVERRUN_LENGTH) {
+      overrunStrength += getMean(strengthSums, end + 2, end + OVERRUN_LENGTH);
+      insideStrength += strength;
+      endCount++;
+    }
   }
-  return overrunStrength <= MAX_OVERRUN_RATIO * insideStrength;
+  return (
+    endCount >= MIN_VISIBLE_END_COUNT &&
+    overrunStrength <= MAX_OVERRUN_RATIO * insideStrength
+  );
 };
 
 const getWeakestStrength = (sides: Side[]): number => {

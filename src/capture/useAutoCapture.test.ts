@@ -8,7 +8,7 @@ import {
 } from '../../tests/support/cameraFrames';
 import type { CameraProps, OutlineState } from '../services/platform';
 import { analyzeFrame } from './outlineDetector';
-import { useAutoCapture } from './useAutoCapture';
+import { createCaptureHistory, useAutoCapture } from './useAutoCapture';
 
 const FRAME_INTERVAL_MS = 100;
 const card = createCardPose();
@@ -17,7 +17,10 @@ const otherCard = createCardPose({ image: createCardImage(2) });
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
 
-const startCamera = (overrides: Partial<CameraProps> = {}) => {
+const startCamera = (
+  overrides: Partial<CameraProps> = {},
+  history = createCaptureHistory(),
+) => {
   const render = createFrameRenderer('wood', createRandom(1));
   const captureTimes: number[] = [];
   const states: OutlineState[] = [];
@@ -29,9 +32,12 @@ const startCamera = (overrides: Partial<CameraProps> = {}) => {
     onAutoCapture: () => captureTimes.push(Date.now()),
     onError: () => {},
   };
-  const { result, rerender } = renderHook(useAutoCapture, {
-    initialProps: { ...props, ...overrides },
-  });
+  const { result, rerender } = renderHook(
+    (cameraProps: CameraProps) => useAutoCapture(history, cameraProps),
+    {
+      initialProps: { ...props, ...overrides },
+    },
+  );
 
   /** `getPose` receives the seconds since this call. */
   const play = (
@@ -124,6 +130,28 @@ test('does not capture a card again after the camera was stopped', () => {
   jest.advanceTimersByTime(30_000);
   camera.show({ ...card, x: 0.1, shortSide: 0.5 }, 2000);
   expect(camera.captureTimes).toHaveLength(1);
+});
+
+test('does not capture a card again while a restarted camera is still focusing', () => {
+  const camera = startCamera();
+  camera.show(card, 1000);
+  jest.advanceTimersByTime(30_000);
+  camera.show(null, 1500);
+  camera.show(card, 2000);
+  expect(camera.captureTimes).toHaveLength(1);
+});
+
+test('does not capture the back that another camera has photographed', () => {
+  const history = createCaptureHistory();
+  const scanCamera = startCamera({}, history);
+  const backCamera = startCamera({ isAutoCaptureEnabled: false }, history);
+  scanCamera.show(card, 1000);
+  jest.advanceTimersByTime(5000);
+  backCamera.show(otherCard, 1000);
+  backCamera.captureManually();
+  jest.advanceTimersByTime(5000);
+  scanCamera.show(otherCard, 2000);
+  expect(scanCamera.captureTimes).toHaveLength(1);
 });
 
 test('captures a card that replaced the last one while the camera was stopped', () => {

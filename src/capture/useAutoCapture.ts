@@ -8,15 +8,29 @@ import {
 } from './autoCapture';
 import type { FrameAnalysis } from './outlineDetector';
 
-const createController = (getProps: () => CameraProps) => {
-  let state = SEARCHING;
-  let lastAnalysis: FrameAnalysis | null = null;
-  let lastFrameTime = 0;
+/** What the sensor saw last. Cameras share one, so that none captures a card that another has. */
+export interface CaptureHistory {
+  state: AutoCaptureState;
+  lastAnalysis: FrameAnalysis | null;
+  lastFrameTime: number;
+}
 
-  const setState = (nextState: AutoCaptureState) => {
-    const hasPhaseChanged = nextState.phase !== state.phase;
-    state = nextState;
-    if (hasPhaseChanged) {
+export const createCaptureHistory = (): CaptureHistory => ({
+  state: SEARCHING,
+  lastAnalysis: null,
+  lastFrameTime: 0,
+});
+
+const createController = (
+  history: CaptureHistory,
+  getProps: () => CameraProps,
+) => {
+  let reportedPhase = SEARCHING.phase;
+
+  const setState = (state: AutoCaptureState) => {
+    history.state = state;
+    if (state.phase !== reportedPhase) {
+      reportedPhase = state.phase;
       getProps().onOutlineStateChange(state.phase);
     }
   };
@@ -28,32 +42,34 @@ const createController = (getProps: () => CameraProps) => {
         return;
       }
       const frameTime = Date.now();
-      const elapsedMs = frameTime - lastFrameTime;
-      lastFrameTime = frameTime;
-      lastAnalysis = analysis;
+      const elapsedMs = frameTime - history.lastFrameTime;
+      history.lastFrameTime = frameTime;
+      history.lastAnalysis = analysis;
 
       // A captured card is followed in manual mode too, so switching to auto does not repeat it.
-      const wasCaptured = state.phase === 'captured';
+      const wasCaptured = history.state.phase === 'captured';
       setState(
         isAutoCaptureEnabled || wasCaptured
-          ? advanceAutoCapture(state, analysis, elapsedMs)
+          ? advanceAutoCapture(history.state, analysis, elapsedMs)
           : SEARCHING,
       );
-      if (!wasCaptured && state.phase === 'captured') {
+      if (!wasCaptured && history.state.phase === 'captured') {
         onAutoCapture();
       }
     },
-    markCaptured: (analysis = lastAnalysis) =>
+    markCaptured: (analysis = history.lastAnalysis) =>
       setState(createCapturedState(analysis)),
   };
 };
 
 /** Connects a camera's frames to its callbacks. The returned functions never change identity. */
-export const useAutoCapture = (props: CameraProps) => {
+export const useAutoCapture = (history: CaptureHistory, props: CameraProps) => {
   const propsRef = useRef(props);
   useEffect(() => {
     propsRef.current = props;
   });
-  const [controller] = useState(() => createController(() => propsRef.current));
+  const [controller] = useState(() =>
+    createController(history, () => propsRef.current),
+  );
   return controller;
 };

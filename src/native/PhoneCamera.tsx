@@ -1,7 +1,6 @@
-import { useCallback, useImperativeHandle, useState } from 'react';
+import { useCallback, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import {
-  Camera,
   CommonResolutions,
   useCameraDevice,
   useFrameOutput,
@@ -10,18 +9,26 @@ import {
 } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 import { analyzeFrame } from '../capture/outlineDetector';
-import { useAutoCapture } from '../capture/useAutoCapture';
+import {
+  createCaptureHistory,
+  useAutoCapture,
+} from '../capture/useAutoCapture';
 import type { CameraProps } from '../services/platform';
+import { CameraSession } from './CameraSession';
 import { takePhoto } from './takePhoto';
 
 // Only the newest frame matters, and the library's default handler logs each dropped one.
 const ignoreDroppedFrame = () => {};
 
+const captureHistory = createCaptureHistory();
+
 export const PhoneCamera = (props: CameraProps) => {
   const { ref, style, isActive, isTorchOn, onError } = props;
   const device = useCameraDevice('back');
-  const [isRunning, setIsRunning] = useState(false);
-  const { handleAnalysis, markCaptured } = useAutoCapture(props);
+  const { handleAnalysis, markCaptured } = useAutoCapture(
+    captureHistory,
+    props,
+  );
 
   const handleFrame = useCallback(
     (frame: Frame) => {
@@ -60,27 +67,17 @@ export const PhoneCamera = (props: CameraProps) => {
     },
   }));
 
-  if (device === undefined) {
-    return <View style={style} />;
-  }
-
-  // Android rejects any torch mode, even 'off', without a torch or while the session is stopped.
-  const canSetTorch = device.hasTorch && isActive && isRunning;
-  const torchMode = isTorchOn ? 'on' : 'off';
-
-  return (
-    <Camera
+  // On Android, configuring or ending a session unbinds every other one, and a session that was
+  // only stopped does not bind again. So a session exists only while its camera is active.
+  return isActive && device !== undefined ? (
+    <CameraSession
       style={style}
       device={device}
-      isActive={isActive}
       outputs={[frameOutput, photoOutput]}
-      // The accelerometer cannot tell portrait from landscape when the phone lies flat over a card.
-      orientationSource="interface"
-      torchMode={canSetTorch ? torchMode : undefined}
-      enableNativeTapToFocusGesture
-      onStarted={() => setIsRunning(true)}
-      onStopped={() => setIsRunning(false)}
+      isTorchOn={isTorchOn}
       onError={onError}
     />
+  ) : (
+    <View style={style} />
   );
 };

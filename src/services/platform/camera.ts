@@ -38,7 +38,7 @@ export interface CameraHandle {
 export interface CameraProps {
   ref?: Ref<CameraHandle>;
   style?: StyleProp<ViewStyle>;
-  /** False stops the sensor. Keep the component mounted: it remembers the last captured card. */
+  /** False stops the sensor. At most one camera may be active at a time. */
   isActive: boolean;
   isTorchOn: boolean;
   isAutoCaptureEnabled: boolean;
