@@ -88,6 +88,12 @@ def test_reads_the_set_from_the_legal_notice(notice, expected):
     assert get_set_name(read_back("12", notice)) == expected
 
 
+def test_a_family_logo_is_no_evidence_against_the_trademark():
+    notice = "TOPPS AND BOWMAN CHROME ARE REGISTERED TRADEMARKS"
+    evidence = read_back("CHROME", notice, front=write_side("JOHN DOE", "CHROME"))
+    assert get_set_name(evidence) == "Bowman Chrome"
+
+
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
@@ -146,6 +152,7 @@ def test_wording_sets_a_flag(sentence, flag):
         "NEW JERSEY DEVILS",
         "His jersey was retired after a signature win as a rookie.",
         "SIGNED: YANKEES-2019 AS FREE AGENT",
+        "The farmhand signed early, and his game worked.",
         "2021-22 SP GAME USED HOCKEY",
     ],
 )

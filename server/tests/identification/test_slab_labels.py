@@ -1,6 +1,7 @@
 import pytest
 
 from tests.identification.written_cards import read_evidence, write_side, write_slab
+from waxfolio.recognition.reading import Box
 
 
 def read_slab(*rows):
@@ -58,6 +59,7 @@ def test_a_product_line_is_no_label():
         ("2003-04 TOPPS CHROME REFRACTORS", "Topps Chrome"),
         ("2019 PRIZM DP", "Panini Prizm Draft Picks"),
         ("2020 TOPPS CHROME F1", "Topps Chrome Formula 1"),
+        ("2020 TOPPS TIER ONE BUNDESLIGA", "Topps Tier One Bundesliga"),
         ("1987 TOPPS TIFFANY", "Topps Tiffany"),
     ],
 )
@@ -71,3 +73,19 @@ def test_reads_the_set_of_a_title(title, expected):
 def test_reads_the_number_of_a_label(row, expected):
     evidence = read_evidence(write_slab("2024 TOPPS", f"{row} | MINT", "12345678"))
     assert evidence.numbers.get_best_values(1) == [expected]
+
+
+def test_a_special_edition_among_the_varieties_belongs_to_the_set():
+    rows = "2020 TOPPS CHROME | #1", "JOHN DOE | MINT", "SAPPHIRE ED.-ORANGE | 9", "12345678"
+    products = read_evidence(write_slab(*rows)).products
+    assert [product.name for product in products.values()] == ["Topps Chrome Sapphire"]
+
+
+def test_reads_a_label_that_runs_across_a_landscape_card():
+    upright = write_slab("1986 FLEER | #57", "MICHAEL JORDAN | NM-MT", "PSA | 8", "01234567")
+    lines = []
+    for line in upright.lines:
+        left, top, right, bottom = line.box
+        box = Box(top, 1 - right, bottom, 1 - left)
+        lines.append(line.model_copy(update={"box": box, "rotation": 270}))
+    assert read_evidence(upright.model_copy(update={"lines": lines})).text.label.slab.grade == 8

@@ -74,7 +74,7 @@ def _describe_listed(card: ListedCard) -> CardDetails:
 
 
 def _describe_unlisted(hypothesis: Hypothesis, evidence: Evidence) -> CardDetails:
-    product = evidence.products.get(hypothesis.set_key or "")
+    product = hypothesis.product
     names = [mention.name for mention in hypothesis.players]
     set_name = product.name if product else ""
     return CardDetails(

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from waxfolio.catalog.listed_card import ListedCard
+from waxfolio.catalog.vocabulary.products import Product
 from waxfolio.identification.likelihood import remove_league
 from waxfolio.identification.players import PlayerMention
 
@@ -25,6 +26,7 @@ class Hypothesis:
     set_key: str | None
     number_key: str | None
     card: ListedCard | None = None
+    product: Product | None = None
 
     @property
     def identity(self) -> tuple[str | None, int | None, str | None, str | None]:

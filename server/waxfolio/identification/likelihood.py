@@ -10,7 +10,7 @@ from waxfolio.catalog.normalization import compact_text, get_subset_key, split_t
 from waxfolio.catalog.vocabulary.products import get_set_key
 from waxfolio.identification.evidence import SET_PRIOR, Evidence
 from waxfolio.identification.lines import Role
-from waxfolio.identification.products import is_other_manufacturer
+from waxfolio.identification.manufacturers import is_other_manufacturer
 from waxfolio.identification.schemas import CardFlag
 
 # Cards print "Topps Chrome" whichever league or competition the catalog adds to the set's name.
@@ -143,8 +143,11 @@ class CardLikelihood:
         has_back = bool(evidence.text.back or evidence.text.label)
         if CardFlag.AUTOGRAPH in evidence.worded_flags:
             ratio = 3.0 if card.autograph else 0.1
+        elif card.autograph:
+            # A label always says that a card is signed, and a back nearly always.
+            ratio = 1e-5 if evidence.text.label else 0.15 if has_back else 0.6
         else:
-            ratio = (0.15 if has_back else 0.6) if card.autograph else 1.2
+            ratio = 1.2
         window = evidence.material_window.probability if evidence.material_window else 0.15
         if CardFlag.MEMORABILIA in evidence.worded_flags:
             ratio *= 3.0 if card.memorabilia else 0.1

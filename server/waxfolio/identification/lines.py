@@ -147,14 +147,14 @@ def _get_role(text: str, words: Sequence[str]) -> Role:
 
 
 def _is_table_cell(line: TextLine, cells: Sequence[TextLine]) -> bool:
-    """Return whether `line` shares its row with several cells of a statistics table."""
-    if line.rotation in (90, 270):
-        center = (line.box.left + line.box.right) / 2
-        row = [cell for cell in cells if cell.box.left < center < cell.box.right]
-    else:
-        center = (line.box.top + line.box.bottom) / 2
-        row = [cell for cell in cells if cell.box.top < center < cell.box.bottom]
-    neighbors = [
-        cell for cell in row if cell is not line and line.text_height < 1.7 * cell.text_height
+    """Return whether `line` shares its row, and perhaps its column, with a table's cells."""
+    x, y = (line.box.left + line.box.right) / 2, (line.box.top + line.box.bottom) / 2
+    others = [
+        cell for cell in cells if cell is not line and line.text_height < 1.7 * cell.text_height
     ]
-    return sum(len(cell.text.split()) for cell in neighbors) >= MIN_TABLE_NEIGHBOR_COUNT
+    row = [cell for cell in others if cell.box.top < y < cell.box.bottom]
+    column = [cell for cell in others if cell.box.left < x < cell.box.right]
+    if line.rotation in (90, 270):
+        row, column = column, row
+    has_cell_above = any(0 < y - cell.box.bottom < 2 * line.text_height for cell in column)
+    return sum(len(cell.text.split()) for cell in row) + has_cell_above >= MIN_TABLE_NEIGHBOR_COUNT

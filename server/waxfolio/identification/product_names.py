@@ -9,7 +9,13 @@ from rapidfuzz import fuzz, process
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import compact_text, split_terms, split_words
 from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product, get_product, get_set_key
-from waxfolio.catalog.vocabulary.wording import find_sport, is_hobby_term
+from waxfolio.catalog.vocabulary.wording import (
+    AUTOGRAPH_WORDS,
+    MEMORABILIA_WORDS,
+    PARALLEL_WORDS,
+    find_sport,
+    is_hobby_term,
+)
 
 MIN_FUZZY_KEY_LENGTH = 6
 MAX_ABBREVIATED_LENGTH = 36
@@ -19,6 +25,12 @@ PRODUCT_WORDS = frozenset(
 )
 LEAGUE_SUFFIX_PATTERN = re.compile(
     r"(uefa|uefachampionsleague|bundesliga|premierleague|laliga|seriea|mls|fifa|wnba|wwe|ufc|formula1)$"
+)
+VARIETY_TERMS = (
+    PARALLEL_WORDS
+    | AUTOGRAPH_WORDS
+    | MEMORABILIA_WORDS
+    | {"rookie", "prospect", "edition", "variation", "chrome"}
 )
 BRAND_PATTERN = re.compile(r"(topps|panini|upperdeck|bowman|donruss|fleer|leaf|pacific)(?=.)")
 ABBREVIATIONS = {
@@ -78,7 +90,9 @@ def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
         return product
     key = compact_text(name)
     # A name of familiar words is a product that the catalog lacks, not a misreading.
-    if PRODUCT_WORDS.issuperset(split_words(name)):
+    if all(
+        word in PRODUCT_WORDS or is_hobby_term(split_terms(word)[0]) for word in split_words(name)
+    ):
         return index.products.values_by_key.get(key, product)
     nearest = find_nearest_product(key, 82)
     return (
@@ -92,8 +106,8 @@ def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
 def strip_variety(product: Product, year: int, index: CatalogIndex) -> Product:
     """Remove the subset or parallel that a slab's title appends: "Topps Chrome Refractors"."""
     words = product.name.split()
-    while len(words) > 1 and is_hobby_term("".join(split_terms(words[-1]))):
-        if find_sport(words[-1]) or is_known_product(get_product(" ".join(words), year), index):
+    while len(words) > 1 and VARIETY_TERMS.issuperset(split_terms(words[-1])):
+        if is_known_product(get_product(" ".join(words), year), index):
             break
         words.pop()
     stripped = get_product(" ".join(words), year)

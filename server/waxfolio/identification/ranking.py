@@ -119,7 +119,14 @@ def _weigh_unlisted_cards(
             odds += CHECKLIST_GAP * listed_odds / (get_year_prior(year) * SET_PRIOR)
         for number_key, number_share in _list_options(evidence.numbers):
             share = year_share * set_share * number_share
-            yield Hypothesis(odds * share, players, year, set_key, number_key)
+            yield Hypothesis(
+                odds * share,
+                players,
+                year,
+                set_key,
+                number_key,
+                product=evidence.products.get(set_key or ""),
+            )
 
 
 def _list_options(estimate: Estimate[Value]) -> list[tuple[Value | None, float]]:

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from waxfolio.catalog.index import CatalogIndex
-from waxfolio.catalog.normalization import parse_season
+from waxfolio.catalog.normalization import compact_text, parse_season
 from waxfolio.catalog.schemas import is_valid_year
 from waxfolio.catalog.vocabulary.products import Product, get_product
 from waxfolio.identification.lines import Line, Role, measure_gap
@@ -20,10 +20,15 @@ RELEASE_PATTERN = re.compile(
 )
 INTRODUCTION_PATTERN = re.compile(r"(from|received an?)( the)? ?$", re.IGNORECASE)
 SPORT_PATTERN = re.compile(
-    r" ?([b8]a[s5][ek]\w{0,3}[b8]a|f\w{1,2}t[b8]a|h\wc[kx]ey|s\wccer|racing|nascar|wrestling|golf|tennis).*",
+    r" ?([b8]a[s5][ek]\w{0,3}[b8]a|f\w{1,2}t[b8]a"
+    r"|h\wc[kx]ey|s\wccer|racing|nascar|wrestling|golf|tennis).*",
     re.IGNORECASE,
 )
 ZEROS_IN_WORD_PATTERN = re.compile(r"(?<=[A-Z])0+(?=[A-Z])|(?<= )0(?=[A-Z]{3})")
+EDITION_NAMES = (
+    *("Update", "Traded", "High Number", "Draft Picks", "Sapphire", "Tiffany", "1st Edition"),
+    *("UEFA", "Champions League", "Bundesliga", "Premier League", "La Liga", "Formula 1"),
+)
 MAX_NAME_LENGTH = 70
 MIN_CLEAR_CONFIDENCE = 0.96
 
@@ -73,11 +78,18 @@ def _read_label_title(label: SlabLabel, index: CatalogIndex) -> Iterator[Product
         return
     name = SPORT_PATTERN.sub("", match["name"]) or match["name"]
     product = strip_variety(parse_product(name, label.year, index), label.year, index)
-    for line in label.description:
-        continued = get_product(f"{product.name} {line.text}", label.year)
-        if line.key.endswith(("edition", "picks", "liga", "league", "sapphire", "update")):
-            product = continued if is_known_product(continued, index) else product
+    product = _continue_title(product, label, index)
     yield ProductMention(product, 0.99 if is_known_product(product, index) else 0.55, season)
+
+
+def _continue_title(product: Product, label: SlabLabel, index: CatalogIndex) -> Product:
+    """A long title wraps, and a special edition may stand among the varieties."""
+    for line in label.description:
+        for edition in EDITION_NAMES:
+            if compact_text(edition) in line.key and edition not in product.name:
+                continued = get_product(f"{product.name} {edition}", label.year)
+                product = continued if is_known_product(continued, index) else product
+    return product
 
 
 def _read_product_line(

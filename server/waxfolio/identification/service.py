@@ -5,20 +5,17 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
-from waxfolio.catalog.index import CatalogIndex, KnownRelease, get_catalog_index
-from waxfolio.catalog.listed_card import ListedCard
-from waxfolio.catalog.queries import get_player_cards, get_release_cards
-from waxfolio.designs.service import find_design_matches
+from waxfolio.catalog.index import get_catalog_index
 from waxfolio.identification.candidates import build_candidate
-from waxfolio.identification.evidence import Evidence, add_design_clues, gather_evidence
-from waxfolio.identification.hypotheses import Hypothesis, select_distinct
-from waxfolio.identification.ranking import rank_hypotheses
+from waxfolio.identification.evidence import gather_evidence
+from waxfolio.identification.hypotheses import select_distinct
 from waxfolio.identification.schemas import (
     MIN_CONFIDENCE,
     Identification,
     IdentificationError,
     IdentificationStatus,
 )
+from waxfolio.identification.search import find_hypotheses
 from waxfolio.identification.sides import sort_sides
 from waxfolio.recognition.geometry import Image
 from waxfolio.recognition.material import detect_material_window
@@ -26,8 +23,7 @@ from waxfolio.recognition.reader import CardReader
 from waxfolio.recognition.reading import SideReading, Verdict
 
 MAX_CANDIDATE_COUNT = 3
-MAX_UNKNOWN_YEAR_PROBABILITY = 0.015
-MIN_SETTLED_CONFIDENCE = 0.8
+MIN_VERIFIED_CONFIDENCE = 0.9
 
 
 @dataclass(frozen=True)
@@ -72,22 +68,11 @@ def identify_readings(
     front = readings[text.front_index] = _add_material_window(readings[text.front_index])
     index = get_catalog_index(session)
     evidence = gather_evidence(text, front, index, index.releases.get(release_id or ""))
-    hypotheses = _rank_cards(session, evidence, index)
-    is_settled = hypotheses and hypotheses[0].confidence >= MIN_SETTLED_CONFIDENCE
-    # Matching the design takes longer than all other steps, so it runs only when it can help.
-    if not is_settled and front.card_image is not None:
-        matches = find_design_matches(session, card_image=front.card_image)
-        evidence = add_design_clues(evidence, matches)
-        hypotheses = _rank_cards(session, evidence, index) if matches else hypotheses
-    if hypotheses and (release := evidence.release):
-        hypotheses = _narrow_to_release(hypotheses, release)
+    hypotheses = find_hypotheses(
+        session, evidence=evidence, index=index, card_image=front.card_image
+    )
     candidates = [
-        build_candidate(
-            session,
-            evidence=evidence,
-            hypothesis=hypothesis,
-            owner_key=owner_key,
-        )
+        build_candidate(session, evidence=evidence, hypothesis=hypothesis, owner_key=owner_key)
         for hypothesis in select_distinct(hypotheses, MAX_CANDIDATE_COUNT)
     ]
     if not candidates:
@@ -101,7 +86,7 @@ def identify_readings(
         confidence=best.confidence,
         candidates=candidates,
         slab=text.label.slab if text.label else None,
-        is_verified=has_details and best.confidence >= 0.9,
+        is_verified=has_details and best.confidence >= MIN_VERIFIED_CONFIDENCE,
         is_back_helpful=len(readings) == 1 and not (text.label and is_identified),
     )
     return ScanOutcome(identification, readings, text.front_index)
@@ -113,47 +98,14 @@ def _add_material_window(front: SideReading) -> SideReading:
     return front.model_copy(update={"material_window": detect_material_window(front.card_image)})
 
 
-def _rank_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> list[Hypothesis]:
-    return rank_hypotheses(evidence, _load_cards(session, evidence, index), index)
-
-
-def _load_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> list[ListedCard]:
-    """Return the cards of the players that were read, and those at the number that was read."""
-    player_keys = [
-        mention.key
-        for mention in evidence.players[:4]
-        if mention.known and mention.score > evidence.players[0].score - 5
-    ]
-    release_ids = [
-        release.id
-        for year in evidence.years.get_best_values(2)
-        for set_key in evidence.sets.get_best_values(2)
-        for release in index.get_releases(year=year, set_key=set_key)
-    ]
-    is_year_read = evidence.years.unknown_probability < MAX_UNKNOWN_YEAR_PROBABILITY
-    years = evidence.years.get_best_values(4) if is_year_read else None
-    cards = get_player_cards(session, player_keys=player_keys, years=years)
-    cards += get_release_cards(
-        session, release_ids=release_ids, number_keys=evidence.numbers.get_best_values(2)
-    )
-    return list(dict.fromkeys(cards))
-
-
-def _narrow_to_release(ranked: list[Hypothesis], release: KnownRelease) -> list[Hypothesis]:
-    """Keep the cards of `release`, unless the card's own text says that it is from another."""
-    within = [
-        item for item in ranked if (item.year, item.set_key) == (release.year, release.set_key)
-    ]
-    return within if ranked[0] in within else ranked
-
-
 def _build_failure(readings: Sequence[SideReading]) -> Identification:
     is_blurry = any(reading.verdict is Verdict.BLURRY for reading in readings)
+    error_code = (
+        IdentificationError.BLURRY_IMAGE if is_blurry else IdentificationError.NO_CARD_FOUND
+    )
     return Identification(
         status=IdentificationStatus.FAILED,
-        error_code=IdentificationError.BLURRY_IMAGE
-        if is_blurry
-        else IdentificationError.NO_CARD_FOUND,
+        error_code=error_code,
         confidence=0,
         candidates=[],
         slab=None,

@@ -32,9 +32,10 @@ def read_sport(text: CardText, players: Sequence[PlayerMention]) -> Sport:
             is_product_line = line.role is Role.DISPLAY and line.key[:4].isdigit()
             votes[named_sport] += 20 if is_product_line else 1
     for team, team_votes in _count_teams(text).items():
-        votes[team.sport] += min(team_votes, 3)
+        votes[team.sport] += min(team_votes + 1, 3)
     if players and players[0].known:
-        votes[Sport(players[0].known.sports[0])] += 4
+        # Two players of different sports may share a name.
+        votes.update(3 * players[0].known.sports[:2] + players[0].known.sports[:1])
     sport, count = votes.most_common(1)[0]
     return sport if count else Sport.OTHER
 

@@ -16,15 +16,16 @@ from waxfolio.identification.sides import CardText
 # These patterns apply to keys, which have no spaces. They are phrases that a biography lacks.
 GUARANTEE_PATTERNS = {
     CardFlag.MEMORABILIA: re.compile(
-        r"(game|player|event|race|match|athlete|fighter|practice|shoot)(wo[rm]|used)|memorabil"
+        r"(game|player|event|race|match|athlete|fighter|practice|shoot)(worn|wom(?![ae]n)|used)|memorabil"
         r"|enclosed\w{0,30}(material|swatch|patch|jersey|piece)|relics?(card|contained|onthis|inthis)"
-        r"|(piece|swatch|portion)s?of\w{0,30}(jersey|uniform|firesuit|tire|sheetmetal|stick|bat\b)"
+        r"|(piece|swatch|portion)s?of\w{0,30}(jersey|uniform|firesuit|tire|sheetmetal|stick|gamebat)"
         r"|notfromanyspecific|(manufactured|commemorative)\w{0,12}(patch|relic|medallion)"
     ),
     CardFlag.AUTOGRAPH: re.compile(
-        r"certifiedauto|autographissue|autograph(ed)?s?(trading)?card|autographedby|handsigned"
+        r"certifiedauto|autographissue|autograph(ed)?s?(trading)?card|autographedby|(?<!farm)handsigned"
         r"|(autograph|signature)s?(is|are)guaran|signingofall|authenticityoftheautograph"
         r"|signedinthepresence|personally(signed|autographed)|authentic(autograph|signature)"
+        r"|signofthetimes"
     ),
     CardFlag.ROOKIE: re.compile(r"ratedrookie|youngguns"),
 }
@@ -89,5 +90,5 @@ def _is_heading(line: Line) -> bool:
         len(line.words) <= MAX_HEADING_WORD_COUNT
         and line.text[0].isupper()
         and not PRODUCT_NAME_PATTERN.search(line.key)
-        and "signed" not in line.key
+        and not re.search(r"signed|^sig(n|ning)?$|^ink$", line.key)
     )
