@@ -15,9 +15,9 @@ from waxfolio.identification.card_numbers import (
     get_number_prior,
 )
 from waxfolio.identification.clues import Clue, Estimate, combine_clues
+from waxfolio.identification.manufacturers import find_manufacturer
 from waxfolio.identification.players import PlayerMention, find_players
 from waxfolio.identification.products import (
-    find_manufacturer,
     find_product_mentions,
 )
 from waxfolio.identification.release_lines import ProductMention
