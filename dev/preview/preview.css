@@ -52,6 +52,17 @@ textarea {
   outline: none;
 }
 
+/* The mask blends the sample's edges into the table behind it. */
+.sample {
+  position: absolute;
+  left: 50%;
+  height: 0;
+  transform: translate(-50%, -50%);
+  mask:
+    linear-gradient(transparent, #000 6% 94%, transparent) intersect,
+    linear-gradient(to right, transparent, #000 10% 90%, transparent);
+}
+
 .sample-picker {
   position: absolute;
   top: calc(env(safe-area-inset-top) + 64px);
@@ -63,4 +74,13 @@ textarea {
   background: #0b1220cc;
   color: #f3f6fb;
   font: 12px 'Inter-Medium';
+}
+
+/*
+ * On a phone, a covered screen keeps its layout. With `display: none` its rows would measure 0,
+ * and a virtualised list would draw all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }

@@ -13,7 +13,7 @@ const Pausable = memo(
 
 /**
  * Mounts and updates `children` only while their screen is in view. Each batch of an import would
- * otherwise sort the covered list again, and a hidden list, whose rows measure 0, draws every row.
+ * otherwise sort and total the covered list again.
  */
 export const WhileFocused = ({ children }: { children: ReactNode }) => (
   <Pausable isFocused={useIsFocused()}>{children}</Pausable>
