@@ -1,13 +1,17 @@
-"""A JSONB column that holds a value of a pydantic type."""
+"""A column type and a column comparison that several packages share."""
 
+from collections.abc import Collection
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import Dialect, TypeDecorator
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ColumnElement, Dialect, Text, TypeDecorator, any_, literal
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import QueryableAttribute
 
 
 class PydanticJson(TypeDecorator[Any]):
+    """A JSONB column that holds a value of a pydantic type."""
+
     impl = JSONB(none_as_null=True)
     cache_ok = True
 
@@ -21,3 +25,9 @@ class PydanticJson(TypeDecorator[Any]):
 
     def process_result_value(self, value: Any, dialect: Dialect) -> Any:
         return None if value is None else self.adapter.validate_python(value)
+
+
+def is_any_of(column: QueryableAttribute[Any], values: Collection[Any]) -> ColumnElement[bool]:
+    """Compare with one array parameter, since IN takes at most 65,535 parameters."""
+    item_type = Text() if isinstance(column.type, Text) else column.type  # Without its collation.
+    return column == any_(literal(list(values), ARRAY(item_type)))

@@ -1,6 +1,7 @@
 import pytest
 
 from waxfolio.catalog.normalization import (
+    expand_short_season,
     get_number_key,
     get_parallel_key,
     get_player_keys,
@@ -72,3 +73,16 @@ def test_brand_is_not_attributed_to_a_later_owner():
 
 def test_set_key_ignores_word_order():
     assert get_set_key("Panini WNBA Prizm") == get_set_key("Prizm WNBA")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("23-24 Prizm", "2023-24 Prizm"),
+        ("48-49 Leaf", "1948-49 Leaf"),
+        ("2020 Prizm 24/25", "2020 Prizm 24/25"),
+        ("Prizm 12/25", "Prizm 12/25"),
+    ],
+)
+def test_short_season_is_expanded_only_without_a_year(text, expected):
+    assert expand_short_season(text) == expected

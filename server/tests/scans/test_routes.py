@@ -37,6 +37,14 @@ def test_unusable_photo_fails_with_its_cause(client, sample, error_code):
     assert (scan["status"], scan["errorCode"]) == ("failed", error_code)
 
 
+@pytest.mark.parametrize("size", [(1, 1), (3, 2), (1, 9000), (9000, 1), (1600, 12), (70, 1600)])
+def test_image_of_an_extreme_shape_shows_no_card(client, size):
+    file = BytesIO()
+    Image.effect_mandelbrot(size, (-2, -1, 1, 1), 50).save(file, "PNG")
+
+    assert post_scan(client, file.getvalue()).json()["status"] == "failed"
+
+
 def test_file_that_is_no_image_is_refused(client):
     assert post_scan(client, b"plain text").json()["code"] == "image_unreadable"
 

@@ -177,6 +177,14 @@ def test_invalid_change_is_rejected_without_blocking_the_next(phone, fields):
     assert get_only_item(phone)["folder"] == "Box"
 
 
+def test_graded_item_cannot_lose_its_grade(phone):
+    item_id = save_item(phone, condition="graded", grader="PSA", grade=9)
+
+    [rejected] = put_changes(phone, build_change("update", item_id, grade=None))
+
+    assert rejected["code"] == "invalid_request"
+
+
 def test_unknown_card_is_rejected(phone):
     assert put_changes(phone, build_change("create", cardRefId="unknown"))[0]["code"] == "not_found"
 

@@ -52,7 +52,7 @@ class CatalogIndex:
 
     def find_products(self, text: str) -> list[Match[Product]]:
         """Return the product names in `text` that do not overlap, longest first."""
-        return self.products.find(text)
+        return self.products.find_matches(text)
 
     def get_releases(self, *, year: int, set_key: str) -> list[KnownRelease]:
         """Return the releases of one set and year: at most one for each sport."""

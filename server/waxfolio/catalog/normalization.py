@@ -14,6 +14,8 @@ SUBSET_STOP_WORDS = frozenset({"base", "set", "card", "insert", "the", "and", "c
 PARALLEL_STOP_WORDS = frozenset({"base", "set", "parallel", "and", "the"})
 FINISH_WORDS = frozenset({"prizm", "refractor"})
 SEASON_PATTERN = re.compile(r"(?<![\d#/])(18[89]\d|19\d\d|20\d\d)(?:[-/](\d{4}|\d\d))?(?!\d)")
+SHORT_SEASON_PATTERN = re.compile(r"(?<![\w#/-])(\d\d)[-/](\d\d)(?![\w/-])", re.ASCII)
+FIRST_SHORT_YEAR_OF_1900S = 40
 WORD_ALIASES = {
     "auto": "autograph",
     "autographed": "autograph",
@@ -99,6 +101,17 @@ def parse_season(text: str) -> tuple[int, str] | None:
     year = int(match[1])
     is_season = match[2] is not None and int(match[2]) % 100 == (year + 1) % 100
     return year, format_season(year) if is_season else str(year)
+
+
+def expand_short_season(text: str) -> str:
+    """Write "23-24" as "2023-24" in a text that has no full year."""
+    if parse_season(text):
+        return text
+    for match in SHORT_SEASON_PATTERN.finditer(text):
+        if (int(match[1]) + 1) % 100 == int(match[2]):
+            century = "19" if int(match[1]) >= FIRST_SHORT_YEAR_OF_1900S else "20"
+            return f"{text[: match.start()]}{century}{text[match.start() :]}"
+    return text
 
 
 def format_season(first_year: int) -> str:

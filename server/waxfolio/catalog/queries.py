@@ -4,12 +4,13 @@ from collections import defaultdict
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Select, Text, any_, func, literal, select, tuple_
+from sqlalchemy import Integer, Select, Text, any_, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import QueryableAttribute, Session
+from sqlalchemy.orm import Session
 
 from waxfolio.catalog.listed_card import ListedCard, ListedParallel
 from waxfolio.catalog.models import Card, CardPlayer, Parallel, Release, Subset
+from waxfolio.columns import is_any_of
 
 CARD_COLUMNS: list[Any] = [
     Card.id,
@@ -26,11 +27,6 @@ CARD_COLUMNS: list[Any] = [
     Subset.is_insert,
     *(getattr(Card, field) for field in ListedCard._fields[12:]),
 ]
-
-
-def is_any_of(column: QueryableAttribute[Any], values: Collection[str]) -> ColumnElement[bool]:
-    """Compare with one array parameter, since IN takes a limited number of parameters."""
-    return column == any_(literal(list(values), ARRAY(Text)))
 
 
 def select_cards() -> Select[Any]:

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 
 from waxfolio.catalog.models import UnlistedCard
 from waxfolio.catalog.normalization import split_words
-from waxfolio.catalog.queries import is_any_of
 from waxfolio.catalog.schemas import CardRef
+from waxfolio.columns import is_any_of
 
 
 def build_row(card: CardRef, owner_key: str) -> dict[str, object]:

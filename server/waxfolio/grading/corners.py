@@ -10,13 +10,12 @@ from waxfolio.grading.card_view import (
     is_pale_on_pale,
     measure_color_distance,
 )
-from waxfolio.grading.schemas import ConditionAspect, ConditionNote, ConditionNoteCode
+from waxfolio.grading.schemas import ConditionAspect, ConditionNoteCode
 from waxfolio.grading.subgrade import (
-    CLEAN_SCORE,
     Scale,
     Subgrade,
-    convert_to_score,
     create_unmeasured_subgrade,
+    grade_wear,
 )
 from waxfolio.recognition.geometry import Image
 
@@ -46,13 +45,13 @@ def grade_corners(view: CardView) -> Subgrade:
     if len(worn_areas) < MIN_MEASURED_CORNER_COUNT:
         return create_unmeasured_subgrade(aspect, ConditionNoteCode.BUSY_DESIGN)
 
-    worst = max(worn_areas, key=worn_areas.__getitem__)
-    wear = (worn_areas[worst] + np.mean(list(worn_areas.values()))) / 2
-    score = convert_to_score(float(wear), CORNER_SCALE)
-    if score >= CLEAN_SCORE:
-        return Subgrade(score, ConditionNote(aspect=aspect, code=ConditionNoteCode.CORNERS_SHARP))
-    note = ConditionNote(aspect=aspect, code=ConditionNoteCode.CORNER_WEAR, position=worst)
-    return Subgrade(score, note)
+    return grade_wear(
+        aspect,
+        worn_areas,
+        scale=CORNER_SCALE,
+        clean_code=ConditionNoteCode.CORNERS_SHARP,
+        wear_code=ConditionNoteCode.CORNER_WEAR,
+    )
 
 
 def _measure_worn_area(patch: Image) -> float | None:

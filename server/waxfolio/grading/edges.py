@@ -5,13 +5,12 @@ import numpy as np
 
 from waxfolio.grading.card_view import SIDES, CardView, is_pale_on_pale, measure_color_distance
 from waxfolio.grading.corners import TIP_SIZE
-from waxfolio.grading.schemas import ConditionAspect, ConditionNote, ConditionNoteCode
+from waxfolio.grading.schemas import ConditionAspect, ConditionNoteCode
 from waxfolio.grading.subgrade import (
-    CLEAN_SCORE,
     Scale,
     Subgrade,
-    convert_to_score,
     create_unmeasured_subgrade,
+    grade_wear,
 )
 from waxfolio.recognition.geometry import Image
 
@@ -42,13 +41,13 @@ def grade_edges(view: CardView) -> Subgrade:
     if len(chipped_shares) < MIN_MEASURED_SIDE_COUNT:
         return create_unmeasured_subgrade(aspect, ConditionNoteCode.BUSY_DESIGN)
 
-    worst = max(chipped_shares, key=chipped_shares.__getitem__)
-    wear = (chipped_shares[worst] + np.mean(list(chipped_shares.values()))) / 2
-    score = convert_to_score(float(wear), EDGE_SCALE)
-    if score >= CLEAN_SCORE:
-        return Subgrade(score, ConditionNote(aspect=aspect, code=ConditionNoteCode.EDGES_CLEAN))
-    note = ConditionNote(aspect=aspect, code=ConditionNoteCode.EDGE_WEAR, position=worst)
-    return Subgrade(score, note)
+    return grade_wear(
+        aspect,
+        chipped_shares,
+        scale=EDGE_SCALE,
+        clean_code=ConditionNoteCode.EDGES_CLEAN,
+        wear_code=ConditionNoteCode.EDGE_WEAR,
+    )
 
 
 def _measure_chipped_share(strip: Image) -> float | None:

@@ -31,8 +31,7 @@ def decode_photo(file: BinaryIO) -> Image.Image:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        scale = MAX_SIDE_PIXELS / max(image.size)
-        image.draft("RGB", (round(image.width * scale) or 1, round(image.height * scale) or 1))
+        image.draft("RGB", get_reduced_size(image, MAX_SIDE_PIXELS))
         photo = reduce_to_rgb(image)
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, "The image exceeds 50 megapixels.") from error
@@ -52,13 +51,22 @@ def read_orientation(image: Image.Image) -> object:
         return UPRIGHT_ORIENTATION
 
 
+def get_reduced_size(image: Image.Image, max_side_pixels: int) -> tuple[int, int]:
+    """`Image.thumbnail` would round the short side of a thin strip to 0."""
+    scale = min(1, max_side_pixels / max(image.size))
+    return round(image.width * scale) or 1, round(image.height * scale) or 1
+
+
+def reduce_image(image: Image.Image, max_side_pixels: int) -> Image.Image:
+    return image.resize(get_reduced_size(image, max_side_pixels), reducing_gap=2)
+
+
 def reduce_to_rgb(image: Image.Image) -> Image.Image:
     """Return a new image within MAX_SIDE_PIXELS, without transparency or metadata."""
     if image.mode == "I;16":  # `convert` would clip 16-bit gray values to white.
         image = image.point(lambda value: value / 256)
     has_transparency = image.has_transparency_data
-    image = image.convert("RGBA" if has_transparency else "RGB")
-    image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
+    image = reduce_image(image.convert("RGBA" if has_transparency else "RGB"), MAX_SIDE_PIXELS)
     photo = Image.new("RGB", image.size, "white")
     photo.paste(image, mask=image if has_transparency else None)
     return photo
@@ -79,6 +87,4 @@ def encode_jpeg(image: Image.Image) -> bytes:
 
 
 def create_thumbnail(image: Image.Image) -> Image.Image:
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS))
-    return thumbnail
+    return reduce_image(image, THUMBNAIL_SIDE_PIXELS)

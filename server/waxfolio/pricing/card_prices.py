@@ -10,7 +10,7 @@ from decimal import Decimal
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from waxfolio.catalog.queries import is_any_of
+from waxfolio.columns import is_any_of
 from waxfolio.pricing.conditions import RAW, Condition
 from waxfolio.pricing.models import CardValue, GradeRatio
 from waxfolio.schemas import Currency, Grader, round_amount

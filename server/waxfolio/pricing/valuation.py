@@ -10,7 +10,7 @@ from typing import Protocol
 from sqlalchemy import delete, func, insert, select
 from sqlalchemy.orm import Session
 
-from waxfolio.catalog.queries import is_any_of
+from waxfolio.columns import is_any_of
 from waxfolio.database import lock_key
 from waxfolio.live.events import EventType, publish_event
 from waxfolio.pricing.estimator import MAX_SALE_COUNT, Observation, estimate_value

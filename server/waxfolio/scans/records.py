@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.schemas import CardRef
+from waxfolio.columns import is_any_of
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.scans.models import ScanRecord
 from waxfolio.schemas import Grader
@@ -36,7 +37,9 @@ def filter_owned_scan_ids(
 
 
 def get_front_image_ids(session: Session, *, scan_ids: Collection[UUID]) -> dict[UUID, UUID]:
-    query = select(ScanRecord.id, ScanRecord.front_image_id).where(ScanRecord.id.in_(scan_ids))
+    query = select(ScanRecord.id, ScanRecord.front_image_id).where(
+        is_any_of(ScanRecord.id, scan_ids)
+    )
     return dict(session.execute(query).all())
 
 

@@ -22,9 +22,9 @@ class ImportReport:
     file_errors: list[str] = field(default_factory=list)
 
     def reject_row(self, path: Path, line_number: int, reason: object) -> None:
-        self.reject(f"{path.name}:{line_number}", reason)
+        self.reject_record(f"{path.name}:{line_number}", reason)
 
-    def reject(self, location: str, reason: object) -> None:
+    def reject_record(self, location: str, reason: object) -> None:
         self.rejected_count += 1
         if len(self.rejections) < MAX_LISTED_REJECTIONS:
             self.rejections.append(f"{location}: {reason}")

@@ -120,7 +120,11 @@ class ChangeBatch:
         }
         if "card_ref_id" in values and fields.card_ref_id not in self.visible_cards:
             return ErrorCode.NOT_FOUND
-        if fields.condition == Condition.GRADED and not (fields.grader and fields.grade):
+        condition, grader, grade = (
+            values[name] if name in values else getattr(item, name)
+            for name in ("condition", "grader", "grade")
+        )
+        if condition == Condition.GRADED and not (grader and grade):
             return ErrorCode.INVALID_REQUEST
         if "scan_id" in values and fields.scan_id not in self.owned_scan_ids:
             values["scan_id"] = None

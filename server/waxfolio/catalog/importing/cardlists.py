@@ -88,7 +88,7 @@ def read_cardlists_json(path: Path, report: ImportReport) -> Iterator[Checklist]
                 entries = build_entries(card_set, CardItem.model_validate(card))
             except (ValidationError, RowError) as error:
                 reason = describe_error(error) if isinstance(error, ValidationError) else error
-                report.reject(f"{path.name}: {card_set.name}, card {position}", reason)
+                report.reject_record(f"{path.name}: {card_set.name}, card {position}", reason)
                 continue
             checklist.entries_by_subset[card_set.name] += entries
             report.accepted_count += 1

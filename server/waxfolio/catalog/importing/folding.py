@@ -46,7 +46,7 @@ class SubsetFolder:
         if self.unnamed_base:
             self.listings.sort(key=lambda listing: listing is not self.unnamed_base)
 
-    def fold(self) -> list[Placement]:
+    def fold_listings(self) -> list[Placement]:
         """Place every listing. Parents come before their parallels."""
         placements = []
         for listing in self.listings:
@@ -67,7 +67,7 @@ class SubsetFolder:
                 return Placement(listing, parent, suffix)
             adds_autograph = listing.autograph and not parent.autograph
             adds_memorabilia = wording.is_memorabilia_name(suffix) and not parent.memorabilia
-            is_related = length >= listing.stem_length or listing.overlaps(parent.identities)
+            is_related = length >= listing.stem_length or listing.overlaps_cards(parent.identities)
             if is_related and not adds_autograph and not adds_memorabilia:
                 return Placement(listing, parent, suffix)
         return None
@@ -85,7 +85,9 @@ class SubsetFolder:
         has_base_numbers = shared_count >= MIN_OVERLAP * len(listing.number_keys)
         # Unnumbered inserts repeat the base set's players without being parallels.
         is_named_like_parallel = listing.has_base_prefix or not listing.stem_length
-        if listing.overlaps(self.base.identities) and (has_base_numbers or is_named_like_parallel):
+        if listing.overlaps_cards(self.base.identities) and (
+            has_base_numbers or is_named_like_parallel
+        ):
             if wording.is_base_section(name) and not is_variation:
                 return Placement(listing, self.base, section=name)
             return Placement(listing, self.base, remove_section_name(listing.words))

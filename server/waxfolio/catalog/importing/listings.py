@@ -121,7 +121,7 @@ class Listing:
     def is_hit(self) -> bool:
         return self.autograph or self.memorabilia
 
-    def overlaps(self, identities: set[Identity]) -> bool:
+    def overlaps_cards(self, identities: set[Identity]) -> bool:
         return len(self.identities & identities) >= MIN_OVERLAP * len(self.identities)
 
     def has_mostly(self, flag: str) -> bool:
@@ -141,7 +141,7 @@ def extend_tails(listings: list[Listing]) -> None:
                 break
     for (stem, _), siblings in listings_by_stem.items():
         largest = max(siblings, key=lambda listing: len(listing.identities))
-        related = [item for item in siblings if item.overlaps(largest.identities)]
+        related = [item for item in siblings if item.overlaps_cards(largest.identities)]
         for listing in related if len(related) >= MIN_SIBLING_COUNT else []:
             if not wording.is_autograph_name(" ".join(listing.words[len(stem) :])):
                 listing.stem_length = len(stem)

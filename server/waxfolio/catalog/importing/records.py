@@ -59,7 +59,7 @@ class ReleaseRecords:
         self.card_players: list[Record] = []
         self.listed_numbers: set[tuple[str, str]] = set()
         listings = [Listing(*item) for item in checklist.entries_by_subset.items()]
-        placements = SubsetFolder(listings).fold()
+        placements = SubsetFolder(listings).fold_listings()
         for placement in sorted(placements, key=lambda placement: bool(placement.parallel)):
             self.add_placement(placement)
 

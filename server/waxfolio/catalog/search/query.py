@@ -10,6 +10,7 @@ from rapidfuzz.distance import OSA
 from waxfolio.catalog.normalization import (
     NAME_SUFFIXES,
     SEASON_PATTERN,
+    expand_short_season,
     get_number_key,
     parse_season,
     split_words,
@@ -20,7 +21,6 @@ MIN_TYPO_LENGTH = 4
 MIN_TWO_TYPO_LENGTH = 8
 PREFIX_SIMILARITY = 0.8
 TYPO_SIMILARITY = 0.7
-SHORT_SEASON_PATTERN = re.compile(r"(?<![\w#-])(\d\d)[-/](\d\d)\b", re.ASCII)
 NUMBER_PATTERN = re.compile(r"#\s*(\S+)|(?<!\S)((?:[a-z]+-?)?\d+[a-z]?)(?!\S)", re.IGNORECASE)
 GRADE_PATTERN = re.compile(r"\b(psa|bgs|sgc|cgc)\s*(10|\d(\.5)?)?\b|\d*/\d+", re.IGNORECASE)
 
@@ -32,13 +32,8 @@ class SearchQuery:
     number_keys: frozenset[str]
 
 
-def expand_short_season(match: re.Match[str]) -> str:
-    first, second = int(match[1]), int(match[2])
-    return f"{19 if first >= 40 else 20}{match[1]}" if (first + 1) % 100 == second else match[0]
-
-
 def parse_query(text: str) -> SearchQuery:
-    text = SHORT_SEASON_PATTERN.sub(expand_short_season, text)
+    text = expand_short_season(text)
     season = parse_season(text)
     text = GRADE_PATTERN.sub(" ", SEASON_PATTERN.sub(" ", text, count=1))
     numbers = (match[1] or match[2] for match in NUMBER_PATTERN.finditer(text))

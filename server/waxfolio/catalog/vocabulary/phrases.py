@@ -82,7 +82,7 @@ class PhraseIndex(Generic[Value]):
                         value = self.values_by_key[characters[start:end]]
                         yield Match(value, start, end, is_whole_words)
 
-    def find(self, text: str) -> list[Match[Value]]:
+    def find_matches(self, text: str) -> list[Match[Value]]:
         """Return the matches that do not overlap, longest first."""
         matches = self.find_all(CompactText(text))
         return drop_overlaps(sorted(matches, key=lambda match: match.start - match.end))

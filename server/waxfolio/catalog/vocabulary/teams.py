@@ -41,4 +41,4 @@ def is_team_name(key: str) -> bool:
 
 def find_teams(text: str) -> list[Match[tuple[Team, ...]]]:
     """Return the team names in `text`, longest first. A nickname can stand for several teams."""
-    return TEAM_INDEX.find(text)
+    return TEAM_INDEX.find_matches(text)

@@ -9,7 +9,7 @@ from pathlib import Path
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from waxfolio.catalog.queries import is_any_of
+from waxfolio.columns import is_any_of
 from waxfolio.pricing.importing.sale_rows import SaleRow, read_sale_rows, survey_file
 from waxfolio.pricing.models import Sale
 from waxfolio.pricing.titles.assignment import assign_titles

@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from anyascii import anyascii
 
 from waxfolio.catalog.index import CatalogIndex
-from waxfolio.catalog.normalization import parse_season
+from waxfolio.catalog.normalization import expand_short_season
 from waxfolio.catalog.parsed_card import ParsedCard
 from waxfolio.catalog.text_parser import parse_card_text
 from waxfolio.pricing.titles.exclusions import NON_SPORT_TERM, Exclusion, find_exclusion
@@ -28,7 +28,6 @@ SALES_TALK = re.compile(
 )
 # Sellers end titles with their own stock code.
 STOCK_CODE = re.compile(r"(?<!#)(?:\s[-*\[(]?[a-z]{1,3}\d{1,6}[a-z]?|\s[-*\[(]\d+)[\s)\]]*$")
-SHORT_SEASON = re.compile(r"(?<![\w#/-])(\d\d)[-/](\d\d)(?![\w/-])")
 SPELLINGS = {
     re.compile(r"\bx[ -]?fr?actor"): "xfractor",
     re.compile(r"\b(?:ref|refrac|refactor|refracter|reflector)\b"): "refractor",
@@ -64,17 +63,6 @@ def normalize_title(title: str) -> str:
         for character in title[:MAX_TITLE_LENGTH]
     )
     return " ".join(anyascii("".join(characters)).lower().split())
-
-
-def expand_short_season(text: str) -> str:
-    """Write "23-24" as "2023-24" in a title that has no full year."""
-    if parse_season(text):
-        return text
-    for match in SHORT_SEASON.finditer(text):
-        if (int(match[1]) + 1) % 100 == int(match[2]):
-            century = "20" if int(match[1]) < 50 else "19"
-            return f"{text[: match.start()]}{century}{text[match.start() :]}"
-    return text
 
 
 def is_non_sport(card: ParsedCard, text: str) -> bool:
