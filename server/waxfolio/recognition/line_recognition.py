@@ -56,8 +56,8 @@ class LineRecognizer:
         widened = self._recognize_image(quad, crop_line(self.page, quad, stretch))
         return max(line, widened, key=lambda candidate: candidate.confidence)
 
-    def recognize_enhanced(self, quad: Quad) -> Line:
-        return self._recognize_image(quad, enhance_contrast(crop_line(self.page, quad)))
+    def recognize_enhanced(self, quad: Quad, stretch: float = 1) -> Line:
+        return self._recognize_image(quad, enhance_contrast(crop_line(self.page, quad, stretch)))
 
     def recognize_any_direction(self, quad: Quad, quarter_turns: list[int]) -> Line:
         """Try each of `quarter_turns` until one gives a reliable reading."""

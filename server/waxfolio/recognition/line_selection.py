@@ -15,7 +15,7 @@ from waxfolio.recognition.line_recognition import (
     LineRecognizer,
 )
 from waxfolio.recognition.page import Page
-from waxfolio.recognition.small_print import has_copyright_year
+from waxfolio.recognition.small_print import GARBLED_CONFIDENCE, has_copyright_year
 
 # Budgets are in pixels of line width; 1,000 px take about 65 ms.
 SINGLE_LINE_BUDGET = 6_500
@@ -76,6 +76,9 @@ def _recognize_notice(
         is_biography = index > 0 and not is_notice
         if is_biography or recognizer.cost >= NOTICE_BUDGET:
             return lines, paragraph[index:]
+        if is_at_bottom and lines and lines[-1].confidence < GARBLED_CONFIDENCE:
+            # The small print pass reads soft lines better.
+            break
         # The line after the copyright ends the product's name, and the last holds Topps's code.
         is_boilerplate = is_small_print and any(map(has_copyright_year, lines[:-1]))
         if not is_boilerplate or index == len(paragraph) - 1:

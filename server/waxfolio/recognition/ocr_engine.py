@@ -24,6 +24,12 @@ SINGLE_THREAD_PARAMS = {
     "EngineConfig.onnxruntime.intra_op_num_threads": 1,
     "EngineConfig.onnxruntime.inter_op_num_threads": 1,
 }
+STAGE_PARAMS = {
+    "Global.use_preprocess_img": False,
+    "Global.use_vertical_padding": False,
+    # Reusing tensor memory saves a tenth of the time, which otherwise goes to page faults.
+    "EngineConfig.onnxruntime.enable_cpu_mem_arena": True,
+}
 DETECTION_PARAMS = {
     "Det.limit_type": "max",
     "Det.limit_side_len": 4096,
@@ -44,8 +50,7 @@ def _load_stage(stage: str, params: dict[str, Any]) -> Any:
     # RapidOCR stores per-call options on the instance, so only an instance with fixed
     # options can be shared between threads.
     enabled_stages = {f"Global.use_{name}": name == stage for name in ("det", "cls", "rec")}
-    resizing = {"Global.use_preprocess_img": False, "Global.use_vertical_padding": False}
-    engine = RapidOCR(params=SINGLE_THREAD_PARAMS | enabled_stages | resizing | params)
+    engine = RapidOCR(params=SINGLE_THREAD_PARAMS | STAGE_PARAMS | enabled_stages | params)
     # RapidOCR loads its model on first use.
     engine(np.zeros((LINE_HEIGHT, LINE_HEIGHT, 3), np.uint8))
     return engine

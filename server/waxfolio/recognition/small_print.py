@@ -18,7 +18,8 @@ LINE_HEIGHT = 15
 MIN_LINE_LENGTH = 150
 MAX_DETECTED_HEIGHT = 26
 MAX_LINE_COUNT = 6
-GARBLED_CONFIDENCE = 0.85
+STRETCH = 0.85
+GARBLED_CONFIDENCE = 0.8
 LEGIBLE_CONFIDENCE = 0.92
 # In pixels of line width, like LineRecognizer.cost.
 PASS_BUDGET = 5_500
@@ -49,9 +50,9 @@ def read_small_print(
     for quad in quads[-MAX_LINE_COUNT:]:
         overlapped = [line for line in lines if contains_point(quad, line.quad.mean(axis=0))]
         legible = [line.quad for line in lines if line.confidence > LEGIBLE_CONFIDENCE]
-        if _measure_coverage(quad, legible) > 0.9:
+        if _measure_coverage(quad, legible) > 0.8:
             continue
-        line = recognizer.recognize_enhanced(quad)
+        line = recognizer.recognize_enhanced(quad, STRETCH)
         if _count_legible_characters([line]) > _count_legible_characters(overlapped):
             lines = [*(old for old in lines if old not in overlapped), line]
         if has_copyright_year(line) or recognizer.cost > budget:
