@@ -54,9 +54,8 @@ test('the code is kept for a retry when the server is unreachable', async () => 
 test('a new code can be requested after 30 seconds', async () => {
   await openSignIn();
   await enterCredentials('1');
-  expect(
-    screen.getByRole('button', { name: /Send a new code/ }),
-  ).toBeDisabled();
+  expect(screen.getByText('Send a new code in 30 s')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Send a new code/ })).toBeNull();
   for (let second = 0; second < 30; second++) {
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }

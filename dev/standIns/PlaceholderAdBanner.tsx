@@ -1,19 +1,22 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
+import { Text } from '../../src/components/Text';
+import { createStyles, radius } from '../../src/theme';
 
 /** Occupies the space of a standard 320 x 50 banner. */
 export const PlaceholderAdBanner = () => (
-  <View testID="ad-banner" style={styles.banner}>
-    <Text style={styles.label}>Ad</Text>
+  <View testID="ad-banner" style={useStyles().banner}>
+    <Text variant="caption" color="textSecondary">
+      Ad
+    </Text>
   </View>
 );
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   banner: {
     height: 50,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 14,
-    backgroundColor: '#DDE2EA',
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
   },
-  label: { fontFamily: 'Inter-Medium', fontSize: 13, color: '#434B58' },
-});
+}));

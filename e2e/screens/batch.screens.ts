@@ -1,13 +1,30 @@
+import type { Page } from '@playwright/test';
 import { startApp } from '../support/flows';
 import { setAirplaneMode, showSample } from '../support/phone';
 import { translate } from '../support/translation';
 import { test } from './support/fixtures';
+import type { User } from './support/user';
 
-test('a batch', async ({ page, user, capture, captureAllPages }) => {
-  const totalLabel = new RegExp(translate('batch.total', { amount: '.*' }));
+const captureSamples = async (page: Page, user: User, names: string[]) => {
+  for (const [index, name] of names.entries()) {
+    await showSample(page, name);
+    await user.tap('scan.capture');
+    await page
+      .getByRole('button', {
+        name: translate('batch.reviewCount', { count: index + 1 }),
+      })
+      .waitFor();
+  }
+};
+
+test.beforeEach(async ({ page, user }) => {
   await startApp(page);
   await user.select('scan.captureMode.manual');
   await user.select('scan.scanMode.batch');
+});
+
+test('a batch', async ({ page, user, capture, captureAllPages }) => {
+  const totalLabel = new RegExp(translate('batch.total', { amount: '.*' }));
   await user.tapCard(totalLabel);
   await capture('batch-review-empty');
   await user.goBack();
@@ -17,15 +34,7 @@ test('a batch', async ({ page, user, capture, captureAllPages }) => {
   await capture('batch-options');
   await user.close();
 
-  for (const [index, name] of ['ambiguous', 'hockey', 'football'].entries()) {
-    await showSample(page, name);
-    await user.tap('scan.capture');
-    await page
-      .getByRole('button', {
-        name: translate('batch.reviewCount', { count: index + 1 }),
-      })
-      .waitFor();
-  }
+  await captureSamples(page, user, ['ambiguous', 'hockey', 'football']);
   await page.getByText(/Mahomes/).waitFor();
   await capture('batch-scan');
   await user.tap('batch.reviewCount', { count: 3 });
@@ -38,9 +47,6 @@ test('a batch', async ({ page, user, capture, captureAllPages }) => {
 });
 
 test('a paused batch', async ({ page, user, capture }) => {
-  await startApp(page);
-  await user.select('scan.captureMode.manual');
-  await user.select('scan.scanMode.batch');
   await user.tap('batch.options.title');
   await user.select('batch.options.sides.both.label');
   await user.close();
@@ -53,4 +59,15 @@ test('a paused batch', async ({ page, user, capture }) => {
   await capture('batch-scan-offline');
   await user.tap('batch.reviewCount', { count: 1 });
   await capture('batch-review-offline');
+});
+
+test('a batch past the daily limit', async ({ page, user, capture }) => {
+  await setAirplaneMode(page, true);
+  await captureSamples(page, user, ['base', 'rookie', 'soccer', 'racing']);
+  await setAirplaneMode(page, false);
+  await user.waitFor('scan.queue.quota', { count: 1 });
+  await capture('batch-scan-quota-spent');
+  await user.tap('batch.reviewCount', { count: 4 });
+  await user.tapCard(translate('scan.waiting.quota.title'));
+  await capture('result-quota-spent');
 });

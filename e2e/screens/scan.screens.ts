@@ -1,3 +1,4 @@
+import type { Scan } from '../../src/services/api/types';
 import { scanSample, signInAsPro, startApp } from '../support/flows';
 import {
   launchApp,
@@ -5,8 +6,9 @@ import {
   setDeviceState,
   showSample,
 } from '../support/phone';
+import { translate } from '../support/translation';
 import { test } from './support/fixtures';
-import { failRequests, holdRequests } from './support/requests';
+import { editResponses, failRequests, holdRequests } from './support/requests';
 
 test('camera permission', async ({ page, user, capture }) => {
   await startApp(page);
@@ -21,6 +23,7 @@ test('camera permission', async ({ page, user, capture }) => {
 test('a free day', async ({ page, user, capture, captureAllPages }) => {
   await startApp(page);
   await user.select('scan.captureMode.manual');
+  await capture('scan-no-card');
   await showSample(page, 'rookie');
   await capture('scan');
   const releaseScans = await holdRequests(page, '/scans');
@@ -71,6 +74,32 @@ test('Pro results', async ({ page, user, capture, captureAllPages }) => {
   await scanSample(page, 'serial');
   await user.waitFor('result.editDetails');
   await capture('result-parallel');
+});
+
+test('a card that needs a choice', async ({ page, user, capture }) => {
+  await startApp(page);
+  await editResponses<Scan>(page, '/scans', ({ candidates: [candidate] }) => {
+    candidate.isParallelUnsure = true;
+  });
+  await scanSample(page, 'base');
+  await user.waitFor('result.parallel.unlisted');
+  await capture('result-parallel-unsure');
+});
+
+test('a refused upload', async ({ page, user, capture }) => {
+  await startApp(page);
+  await failRequests(page, '/scans', { status: 503, code: 'server_busy' });
+  await scanSample(page, 'chrome');
+  await user.waitFor('scan.waiting.busy.title');
+  await capture('result-busy');
+  await user.tap('common.actions.done');
+  await user.tap('scan.scans.title');
+  await user.tap('scan.scans.remove', {
+    name: translate('scan.scans.newScan'),
+  });
+  await capture('scans-remove');
+  await user.tap('common.actions.remove');
+  await capture('scans-empty');
 });
 
 test('failures and the queue', async ({ page, user, capture }) => {

@@ -42,7 +42,12 @@ test('a catalog card', async ({ page, user, capture, captureAllPages }) => {
   await capture('result-parallels');
   await user.close();
   const saleCount = translate('result.value.saleCount_other', { count: '' });
+  const restoreSales = await failRequests(page, '/cards/*/sales');
   await user.tapCard(new RegExp(`^\\d+${saleCount}$`));
+  await user.waitFor('common.loadFailed');
+  await capture('sales-error');
+  restoreSales();
+  await user.tap('common.actions.retry');
   await user.waitFor('result.sales.currentValue');
   await capture('sales');
   await user.goBack();
@@ -67,8 +72,10 @@ test('a card without a price', async ({ page, user, capture }) => {
   await user.waitFor('result.value.setOwnValue');
   await capture('result-no-sales');
   await user.tap('result.value.setOwnValue');
+  await user.fill('result.value.ownValueLabel', '12');
+  await capture('result-own-value-sheet');
+  await user.tap('common.actions.save');
   await capture('result-own-value');
-  await user.close();
   await user.goBack();
   await failRequests(page, '/cards/*/price');
   await user.fill('search.query', 'mcdavid');

@@ -1,3 +1,4 @@
+import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { Schemas } from '../../src/services/api/types';
 import { signIn, startApp } from '../support/flows';
@@ -5,12 +6,17 @@ import { launchApp, setAirplaneMode } from '../support/phone';
 import { test } from './support/fixtures';
 import { editResponses } from './support/requests';
 
+const CROSSING_ID = randomUUID();
+
+const waitForToastToHide = (page: Page) =>
+  expect(page.getByTestId('toast')).not.toBeInViewport();
+
 const addCrossing = ({ cards }: Schemas['Watchlist']) => {
   const watched = cards.find(({ target }) => target !== null)!;
   watched.isReached = true;
   watched.crossing = {
     ...watched.target!,
-    id: randomUUID(),
+    id: CROSSING_ID,
     crossedAt: new Date().toISOString(),
   };
 };
@@ -32,11 +38,12 @@ test('the watchlist', async ({ page, user, capture }) => {
     await user.tap('watchlist.add');
   }
   await capture('search-watched');
+  await waitForToastToHide(page);
 
   await user.openTab('vault');
   await user.tap('watchlist.open');
   await user.tapRow('watchlist.target.set');
-  await user.fill('watchlist.target.title', '35');
+  await user.fill('watchlist.target.title', '800');
   await capture('watchlist-target');
   await user.tap('common.actions.save');
   await capture('watchlist');
@@ -44,6 +51,8 @@ test('the watchlist', async ({ page, user, capture }) => {
   await editResponses(page, '/watchlist/refresh', addCrossing);
   await launchApp(page);
   await user.openTab('vault');
+  await capture('watchlist-toast');
+  await waitForToastToHide(page);
   await capture('vault-price-alert');
   await user.tap('watchlist.openWithAlerts', { count: 1 });
   await setAirplaneMode(page, true);

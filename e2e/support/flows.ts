@@ -54,9 +54,7 @@ export const signInAsPro = async (page: Page) => {
   await runServerCommand('waxfolio', 'grant-pro', await signIn(page));
   await launchApp(page);
   await openTab(page, translate('common.tabs.settings'));
-  await expect(
-    findText(page, translate('settings.status.proBadge')),
-  ).toBeVisible();
+  await expect(findText(page, translate('settings.proBenefits'))).toBeVisible();
   await openTab(page, translate('common.tabs.scan'));
 };
 

@@ -4,7 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { radius, sizes, spacing, useTheme } from '../theme';
+import { radius, sizes, spacing, useHasLargeText, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,6 +20,7 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
+  /** Left out with large text, which needs the width. */
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -36,6 +37,7 @@ export const Button = ({
   style,
 }: ButtonProps) => {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
@@ -52,7 +54,8 @@ export const Button = ({
       {isLoading ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        icon &&
+        !hasLargeText && <Icon name={icon} size={20} color={foreground} />
       )}
       <Text
         variant="bodyStrong"

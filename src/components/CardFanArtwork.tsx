@@ -1,23 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useTheme } from '../theme';
+import { tones, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 interface CardFanArtworkProps {
   icon: IconName;
+  tone: Tone;
   width: number;
 }
 
-/** Three fanned cards, with an icon on the empty one in front. */
-export const CardFanArtwork = ({ icon, width }: CardFanArtworkProps) => {
+/** Three fanned cards, with an icon on the one in front. In the accent tone, it is a dashed empty slot. */
+export const CardFanArtwork = ({ icon, tone, width }: CardFanArtworkProps) => {
   const { colors } = useTheme();
+  const { foreground } = tones[tone];
   const height = width * 0.7;
   const sideCard = {
     y: 22,
     width: 112,
     height: 156,
     rx: 12,
-    fill: colors.accent,
+    fill: colors[foreground],
     fillOpacity: 0.16,
   };
   return (
@@ -32,13 +34,13 @@ export const CardFanArtwork = ({ icon, width }: CardFanArtworkProps) => {
           height={168}
           rx={12}
           fill={colors.surface}
-          stroke={colors.accent}
+          stroke={colors[foreground]}
           strokeWidth={2}
-          strokeDasharray="6 5"
+          strokeDasharray={tone === 'accent' ? '6 5' : undefined}
         />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.icon]}>
-        <Icon name={icon} size={width * 0.17} color="accent" />
+        <Icon name={icon} size={width * 0.17} color={foreground} />
       </View>
     </View>
   );

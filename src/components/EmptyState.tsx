@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useHasLargeText, type Tone } from '../theme';
 import { CardFanArtwork } from './CardFanArtwork';
 import type { IconName } from './Icon';
 import { Text } from './Text';
@@ -9,6 +9,8 @@ const MAX_ARTWORK_WIDTH = 250;
 
 interface EmptyStateProps {
   icon?: IconName;
+  /** Colours the artwork of a failure, a pause or a success. */
+  tone?: Tone;
   title: string;
   message?: string;
   /** Replaces the fanned cards. */
@@ -19,21 +21,25 @@ interface EmptyStateProps {
 
 export const EmptyState = ({
   icon = 'line-scan',
+  tone = 'accent',
   title,
   message,
   artwork,
   children,
 }: EmptyStateProps) => {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const columnStyle = [styles.column, !hasLargeText && styles.narrow];
   return (
     <View style={styles.container}>
       {artwork ?? (
         <CardFanArtwork
           icon={icon}
-          width={Math.min(MAX_ARTWORK_WIDTH, height * 0.26)}
+          tone={tone}
+          width={Math.min(MAX_ARTWORK_WIDTH, (height * 0.26) / fontScale)}
         />
       )}
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -43,7 +49,7 @@ export const EmptyState = ({
           </Text>
         )}
       </View>
-      {children ? <View style={styles.column}>{children}</View> : null}
+      {children ? <View style={columnStyle}>{children}</View> : null}
     </View>
   );
 };
@@ -54,7 +60,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
   },
-  column: { width: '100%', maxWidth: 310, gap: spacing.sm },
+  column: { width: '100%', gap: spacing.sm },
+  narrow: { maxWidth: 310 },
 });

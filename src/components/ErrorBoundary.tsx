@@ -12,6 +12,7 @@ const CrashNotice = ({ onRestart }: { onRestart(): void }) => {
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <EmptyState
         icon="alert-circle-outline"
+        tone="negative"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
       >

@@ -15,6 +15,7 @@ export const ErrorState = ({ error, onRetry }: ErrorStateProps) => {
   return (
     <EmptyState
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'highlight' : 'negative'}
       title={t(isOffline ? 'common.offline' : 'common.loadFailed')}
       message={t(`errors.${code}`)}
     >

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { GroupedItem, SectionTitle } from './RowGroup';
+import { useScrollState } from './scrollState';
+import { useBottomInset } from './useBottomInset';
 
 interface GroupedListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -21,6 +23,8 @@ export const GroupedList = <Item,>({
   renderRow,
   ...listProps
 }: GroupedListProps<Item>) => {
+  const { scrollProps } = useScrollState();
+  const paddingBottom = useBottomInset() + spacing.lg;
   const renderItem = ({ item, index }: { item: Item; index: number }) => {
     const title = getSectionTitle?.(item);
     const isInSection = (neighbor: Item | undefined) =>
@@ -45,7 +49,8 @@ export const GroupedList = <Item,>({
       renderItem={renderItem}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      {...scrollProps}
       {...listProps}
     />
   );
@@ -55,7 +60,6 @@ const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
   },
   title: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { IsScrolledContext } from './scrollState';
 import { Text } from './Text';
 
 interface TabHeaderProps {
@@ -12,17 +13,21 @@ interface TabHeaderProps {
 }
 
 interface HeaderProps extends Partial<TabHeaderProps> {
+  /** Replaces `title` once the content has scrolled. */
+  scrolledTitle?: string;
   backIcon?: 'chevron-left' | 'close';
 }
 
 /** The header of a screen on the stack. */
 export const Header = ({
   title,
+  scrolledTitle = title,
   actions,
   backIcon = 'chevron-left',
 }: HeaderProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isScrolled = useContext(IsScrolledContext);
   const isClose = backIcon === 'close';
   return (
     <View style={styles.header}>
@@ -37,10 +42,10 @@ export const Header = ({
           <Text
             role="heading"
             variant="subheading"
-            numberOfLines={2}
+            numberOfLines={scrolledTitle === title ? 2 : 1}
             maxFontSizeMultiplier={1.5}
           >
-            {title}
+            {isScrolled ? scrolledTitle : title}
           </Text>
         )}
       </View>

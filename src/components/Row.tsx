@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  labels: { flexShrink: 1 },
+  labels: { flexShrink: 1, paddingVertical: spacing.xs },
   value: { flexShrink: 1 },
 });

@@ -8,13 +8,14 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing, useTheme } from '../theme';
 import { ScreenStatusBar } from './ScreenStatusBar';
+import { IsScrolledContext, useScrollState } from './scrollState';
 import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps {
   header?: ReactNode;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
-  /** False when `children` scroll themselves; they then get no margins or gaps. */
+  /** False when `children` scroll themselves; they then get no margins, gaps or bottom inset. */
   isScrollable?: boolean;
   isRefreshing?: boolean;
   onRefresh?(): void;
@@ -33,6 +34,7 @@ export const Screen = ({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const { isScrolled, scrollProps } = useScrollState();
   const contentInset = footer ? 0 : bottomInset;
 
   return (
@@ -41,9 +43,10 @@ export const Screen = ({
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <ScreenStatusBar />
-      {header}
+      <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
       {isScrollable ? (
         <ScrollView
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -62,9 +65,7 @@ export const Screen = ({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.body, { paddingBottom: contentInset }]}>
-          {children}
-        </View>
+        <View style={styles.body}>{children}</View>
       )}
       {footer ? (
         <View

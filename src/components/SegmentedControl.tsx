@@ -71,7 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.background,
   },
-  overlayTrack: { borderRadius: radius.full, backgroundColor: colors.scrim },
+  overlayTrack: { borderRadius: radius.full, backgroundColor: colors.overlay },
   target: {
     flexGrow: 1,
     flexShrink: 1,

@@ -80,6 +80,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.background,
+    // In the dark scheme the scrim alone does not set the sheet apart.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   header: {
     flexDirection: 'row',

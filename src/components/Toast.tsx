@@ -1,7 +1,14 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { createStyles, radius, shadows, sizes, spacing } from '../theme';
+import {
+  createStyles,
+  radius,
+  shadows,
+  sizes,
+  spacing,
+  ThemeProvider,
+} from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -34,7 +41,7 @@ const ToastMessage = ({
 }) => {
   const styles = useStyles();
   return (
-    <View style={styles.toast}>
+    <View testID="toast" style={styles.toast}>
       <Icon name={KINDS[kind].icon} color={KINDS[kind].color} />
       <Text variant="bodyStrong" style={styles.message}>
         {message}
@@ -49,22 +56,28 @@ const config: ToastConfig = {
   info: ({ text1 }) => <ToastMessage kind="info" message={text1} />,
 };
 
+/** Always dark, since a light toast would merge with the white surfaces under it. */
 export const ToastHost = () => (
-  <Toast config={config} topOffset={useSafeAreaInsets().top + sizes.control} />
+  <ThemeProvider scheme="dark">
+    <Toast
+      config={config}
+      topOffset={useSafeAreaInsets().top + sizes.control}
+    />
+  </ThemeProvider>
 );
 
 const useStyles = createStyles(({ colors }) => ({
   toast: {
-    maxWidth: '92%',
+    alignSelf: 'stretch',
+    minHeight: sizes.control,
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radius.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderRadius: radius.lg,
+    backgroundColor: colors.border,
     boxShadow: shadows.raised,
   },
   message: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { BatchReviewScreen } from '../screens/batch/BatchReviewScreen';
 import { CardDetailScreen } from '../screens/cardDetail/CardDetailScreen';
 import { CorrectCardScreen } from '../screens/cardDetail/CorrectCardScreen';
@@ -35,6 +36,7 @@ export const RootNavigator = () => {
   const hasCompletedOnboarding = useSettings(
     settings => settings.hasCompletedOnboarding,
   );
+  const isMotionReduced = useReducedMotion();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigationTheme = {
     ...baseTheme,
@@ -43,7 +45,12 @@ export const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
+      >
         {!hasCompletedOnboarding && (
           <Stack.Screen
             name="Onboarding"
@@ -67,7 +74,11 @@ export const RootNavigator = () => {
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         {/* These slide up instead of using iOS's native modal, which would cover the toasts. */}
-        <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Group
+          screenOptions={{
+            animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          }}
+        >
           <Stack.Screen
             name="ScanBack"
             component={ScanBackScreen}

@@ -11,6 +11,9 @@ const TEXT_COLORS = [
 
 const PAIRS: [ColorName, ColorName][] = [
   ['onAccent', 'accent'],
+  // A selected filter chip, and a toast.
+  ['background', 'text'],
+  ['text', 'border'],
   ...TEXT_COLORS.flatMap((color): [ColorName, ColorName][] => [
     [color, 'background'],
     [color, 'surface'],

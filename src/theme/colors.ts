@@ -13,8 +13,10 @@ const light = {
   negativeSubtle: '#FDECEC',
   highlight: '#8A5A00',
   highlightSubtle: '#FFF3D6',
-  /** Dims whatever lies under a sheet, a dialog or the camera's controls. */
+  /** Dims whatever lies under a sheet or a dialog. */
   scrim: 'rgba(5, 9, 18, 0.6)',
+  /** Behind the camera's controls; opaque enough for text on top of a white card. */
+  overlay: 'rgba(255, 255, 255, 0.88)',
 };
 
 export type Colors = typeof light;
@@ -37,6 +39,7 @@ const dark: Colors = {
   highlight: '#FFCB57',
   highlightSubtle: '#3A2E10',
   scrim: 'rgba(3, 6, 12, 0.72)',
+  overlay: 'rgba(3, 6, 12, 0.88)',
 };
 
 export const palettes: Record<ColorScheme, Colors> = { light, dark };

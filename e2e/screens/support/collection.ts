@@ -55,7 +55,12 @@ const addScannedCard = async ({ api, vault }: HeadlessDevice, name: string) => {
     .getState()
     .commitChanges([
       addition,
-      createUpdate(addition.itemId, FIELDS_BY_SAMPLE[name]),
+      createUpdate(addition.itemId, {
+        addedAt: new Date(
+          Date.now() - HISTORY_DAY_COUNT * DAY_MS,
+        ).toISOString(),
+        ...FIELDS_BY_SAMPLE[name],
+      }),
     ]);
 };
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useResolveCard } from '../../queries/catalog';
 import { getErrorCode } from '../../services/api/apiError';
 import type { CardRef } from '../../services/api/types';
-import { spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { FilterChipRow } from '../FilterChip';
@@ -16,6 +16,7 @@ import { CheckboxRow } from '../form/CheckboxRow';
 import { Header } from '../Header';
 import { RowGroup } from '../RowGroup';
 import { Screen } from '../Screen';
+import { Text } from '../Text';
 import {
   createCardDetailsSchema,
   MAX_CARD_NUMBER_LENGTH,
@@ -71,6 +72,9 @@ export const CardDetailsForm = ({
     }
   }, [resolvedCard]);
 
+  const hasLargeText = useHasLargeText();
+  const columnsStyle = [styles.fields, !hasLargeText && styles.columns];
+  const columnStyle = !hasLargeText && styles.column;
   const nameField = {
     control,
     maxLength: MAX_NAME_LENGTH,
@@ -80,7 +84,7 @@ export const CardDetailsForm = ({
   const numberField = {
     control,
     inputMode: 'numeric',
-    containerStyle: styles.column,
+    containerStyle: columnStyle,
   } as const;
 
   return (
@@ -117,12 +121,17 @@ export const CardDetailsForm = ({
         control={control}
         name="sport"
         render={({ field }) => (
-          <FilterChipRow isWrapped>
-            <SportFilterChips value={field.value} onChange={field.onChange} />
-          </FilterChipRow>
+          <View role="group" aria-label={t('result.details.sport')}>
+            <Text aria-hidden variant="captionStrong" color="textSecondary">
+              {t('result.details.sport')}
+            </Text>
+            <FilterChipRow isWrapped>
+              <SportFilterChips value={field.value} onChange={field.onChange} />
+            </FilterChipRow>
+          </View>
         )}
       />
-      <View style={styles.columns}>
+      <View style={columnsStyle}>
         <FormTextField
           {...numberField}
           name="year"
@@ -135,7 +144,7 @@ export const CardDetailsForm = ({
           label={t('result.details.cardNumber')}
           maxLength={MAX_CARD_NUMBER_LENGTH}
           autoCapitalize="characters"
-          containerStyle={styles.column}
+          containerStyle={columnStyle}
         />
       </View>
       <FormTextField
@@ -159,7 +168,7 @@ export const CardDetailsForm = ({
         label={t('common.attributes.parallel')}
         hint={t('result.details.parallelHint')}
       />
-      <View style={styles.columns}>
+      <View style={columnsStyle}>
         <FormTextField
           {...numberField}
           name="serialNumber"
@@ -193,6 +202,7 @@ export const CardDetailsForm = ({
 };
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.md },
+  fields: { gap: spacing.md },
+  columns: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -11,6 +11,8 @@ interface CardImageProps {
   width: number;
   sport?: Sport;
   source?: ImageURISource | null;
+  /** Crops the photo to the box, for one that still shows the table around the card. */
+  isCropped?: boolean;
 }
 
 /** The whole photo in a 5:7 box. In a large box, a blurred copy fills the rest. */
@@ -18,6 +20,7 @@ export const CardImage = ({
   width,
   sport = 'other',
   source,
+  isCropped = false,
 }: CardImageProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,23 +31,26 @@ export const CardImage = ({
     <View style={[styles.box, size, isLarge && styles.large]}>
       {source && source.uri !== failedUri ? (
         <>
-          {isLarge && (
+          {isLarge && !isCropped && (
             <Image
               aria-hidden
               source={source}
               blurRadius={12}
               resizeMethod="resize"
-              style={[StyleSheet.absoluteFill, size]}
+              style={[StyleSheet.absoluteFill, size, styles.backdrop]}
             />
           )}
           <Image
             source={source}
             aria-label={isLarge ? t('common.cardPhoto') : undefined}
-            resizeMode="contain"
+            resizeMode={isCropped ? 'cover' : 'contain'}
             resizeMethod="resize"
             onError={() => setFailedUri(source.uri)}
             style={size}
           />
+          {!isLarge && (
+            <View style={[StyleSheet.absoluteFill, styles.outline]} />
+          )}
         </>
       ) : (
         <CardBack sport={sport} width={width} />
@@ -58,6 +64,14 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: radius.sm,
     backgroundColor: colors.border,
+  },
+  // A blur fades out at its edges, so they lie outside the box.
+  backdrop: { transform: [{ scale: 1.4 }] },
+  // A white card border would vanish on a white surface.
+  outline: {
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
   large: { borderRadius: radius.md, boxShadow: shadows.raised },
 }));

@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xs },
   columns: { flexDirection: 'row', gap: spacing.sm },
   names: { flex: 1 },
-  trailing: { maxWidth: '42%', alignItems: 'flex-end' },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
 });

@@ -7,6 +7,7 @@ import type { CardRef, GradedCondition } from '../../services/api/types';
 import { useScanSettings } from '../../stores/hooks';
 import { spacing } from '../../theme';
 import { SegmentedControl } from '../SegmentedControl';
+import { Skeleton } from '../Skeleton';
 import { Surface } from '../Surface';
 import { Text } from '../Text';
 import { LockedGradedRows } from './LockedGradedRows';
@@ -18,7 +19,9 @@ interface GradedTableProps {
   slab?: GradedCondition | null;
 }
 
-/** Shows nothing until the quote has loaded, or when the card has never sold. */
+const SKELETON_WIDTHS = ['40%', '85%', '55%', '35%', '25%'] as const;
+
+/** Shows nothing when the quote did not load, or when the card has never sold. */
 export const GradedTable = ({ card, slab }: GradedTableProps) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -27,7 +30,16 @@ export const GradedTable = ({ card, slab }: GradedTableProps) => {
   const updateScanSettings = useScanSettings(
     settings => settings.updateScanSettings,
   );
-  const { data: quote } = usePriceQuote(card.id, slab);
+  const { data: quote, isLoading } = usePriceQuote(card.id, slab);
+  if (isLoading) {
+    return (
+      <Surface style={styles.skeleton}>
+        {SKELETON_WIDTHS.map(width => (
+          <Skeleton key={width} width={width} />
+        ))}
+      </Surface>
+    );
+  }
   if (quote === undefined || quote.sampleSize + quote.gradedSaleCount === 0) {
     return null;
   }
@@ -95,6 +107,7 @@ export const GradedTable = ({ card, slab }: GradedTableProps) => {
 };
 
 const styles = StyleSheet.create({
+  skeleton: { gap: spacing.xl },
   table: { paddingBottom: spacing.sm },
   header: {
     flexDirection: 'row',

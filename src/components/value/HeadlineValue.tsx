@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../i18n';
 import type { Headline } from '../../pricing/headline';
-import { spacing, useHasLargeText } from '../../theme';
+import { spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { InlineLink } from '../InlineLink';
-import { Text } from '../Text';
-import { RangeBar } from './RangeBar';
+import { PriceRange } from './PriceRange';
 import { SampleDataChip } from './SampleDataChip';
 import { useDescribeCondition } from './useDescribeCondition';
 import { ValueHeading } from './ValueHeading';
@@ -23,21 +21,8 @@ export const HeadlineValue = ({
   onOpenSales,
 }: HeadlineValueProps) => {
   const { t } = useTranslation();
-  const format = useFormatters();
   const describeCondition = useDescribeCondition();
-  const { low, mid, high, currency, condition, basis } = headline;
-  const hasLargeText = useHasLargeText();
-  const lastSold = (
-    <Text
-      variant="caption"
-      color="textSecondary"
-      style={!hasLargeText && styles.lastSold}
-    >
-      {t('result.value.lastSold', {
-        time: format.formatRelativeTime(headline.lastSoldAt),
-      })}
-    </Text>
-  );
+  const { mid, currency, condition } = headline;
 
   return (
     <View style={styles.container}>
@@ -62,41 +47,9 @@ export const HeadlineValue = ({
         )}
         {isSample && <SampleDataChip />}
       </ValueHeading>
-      <RangeBar low={low} mid={mid} high={high} />
-      <View style={styles.rangeRow}>
-        <Text variant="caption" color="textSecondary">
-          {t('result.value.low', {
-            amount: format.formatRoundedMoney({ amount: low, currency }),
-          })}
-        </Text>
-        {!hasLargeText && lastSold}
-        <Text variant="caption" color="textSecondary">
-          {t('result.value.high', {
-            amount: format.formatRoundedMoney({ amount: high, currency }),
-          })}
-        </Text>
-      </View>
-      {hasLargeText && lastSold}
-      {headline.isEstimate && (
-        <Text variant="caption" color="textSecondary">
-          {basis
-            ? t('result.value.gradedBasis', {
-                condition: describeCondition(basis),
-              })
-            : t('result.value.rawBasis')}
-        </Text>
-      )}
+      <PriceRange headline={headline} />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  container: { gap: spacing.xs },
-  lastSold: { flex: 1, textAlign: 'center' },
-  rangeRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-});
+const styles = StyleSheet.create({ container: { gap: spacing.xs } });

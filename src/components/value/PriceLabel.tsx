@@ -1,8 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n';
 import type { Money, PriceSummary } from '../../services/api/types';
 import { useHasLargeText } from '../../theme';
 import { Text } from '../Text';
+
+/** A line under the value of a list row. */
+export const ValueNote = ({ children }: { children: string }) => (
+  <Text
+    variant="caption"
+    color="textSecondary"
+    style={!useHasLargeText() && styles.note}
+  >
+    {children}
+  </Text>
+);
 
 interface ValueLabelProps {
   value: Money | null;
@@ -13,7 +25,6 @@ interface ValueLabelProps {
 export const ValueLabel = ({ value, caption }: ValueLabelProps) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const hasLargeText = useHasLargeText();
   const note = value === null ? t('result.value.noSales') : caption;
   return (
     <>
@@ -22,15 +33,7 @@ export const ValueLabel = ({ value, caption }: ValueLabelProps) => {
           {formatMoney(value)}
         </Text>
       )}
-      {note !== undefined && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align={hasLargeText ? 'left' : 'right'}
-        >
-          {note}
-        </Text>
-      )}
+      {note !== undefined && <ValueNote>{note}</ValueNote>}
     </>
   );
 };
@@ -50,3 +53,8 @@ export const PriceLabel = ({ price }: { price: PriceSummary | null }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // A long note wraps, which leaves the row's width to the card's name.
+  note: { maxWidth: 84, textAlign: 'right' },
+});

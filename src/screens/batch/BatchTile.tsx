@@ -73,14 +73,14 @@ const TileValue = ({ card, entry }: { card: CardRef; entry: ScanEntry }) => {
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    maxWidth: 190,
+    maxWidth: 240,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
     paddingRight: spacing.md,
     borderRadius: radius.lg,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overlay,
   },
   texts: { flexShrink: 1 },
 }));

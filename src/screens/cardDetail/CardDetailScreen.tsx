@@ -13,7 +13,7 @@ import {
   RowGroup,
   Screen,
   showToast,
-  useDescribeCondition,
+  SlabChip,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { getSlab } from '../../portfolio/valuation';
@@ -24,6 +24,7 @@ import { useStores } from '../../stores/hooks';
 import { useItem } from '../../stores/portfolioHooks';
 import { useCommitChanges } from '../../stores/useCommitChanges';
 import { useItemImage } from '../../stores/useItemImage';
+import { CardFacts } from '../result/CardFacts';
 import { DeleteItemDialog } from './DeleteItemDialog';
 import { ItemValuePanel } from './ItemValuePanel';
 import { MissingItem } from './MissingItem';
@@ -59,7 +60,6 @@ const CardDetail = ({
   navigation,
 }: { item: LocalItem } & Pick<ScreenProps, 'navigation'>) => {
   const { t } = useTranslation();
-  const describeCondition = useDescribeCondition();
   const commitChanges = useCommitChanges();
   const imageSource = useItemImage(item.id);
   const refresh = usePriceRefresh(item.id);
@@ -96,10 +96,16 @@ const CardDetail = ({
 
   return (
     <Screen
-      header={<Header title={t('vault.detail.title')} actions={actions} />}
+      header={
+        <Header
+          title={t('vault.detail.title')}
+          scrolledTitle={card.player}
+          actions={actions}
+        />
+      }
     >
       <CardHeader card={card} imageSource={imageSource}>
-        {slab && <Chip tone="positive" label={describeCondition(slab)} />}
+        {slab && <SlabChip slab={slab} />}
         {sale && <Chip tone="neutral" label={t('vault.sale.sold')} />}
       </CardHeader>
       <ItemValuePanel item={item} />
@@ -132,6 +138,7 @@ const CardDetail = ({
       {scanId !== null && slab === null && (
         <ConditionPanel scanId={scanId} cardId={card.id} />
       )}
+      <CardFacts card={card} />
       <Disclaimer />
       {dialog === 'sale' && (
         <SaleSheet item={item} onClose={() => setDialog(null)} />

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Chip,
-  ChipRow,
   InlineLink,
+  PriceRange,
   SampleDataChip,
   Skeleton,
   Surface,
@@ -17,7 +17,8 @@ import {
 } from '../../components';
 import { useFormatters } from '../../i18n';
 import { getGain, getSlab, isEstimate } from '../../portfolio/valuation';
-import { useSalesHistory } from '../../queries/prices';
+import { getHeadline } from '../../pricing/headline';
+import { usePriceQuote, useSalesHistory } from '../../queries/prices';
 import type { Money } from '../../services/api/types';
 import type { LocalItem } from '../../services/sync/outbox';
 import { useConversion } from '../../stores/portfolioHooks';
@@ -42,6 +43,8 @@ export const MarketValuePanel = ({ item, value }: MarketValuePanelProps) => {
   const conversion = useConversion();
   const slab = getSlab(item);
   const { data: sales, isLoading } = useSalesHistory(item.card.id, slab);
+  const { data: quote } = usePriceQuote(item.card.id, slab);
+  const headline = quote && getHeadline(quote);
   const [scrubbedPoint, setScrubbedPoint] = useState<ChartPoint | null>(null);
   const gain = getGain(item, conversion);
 
@@ -69,8 +72,6 @@ export const MarketValuePanel = ({ item, value }: MarketValuePanelProps) => {
         }
       >
         {gain && <TrendChip gain={gain} show="both" />}
-      </ValueHeading>
-      <ChipRow>
         {item.quantity > 1 && (
           <Chip
             label={t('vault.detail.each', {
@@ -85,7 +86,7 @@ export const MarketValuePanel = ({ item, value }: MarketValuePanelProps) => {
           <Chip tone="highlight" label={t('vault.value.estimate')} />
         )}
         {item.valuation?.isSample && <SampleDataChip />}
-      </ChipRow>
+      </ValueHeading>
       {isLoading && <Skeleton height={CHART_HEIGHT} />}
       {sales && (
         <ValueChart
@@ -99,8 +100,9 @@ export const MarketValuePanel = ({ item, value }: MarketValuePanelProps) => {
           onScrub={setScrubbedPoint}
         />
       )}
+      {headline && <PriceRange headline={headline} />}
     </Surface>
   );
 };
 
-const styles = StyleSheet.create({ panel: { gap: spacing.xs } });
+const styles = StyleSheet.create({ panel: { gap: spacing.sm } });

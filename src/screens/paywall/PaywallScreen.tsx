@@ -67,7 +67,9 @@ export const PaywallScreen = ({
           />
         }
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        contentContainerStyle={[styles.content, isPro && styles.centered]}
+      >
         <View style={styles.heading}>
           <Icon name="crown" size={isCompact ? 36 : 60} color="highlight" />
           <Text role="heading" variant="title" align="center">
@@ -134,6 +136,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  centered: { justifyContent: 'center', gap: spacing.xxl },
   heading: { alignItems: 'center' },
   footer: {
     gap: spacing.sm,

@@ -1,6 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { Row, RowGroup } from '../../components';
-import type { Candidate, CardRef, Scan } from '../../services/api/types';
+import { Row, RowGroup, type IconName } from '../../components';
+import type {
+  Candidate,
+  CardRef,
+  Scan,
+  Schemas,
+} from '../../services/api/types';
+
+const FLAG_ICONS: Record<Schemas['CardFlag'], IconName> = {
+  rookie: 'star-circle-outline',
+  autograph: 'draw',
+  memorabilia: 'tshirt-crew-outline',
+  insert: 'cards-outline',
+  short_print: 'diamond-stone',
+  parallel: 'palette-swatch-outline',
+  serial: 'pound',
+};
 
 interface CardFactsProps {
   card: CardRef;
@@ -14,8 +29,16 @@ export const CardFacts = ({ card, slab, candidate }: CardFactsProps) => {
   const { flagReasons = [], memorabiliaKind } = candidate ?? {};
   const flags = [...new Set(flagReasons.map(({ flag }) => flag))];
   const facts = [
-    { label: t('result.details.manufacturer'), value: card.manufacturer },
-    { label: t('result.certNumber'), value: slab?.certNumber ?? '' },
+    {
+      icon: 'factory' as const,
+      label: t('result.details.manufacturer'),
+      value: card.manufacturer,
+    },
+    {
+      icon: 'certificate-outline' as const,
+      label: t('result.certNumber'),
+      value: slab?.certNumber ?? '',
+    },
   ].filter(({ value }) => value !== '');
 
   return (
@@ -25,6 +48,7 @@ export const CardFacts = ({ card, slab, candidate }: CardFactsProps) => {
           {flags.map(flag => (
             <Row
               key={flag}
+              icon={FLAG_ICONS[flag]}
               label={
                 flag === 'memorabilia' && memorabiliaKind
                   ? t(`result.reasons.memorabilia.${memorabiliaKind}`)

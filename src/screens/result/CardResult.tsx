@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CardHeader,
-  Chip,
   ConditionPanel,
   GradedTable,
   Row,
   RowGroup,
   Sheet,
+  SlabChip,
   Text,
-  useDescribeCondition,
   ValuePanel,
 } from '../../components';
 import { useChooseCard } from '../../hooks/useChooseCard';
@@ -56,7 +55,6 @@ export const CardResult = ({
   const { AdBanner } = usePlatform();
   const isPro = useIsPro();
   const watched = useWatchlist(state => findWatchedCard(state, card.id));
-  const describeCondition = useDescribeCondition();
   const chooseCard = useChooseCard(entry?.id);
   const { saveCards, isSaving } = useSaveCards(navigation.goBack);
   const [isChoosingParallel, setIsChoosingParallel] = useState(false);
@@ -110,6 +108,7 @@ export const CardResult = ({
 
   return (
     <ResultLayout
+      player={card.player}
       mainAction={renderMainAction()}
       headerAction={isConfirmed && <WatchButton card={card} />}
       onEditDetails={editDetails}
@@ -124,7 +123,7 @@ export const CardResult = ({
         card={isConfirmed ? card : { ...card, parallel: null }}
         imageSource={useScanImage(entry)}
       >
-        {slab && <Chip icon="shield-check" label={describeCondition(slab)} />}
+        {slab && <SlabChip slab={slab} />}
         {/* A lower confidence means that the user picked this card, which settles it. */}
         {candidate && candidate.confidence >= MIN_CERTAIN_CONFIDENCE && (
           <ConfidenceChip confidence={candidate.confidence} />
@@ -162,18 +161,18 @@ export const CardResult = ({
           />
         </>
       )}
-      {entry && candidate && scan?.isBackHelpful && (
-        <ScanBackBanner entry={entry} />
-      )}
       {candidate?.shortPrintVariation && (
         <ShortPrintOffer
           variation={candidate.shortPrintVariation}
           onChoose={chooseParallel}
         />
       )}
+      {isConfirmed && <GradedTable card={card} slab={slab} />}
+      {entry && candidate && scan?.isBackHelpful && (
+        <ScanBackBanner entry={entry} />
+      )}
       {isConfirmed && (
         <>
-          <GradedTable card={card} slab={slab} />
           {!isPro && <AdBanner placement="result" />}
           {scan && (
             <ConditionPanel

@@ -40,11 +40,15 @@ export const PhotoNotice = ({
 }: PhotoNoticeProps) => {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { foreground, background } = tones[tone];
   const artwork = (
     <View style={styles.artwork}>
-      <CardImage source={useScanImage(entry)} width={height * 0.22} />
+      <CardImage
+        isCropped
+        source={useScanImage(entry)}
+        width={(height * 0.22) / fontScale}
+      />
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={26} color={foreground} />
       </View>

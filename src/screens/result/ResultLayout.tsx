@@ -5,6 +5,7 @@ import { Button, Disclaimer, Header, Screen } from '../../components';
 import { spacing, useHasLargeText } from '../../theme';
 
 interface ResultLayoutProps {
+  player: string;
   mainAction: ReactNode;
   headerAction?: ReactNode;
   onEditDetails(): void;
@@ -14,6 +15,7 @@ interface ResultLayoutProps {
 
 /** With large text only the main action stays pinned, or the footer would fill half the screen. */
 export const ResultLayout = ({
+  player,
   mainAction,
   headerAction,
   onEditDetails,
@@ -40,7 +42,13 @@ export const ResultLayout = ({
   );
   return (
     <Screen
-      header={<Header title={t('result.title')} actions={headerAction} />}
+      header={
+        <Header
+          title={t('result.title')}
+          scrolledTitle={player}
+          actions={headerAction}
+        />
+      }
       footer={
         hasLargeText ? (
           mainAction

@@ -45,7 +45,7 @@ export const SweepingPhoto = ({ source, width }: SweepingPhotoProps) => {
 
   return (
     <View style={styles.frame}>
-      <CardImage source={source} width={width} />
+      <CardImage isCropped source={source} width={width} />
       {!isMotionReduced && (
         <Animated.View aria-hidden style={[styles.sweep, sweepStyle]}>
           <Svg width={width} height={TRAIL_HEIGHT}>

@@ -5,9 +5,15 @@ import { useFormatters } from '../../i18n';
 import type { Sale } from '../../services/api/types';
 import { spacing } from '../../theme';
 
-export const SaleRow = ({ sale }: { sale: Sale }) => {
+interface SaleRowProps {
+  sale: Sale;
+  isSample: boolean;
+}
+
+export const SaleRow = ({ sale, isSample }: SaleRowProps) => {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
+  const source = isSample ? t('result.value.sample') : sale.marketplace;
   return (
     <View accessible style={styles.row}>
       <View style={styles.summary}>
@@ -17,15 +23,8 @@ export const SaleRow = ({ sale }: { sale: Sale }) => {
         {sale.isBestOffer && (
           <Chip tone="highlight" label={t('result.sales.bestOffer')} />
         )}
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="right"
-          style={styles.date}
-        >
-          {[formatDate(sale.soldAt), sale.marketplace]
-            .filter(Boolean)
-            .join(' · ')}
+        <Text variant="caption" color="textSecondary">
+          {[formatDate(sale.soldAt), source].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Text variant="caption" color="textSecondary">
@@ -45,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  date: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AttributeChips,
+  CardImage,
   CardListSkeleton,
   Chip,
   describeCard,
@@ -12,9 +13,9 @@ import {
   Screen,
   SectionTitle,
   Skeleton,
+  SlabChip,
   SoldListingsButton,
   Text,
-  useDescribeCondition,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useSalesHistory } from '../../queries/prices';
@@ -22,10 +23,11 @@ import { spacing } from '../../theme';
 import { PriceHistoryPanel } from './PriceHistoryPanel';
 import { SaleRow } from './SaleRow';
 
+const IMAGE_WIDTH = 54;
+
 /** The sales behind a value. */
 export const SalesScreen = ({ route }: RootScreenProps<'Sales'>) => {
   const { t } = useTranslation();
-  const describeCondition = useDescribeCondition();
   const { card, slab } = route.params;
   const {
     data: salesHistory,
@@ -36,15 +38,22 @@ export const SalesScreen = ({ route }: RootScreenProps<'Sales'>) => {
   const header = <Header title={t('result.sales.title')} />;
   const cardSummary = (
     <View style={styles.card}>
-      <Text role="heading" variant="heading">
-        {card.player}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {describeCard(card)}
-      </Text>
-      <AttributeChips card={card}>
-        <Chip label={describeCondition(slab)} />
-      </AttributeChips>
+      <CardImage sport={card.sport} width={IMAGE_WIDTH} />
+      <View style={styles.names}>
+        <Text role="heading" variant="heading">
+          {card.player}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {describeCard(card)}
+        </Text>
+        <AttributeChips card={card}>
+          {slab ? (
+            <SlabChip slab={slab} />
+          ) : (
+            <Chip label={t('result.value.raw')} />
+          )}
+        </AttributeChips>
+      </View>
     </View>
   );
 
@@ -74,13 +83,13 @@ export const SalesScreen = ({ route }: RootScreenProps<'Sales'>) => {
     );
   }
 
-  const { sales, saleCount } = salesHistory;
+  const { sales, saleCount, isSample } = salesHistory;
   return (
     <Screen isScrollable={false} header={header}>
       <GroupedList
         items={sales}
         keyExtractor={sale => String(sale.id)}
-        renderRow={sale => <SaleRow sale={sale} />}
+        renderRow={sale => <SaleRow sale={sale} isSample={isSample} />}
         refreshing={isRefetching}
         onRefresh={refetch}
         ListHeaderComponent={
@@ -113,7 +122,8 @@ export const SalesScreen = ({ route }: RootScreenProps<'Sales'>) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1, gap: spacing.xxs },
   listHeader: { gap: spacing.md, marginBottom: spacing.sm },
   listFooter: { gap: spacing.sm, marginTop: spacing.md },
 });

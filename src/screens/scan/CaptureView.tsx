@@ -97,16 +97,13 @@ export const CaptureView = ({
       </View>
       <View style={styles.banner}>{banner}</View>
       {hasCamera && (
-        <>
-          <CardFrame isSteady={isSteadying} />
-          <View style={[styles.row, styles.centered]}>
-            <Pill
-              label={
-                (isSteadying ? undefined : hint) ?? t(`scan.hints.${outline}`)
-              }
-            />
-          </View>
-        </>
+        <CardFrame isSteady={isSteadying}>
+          <Pill
+            label={
+              (isSteadying ? undefined : hint) ?? t(`scan.hints.${outline}`)
+            }
+          />
+        </CardFrame>
       )}
       {cameraState !== null && !hasCamera && (
         <CameraUnavailable
@@ -117,7 +114,7 @@ export const CaptureView = ({
       )}
       {cameraState !== null && children}
       {hasCamera && (
-        <View style={styles.row}>
+        <View style={styles.shutterRow}>
           <View style={styles.shutterSide}>
             <OverlayButton
               icon="image-outline"
@@ -130,9 +127,7 @@ export const CaptureView = ({
             isDisabled={isCapturing}
             onPress={capturePhoto}
           />
-          <View style={[styles.shutterSide, styles.accessory]}>
-            {shutterAccessory}
-          </View>
+          <View style={styles.shutterSide}>{shutterAccessory}</View>
         </View>
       )}
     </View>
@@ -148,7 +143,10 @@ const useStyles = createStyles(({ colors }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   banner: { gap: spacing.xs, zIndex: 1 },
-  centered: { justifyContent: 'center' },
-  shutterSide: { flex: 1, flexDirection: 'row' },
-  accessory: { justifyContent: 'flex-end' },
+  shutterRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -spacing.sm,
+  },
+  shutterSide: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
 }));

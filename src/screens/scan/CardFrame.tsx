@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CARD_ASPECT_RATIO, spacing, useTheme } from '../../theme';
@@ -8,8 +8,9 @@ const OUTLINE_WIDTH = STROKE_WIDTH + 2;
 const CORNER_RADIUS = 18;
 const ARM_LENGTH = 26;
 // A smaller frame would have the user hold the card too far away to be read, so on a short screen
-// the frame extends behind the controls.
+// the frame extends behind the hint and the banner.
 const MIN_WIDTH_SHARE = 0.72;
+const HINT_HEIGHT = 44;
 
 const buildCornersPath = (width: number, height: number): string => {
   const inset = OUTLINE_WIDTH / 2;
@@ -28,15 +29,26 @@ const buildCornersPath = (width: number, height: number): string => {
     .join('');
 };
 
+interface CardFrameProps {
+  isSteady: boolean;
+  /** The hint, which goes under the frame, or inside it where there is no room. */
+  children: ReactNode;
+}
+
 /** The largest card-shaped guide that fits the free space. It turns green on a steady card. */
-export const CardFrame = ({ isSteady }: { isSteady: boolean }) => {
+export const CardFrame = ({ isSteady, children }: CardFrameProps) => {
   const { colors } = useTheme();
   const [space, setSpace] = useState({ width: 0, height: 0 });
-  const width = Math.min(
-    space.width,
-    Math.max(space.height * CARD_ASPECT_RATIO, space.width * MIN_WIDTH_SHARE),
-  );
+  const maxWidth = space.width - 2 * spacing.xl;
+  const fittingWidth = (space.height - HINT_HEIGHT) * CARD_ASPECT_RATIO;
+  const minWidth = maxWidth * MIN_WIDTH_SHARE;
+  const width = Math.min(maxWidth, Math.max(fittingWidth, minWidth));
   const height = width / CARD_ASPECT_RATIO;
+  const isHintInside = fittingWidth < minWidth;
+  const frameOffset = isHintInside
+    ? 0
+    : (space.height + HINT_HEIGHT - height) / 2;
+  const hintOffset = isHintInside ? spacing.md : frameOffset - HINT_HEIGHT;
   const corners = {
     d: buildCornersPath(width, height),
     fill: 'none',
@@ -44,37 +56,45 @@ export const CardFrame = ({ isSteady }: { isSteady: boolean }) => {
   } as const;
   return (
     <View
-      aria-hidden
+      // A tap on the card must reach the camera, which focuses there.
+      pointerEvents="none"
       style={styles.space}
       onLayout={event => setSpace(event.nativeEvent.layout)}
     >
       {width > 0 && (
-        <Svg width={width} height={height} style={styles.frame}>
-          {/* The dark outline keeps the frame visible on a white table. */}
-          <Path
-            {...corners}
-            stroke={colors.scrim}
-            strokeOpacity={0.5}
-            strokeWidth={OUTLINE_WIDTH}
-          />
-          <Path
-            {...corners}
-            stroke={isSteady ? colors.positive : colors.text}
-            strokeWidth={STROKE_WIDTH}
-          />
-        </Svg>
+        <View
+          aria-hidden
+          testID="card-frame"
+          style={[styles.layer, { bottom: frameOffset }]}
+        >
+          <Svg width={width} height={height}>
+            {/* The dark outline keeps the frame visible on a white table. */}
+            <Path
+              {...corners}
+              stroke={colors.scrim}
+              strokeOpacity={0.5}
+              strokeWidth={OUTLINE_WIDTH}
+            />
+            <Path
+              {...corners}
+              stroke={isSteady ? colors.positive : colors.text}
+              strokeWidth={STROKE_WIDTH}
+            />
+          </Svg>
+        </View>
       )}
+      <View style={[styles.layer, { bottom: hintOffset }]}>{children}</View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  space: {
-    flex: 1,
-    pointerEvents: 'none',
-    alignItems: 'center',
+  space: { flex: 1 },
+  layer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
     justifyContent: 'center',
-    marginHorizontal: spacing.xl,
   },
-  frame: { position: 'absolute' },
 });

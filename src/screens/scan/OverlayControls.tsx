@@ -103,10 +103,10 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.xl,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overlay,
   },
   accent: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
-  button: { backgroundColor: colors.scrim },
+  button: { backgroundColor: colors.overlay },
   buttonOn: { backgroundColor: colors.text },
 }));

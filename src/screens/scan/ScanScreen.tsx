@@ -8,7 +8,6 @@ import {
   SegmentedControl,
 } from '../../components';
 import { useScanQueue, useScanSettings } from '../../stores/hooks';
-import { spacing } from '../../theme';
 import { BatchOptionsSheet } from '../batch/BatchOptionsSheet';
 import { BatchStrip } from '../batch/BatchStrip';
 import { BatchTotalPill } from '../batch/BatchTotalPill';
@@ -50,8 +49,9 @@ export const ScanScreen = () => {
       }
       topControls={
         <>
-          <QuotaBadge />
-          <View style={styles.spacer} />
+          <View style={styles.quota}>
+            <QuotaBadge />
+          </View>
           {isBatch && <BatchTotalPill />}
           {!isBatch && hasScans && (
             <OverlayButton
@@ -72,7 +72,6 @@ export const ScanScreen = () => {
           }))}
           value={captureMode}
           onChange={value => updateScanSettings({ captureMode: value })}
-          style={styles.captureModes}
         />
       }
     >
@@ -87,7 +86,6 @@ export const ScanScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  spacer: { flexGrow: 1 },
+  quota: { flex: 1, flexDirection: 'row' },
   release: { flexDirection: 'row', justifyContent: 'center' },
-  captureModes: { marginRight: -spacing.sm },
 });

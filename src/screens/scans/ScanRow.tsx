@@ -6,7 +6,7 @@ import {
   IconButton,
   PhotoRow,
   QuoteLabel,
-  useDescribeCondition,
+  SlabChip,
 } from '../../components';
 import type { BatchGroup } from '../../stores/scans/batch';
 import { useScanImage } from '../../stores/scans/hooks';
@@ -34,7 +34,6 @@ export const ScanRow = ({
 }: ScanRowProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const describeCondition = useDescribeCondition();
   const { title, status } = useDescribeScan(entry);
   const card = getConfirmedCard(entry);
   const quantity = group?.entries.length ?? 1;
@@ -71,7 +70,7 @@ export const ScanRow = ({
       card={card}
       chips={
         <>
-          {slab && <Chip label={describeCondition(slab)} />}
+          {slab && <SlabChip slab={slab} />}
           {quantity > 1 && <Chip tone="positive" label={`×${quantity}`} />}
           {isNew && <Chip tone="positive" label={t('scan.scans.new')} />}
         </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   createYearSchema,
   FilterChip,
@@ -13,11 +13,11 @@ import {
 } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { CardRef, Sport } from '../../services/api/types';
-import { MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 import { SearchResults } from './SearchResults';
 
 const YEAR_LENGTH = 4;
-const YEAR_FIELD_WIDTH = 78;
+const YEAR_FIELD_WIDTH = 80;
 
 interface CardSearchProps {
   initialText?: string;
@@ -36,7 +36,7 @@ export const CardSearch = ({
 }: CardSearchProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState(initialText);
   const [yearText, setYearText] = useState('');
   const [sport, setSport] = useState<Sport | null>(null);
@@ -69,12 +69,12 @@ export const CardSearch = ({
   return (
     <>
       <View style={styles.filters}>
-        <View style={styles.fields}>
+        <View style={[styles.fields, !hasLargeText && styles.sideBySide]}>
           <SearchField
             label={t('search.query')}
             value={text}
             onChangeText={setText}
-            containerStyle={styles.query}
+            containerStyle={!hasLargeText && styles.query}
           />
           <TextField
             isLabelHidden
@@ -84,10 +84,8 @@ export const CardSearch = ({
             maxLength={YEAR_LENGTH}
             value={yearText}
             onChangeText={setYearText}
-            style={styles.year}
-            containerStyle={{
-              width: YEAR_FIELD_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
-            }}
+            style={!hasLargeText && styles.year}
+            containerStyle={!hasLargeText && styles.yearField}
           />
         </View>
         {yearError !== undefined && (
@@ -120,7 +118,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  fields: { flexDirection: 'row', gap: spacing.sm },
+  fields: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
+  yearField: { width: YEAR_FIELD_WIDTH },
   query: { flex: 1 },
   year: { textAlign: 'center' },
 });

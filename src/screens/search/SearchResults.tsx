@@ -64,6 +64,7 @@ export const SearchResults = ({
     if (!isOnline) {
       return (
         <EmptyState
+          tone="highlight"
           icon="cloud-off-outline"
           title={t('common.offline')}
           message={t('search.offline')}
@@ -110,6 +111,11 @@ export const SearchResults = ({
 };
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  state: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
   footer: { marginTop: spacing.sm },
 });

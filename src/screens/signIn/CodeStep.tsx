@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, showToast, Text } from '../../components';
 import { getErrorCode } from '../../services/api/apiError';
 import { useStores } from '../../stores/hooks';
+import { spacing } from '../../theme';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { StepHeading } from './StepHeading';
 
@@ -100,17 +101,23 @@ export const CodeStep = ({
         onPress={() => verification.mutate(code)}
       />
       <View>
-        <Button
-          variant="text"
-          label={
-            resendSeconds > 0
-              ? t('account.code.resendIn', { seconds: resendSeconds })
-              : t('account.code.resend')
-          }
-          isDisabled={resendSeconds > 0}
-          isLoading={resend.isPending}
-          onPress={resend.mutate}
-        />
+        {resendSeconds > 0 ? (
+          <Text
+            color="textSecondary"
+            align="center"
+            isTabular
+            style={styles.countdown}
+          >
+            {t('account.code.resendIn', { seconds: resendSeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="text"
+            label={t('account.code.resend')}
+            isLoading={resend.isPending}
+            onPress={resend.mutate}
+          />
+        )}
         <Button
           variant="text"
           label={t('account.code.changeEmail')}
@@ -120,3 +127,7 @@ export const CodeStep = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+});

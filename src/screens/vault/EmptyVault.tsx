@@ -72,6 +72,7 @@ export const EmptyVault = () => {
   return (
     <EmptyState
       icon="cloud-download-outline"
+      tone="highlight"
       title={t('vault.notLoaded.title')}
       message={t('vault.notLoaded.message')}
     >

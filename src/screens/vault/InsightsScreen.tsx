@@ -26,6 +26,8 @@ import { spacing } from '../../theme';
 import { GainRow } from './GainRow';
 import { ItemRow } from './ItemRow';
 import { PeriodPicker } from './PeriodPicker';
+import { SportBreakdown } from './SportBreakdown';
+import { UnconvertedNote } from './UnconvertedNote';
 import { usePeriodHistory } from './usePeriodHistory';
 
 const TOP_MOVER_COUNT = 5;
@@ -76,6 +78,7 @@ export const InsightsScreen = () => {
           >
             {change && <TrendChip gain={change} show="both" />}
           </ValueHeading>
+          <UnconvertedNote values={totals.unconvertedValues} />
           {change?.sinceDate && (
             <Text variant="caption" color="textSecondary">
               {t('vault.summary.since', { date: formatDate(change.sinceDate) })}
@@ -110,6 +113,7 @@ export const InsightsScreen = () => {
           />
         </RowGroup>
       )}
+      <SportBreakdown items={items} />
       <MoverList title={t('vault.insights.risers')} movers={risers} />
       <MoverList title={t('vault.insights.fallers')} movers={fallers} />
       {movers.length === 0 && (

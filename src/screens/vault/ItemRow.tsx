@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   CardRow,
   Chip,
-  Text,
+  SlabChip,
   TrendText,
-  useDescribeCondition,
   ValueLabel,
+  ValueNote,
 } from '../../components';
 import { useFormatters } from '../../i18n';
 import type { PeriodDays } from '../../portfolio/history';
@@ -25,7 +25,6 @@ interface ItemRowProps extends Omit<ComponentProps<typeof CardRow>, 'card'> {
 /** A Vault item in any list. It opens Card detail. */
 export const ItemRow = ({ item, ...rowProps }: ItemRowProps) => {
   const navigation = useNavigation();
-  const describeCondition = useDescribeCondition();
   const slab = getSlab(item);
   return (
     <CardRow
@@ -33,7 +32,7 @@ export const ItemRow = ({ item, ...rowProps }: ItemRowProps) => {
       imageSource={useItemImage(item.id)}
       chips={
         <>
-          {slab && <Chip tone="positive" label={describeCondition(slab)} />}
+          {slab && <SlabChip slab={slab} />}
           {item.quantity > 1 && <Chip label={`×${item.quantity}`} />}
         </>
       }
@@ -67,11 +66,11 @@ const ItemValue = ({ item, periodDays }: ItemValueProps) => {
         <TrendText gain={movement} />
       )}
       {!isOnline && item.valuation && (
-        <Text variant="small" color="textSecondary">
+        <ValueNote>
           {t('vault.value.priced', {
             time: formatRelativeTime(item.lastPricedAt),
           })}
-        </Text>
+        </ValueNote>
       )}
     </>
   );

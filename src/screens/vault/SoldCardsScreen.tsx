@@ -24,6 +24,7 @@ import {
 import { useConversion, useSoldItems } from '../../stores/portfolioHooks';
 import { spacing } from '../../theme';
 import { ItemRow } from './ItemRow';
+import { UnconvertedNote } from './UnconvertedNote';
 
 export const SoldCardsScreen = ({
   navigation,
@@ -71,6 +72,7 @@ export const SoldCardsScreen = ({
             >
               {totalGain && <TrendChip gain={totalGain} show="both" />}
             </ValueHeading>
+            <UnconvertedNote values={totals.unconvertedValues} />
             <Text variant="caption" color="textSecondary">
               {t(
                 hasUnknownCost

@@ -15,15 +15,20 @@ export const VaultNotices = () => {
   const isExpired = useSession(session => session.isExpired);
   const isOnline = useConnectivity(state => state.isOnline);
   const unsentCount = useVault(({ outbox }) => outbox.length);
+  const hasDownloaded = useVault(
+    ({ replica }) => replica.isComplete || replica.cursor > 0,
+  );
   const isPartial = useVault(
     ({ replica }) => !replica.isComplete && replica.cursor > 0,
   );
   const { errorCode, rejectedCount, syncVault, dismissRejections } = useSync(
     state => state,
   );
-  // Being offline and being signed out have banners of their own.
+  // Being offline and being signed out have banners of their own, and `EmptyVault` reports a
+  // first download that failed.
   const hasFailed =
     isOnline &&
+    (hasDownloaded || unsentCount > 0 || errorCode === 'storage') &&
     errorCode !== null &&
     !['unauthorized', 'network'].includes(errorCode);
 

@@ -17,6 +17,7 @@ import type { PeriodDays } from '../../portfolio/history';
 import type { LocalItem } from '../../services/sync/outbox';
 import { spacing } from '../../theme';
 import { PeriodPicker } from './PeriodPicker';
+import { UnconvertedNote } from './UnconvertedNote';
 import { usePeriodHistory } from './usePeriodHistory';
 
 interface VaultSummaryProps {
@@ -32,7 +33,7 @@ export const VaultSummary = ({
 }: VaultSummaryProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatDate } = useFormatters();
   const { totals, values, change } = usePeriodHistory(items, periodDays);
   const [scrubbedPoint, setScrubbedPoint] = useState<ChartPoint | null>(null);
   const points = useMemo(
@@ -47,16 +48,13 @@ export const VaultSummary = ({
     () => items.some(({ valuation }) => valuation?.isSample),
     [items],
   );
-  const { value, cardCount, unpricedCount, unconvertedValues } = totals;
+  const { value, cardCount, unpricedCount } = totals;
 
   const notes = [
     change === null && t('vault.summary.noHistory'),
     change?.sinceDate &&
       t('vault.summary.since', { date: formatDate(change.sinceDate) }),
     unpricedCount > 0 && t('vault.summary.unpriced', { count: unpricedCount }),
-    ...unconvertedValues.map(money =>
-      t('vault.summary.unconverted', { amount: formatMoney(money) }),
-    ),
     hasSampleValues && t('vault.summary.sample'),
   ].filter(Boolean);
 
@@ -78,6 +76,7 @@ export const VaultSummary = ({
         >
           {change && <TrendChip gain={change} />}
         </ValueHeading>
+        <UnconvertedNote values={totals.unconvertedValues} />
         {notes.length > 0 && (
           <Text variant="caption" color="textSecondary">
             {notes.join(' · ')}
