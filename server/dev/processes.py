@@ -13,6 +13,8 @@ from pathlib import Path
 import httpx
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
+# `httpx.get` would load the certificate bundle for every poll, and slow the start that it awaits.
+HTTP_CLIENT = httpx.Client()
 
 
 @dataclass(frozen=True)
@@ -36,7 +38,7 @@ def wait_until(condition: Callable[[], object], *, timeout_seconds: float = 120)
 
 def is_api_ready(url: str) -> bool:
     try:
-        return httpx.get(f"{url}/ready").is_success
+        return HTTP_CLIENT.get(f"{url}/ready").is_success
     except httpx.TransportError:
         return False
 
@@ -53,7 +55,9 @@ def start_api_process(**environment: str) -> Iterator[ApiProcess]:
         stdout=subprocess.DEVNULL,
     ) as process:
         try:
-            wait_until(lambda: is_api_ready(url))
+            wait_until(lambda: process.poll() is not None or is_api_ready(url))
+            if process.returncode is not None:
+                raise RuntimeError(f"the API exited at startup with status {process.returncode}")
             yield ApiProcess(url, process)
         finally:
             process.kill()
