@@ -1,9 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { removeRunData } from './support/cleanUp';
 import {
   API_PORT,
   API_URL,
+  IS_MAIN_PROCESS,
   MAIL_PORT,
   PREVIEW_PORT,
   PREVIEW_URL,
@@ -19,10 +21,14 @@ const viteOptions = `--config dev/preview/vite.config.mts --outDir "${join(RUN_D
 const executablePath =
   process.env.CHROMIUM_PATH ?? ['/usr/bin/chromium'].find(existsSync);
 
+// Playwright skips `globalTeardown` when a server fails to start.
+if (IS_MAIN_PROCESS) {
+  process.once('exit', removeRunData);
+}
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: join(PROJECT_DIRECTORY, 'test-results', process.env.E2E_RUN_ID!),
-  globalTeardown: './support/teardown.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: 1,
   timeout: 120_000,

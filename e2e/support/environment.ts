@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 const allocatePort = async (variableName: string): Promise<string> =>
   (process.env[variableName] ??= String(await getPort({ host: '127.0.0.1' })));
 
+export const IS_MAIN_PROCESS = process.env.E2E_RUN_ID === undefined;
 const runId = (process.env.E2E_RUN_ID ??= randomUUID().slice(0, 8));
 
 export const API_PORT = await allocatePort('E2E_API_PORT');
