@@ -8,7 +8,7 @@ const CELLS_PER_SIDE = 6;
 const SAMPLES_PER_CELL_SIDE = 4;
 const SAMPLES_PER_SIDE = CELLS_PER_SIDE * SAMPLES_PER_CELL_SIDE;
 
-const sum = (values: number[]): number =>
+const sumValues = (values: number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
 /** The position of one sample between `start` and `end`. */
@@ -28,7 +28,7 @@ export const getAppearance = (grid: LumaGrid, outline: Outline): Appearance => {
         grid.pixels[y * grid.width + columns[column]] ?? 0;
     }
   }
-  const mean = sum(cells) / cells.length;
+  const mean = sumValues(cells) / cells.length;
   const deviations = cells.map(cell => cell - mean);
   const length = Math.hypot(...deviations) || 1;
   return deviations.map(deviation => deviation / length);
@@ -36,4 +36,4 @@ export const getAppearance = (grid: LumaGrid, outline: Outline): Appearance => {
 
 /** The correlation, from -1 to 1. A change of exposure does not affect it. */
 export const getSimilarity = (first: Appearance, second: Appearance): number =>
-  sum(first.map((value, index) => value * second[index]));
+  sumValues(first.map((value, index) => value * second[index]));

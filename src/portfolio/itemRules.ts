@@ -7,6 +7,9 @@ export const MAX_LABEL_LENGTH = 60;
 export const MAX_TAG_COUNT = 20;
 export const MAX_NOTES_LENGTH = 2000;
 
+/** The earliest year of a card, and so of a sale. */
+export const MIN_YEAR = 1880;
+
 /** Removes NUL and unpaired surrogates, which a paste can bring in and the server cannot store. */
 export const cleanText = (text: string): string =>
   [...text]
@@ -26,15 +29,27 @@ export const createTextSchema = (t: TFunction, maxLength: number) =>
 export const createLabelSchema = (t: TFunction) =>
   createTextSchema(t, MAX_LABEL_LENGTH).transform(text => text || null);
 
-export const createQuantitySchema = (t: TFunction, max = MAX_QUANTITY) =>
+/** Turns the text of a field into a whole number in the range, or into null when it is empty. */
+export const createIntegerSchema = (
+  min: number,
+  max: number,
+  message: string,
+) =>
   z
     .string()
     .trim()
     .refine(
-      text => /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= max,
-      t('vault.form.invalidQuantity', { max }),
+      text =>
+        text === '' ||
+        (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max),
+      message,
     )
-    .transform(Number);
+    .transform(text => (text === '' ? null : Number(text)));
+
+export const createQuantitySchema = (t: TFunction, max = MAX_QUANTITY) => {
+  const message = t('vault.form.invalidQuantity', { max });
+  return createIntegerSchema(1, max, message).pipe(z.number(message));
+};
 
 /** Reuses the spelling of an existing folder or tag that differs only in case. */
 export const matchExistingName = (

@@ -21,9 +21,9 @@ export const openLiveConnection = ({
   onRefused,
 }: LiveConnectionOptions) => {
   let socket: Socket;
-  const backoff = createBackoff(() => connect());
+  const backoff = createBackoff(() => connectSocket());
 
-  const connect = () => {
+  const connectSocket = () => {
     socket = platform.network.openSocket(
       `${platform.apiUrl.replace(/^http/, 'ws')}/live`,
     );
@@ -40,7 +40,7 @@ export const openLiveConnection = ({
     };
   };
 
-  connect();
+  connectSocket();
   return () => {
     backoff.reset();
     socket.onopen = socket.onmessage = socket.onclose = null;

@@ -4,11 +4,9 @@ import { useStores } from './hooks';
 import { useCommitChanges } from './useCommitChanges';
 import { useRequestSignIn } from './useRequestSignIn';
 
-export type { NewCard };
-
 /**
  * Returns a function that saves cards, after asking a signed-out user to sign in. It resolves to
- * the new items' ids, or to null if nothing was saved.
+ * whether they were saved.
  */
 export const useSaveToVault = () => {
   const { t } = useTranslation();
@@ -16,23 +14,23 @@ export const useSaveToVault = () => {
   const requestSignIn = useRequestSignIn();
   const commitChanges = useCommitChanges();
 
-  return async (cards: NewCard[]): Promise<string[] | null> => {
+  return async (cards: NewCard[]): Promise<boolean> => {
     if (session.getState().account === null && !(await requestSignIn('save'))) {
-      return null;
+      return false;
     }
     const changes = cards.map(createAddition);
     const count = cards.reduce((sum, { quantity = 1 }) => sum + quantity, 0);
     if (!(await commitChanges(changes, t('vault.saved', { count })))) {
-      return null;
+      return false;
     }
-    const itemIds = changes.map(({ itemId }) => itemId);
     // The cards are saved even if a copy fails: the server has each photo too.
     await Promise.allSettled(
       cards.map(
         ({ photoUri }, index) =>
-          photoUri && thumbnails.getState().keepPhoto(itemIds[index], photoUri),
+          photoUri &&
+          thumbnails.getState().keepPhoto(changes[index].itemId, photoUri),
       ),
     );
-    return itemIds;
+    return true;
   };
 };

@@ -1,25 +1,12 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
+import { createIntegerSchema, MIN_YEAR } from '../../portfolio/itemRules';
 import type { CardRef } from '../../services/api/types';
 import { SPORTS } from './sports';
 
 export const MAX_NAME_LENGTH = 300;
 export const MAX_CARD_NUMBER_LENGTH = 40;
-const MIN_YEAR = 1880;
 const MAX_PRINT_RUN = 1_000_000;
-
-/** Turns the text of a field into a whole number in the range, or into null when it is empty. */
-const createIntegerSchema = (min: number, max: number, message: string) =>
-  z
-    .string()
-    .trim()
-    .refine(
-      text =>
-        text === '' ||
-        (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max),
-      message,
-    )
-    .transform(text => (text === '' ? null : Number(text)));
 
 export const createYearSchema = (t: TFunction) => {
   const maxYear = new Date().getFullYear() + 1;

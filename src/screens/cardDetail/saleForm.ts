@@ -3,9 +3,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { createAmountSchema } from '../../components/form/amountSchema';
 import { toIsoDate } from '../../portfolio/dates';
-import { createQuantitySchema } from '../../portfolio/itemRules';
-
-const MIN_YEAR = 1880;
+import { createQuantitySchema, MIN_YEAR } from '../../portfolio/itemRules';
 
 type DateParts = Record<'day' | 'month' | 'year', string>;
 

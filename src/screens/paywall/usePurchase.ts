@@ -12,7 +12,7 @@ export const usePurchase = (onEntitled?: () => void) => {
   const { platform, session, accountService } = useStores();
   const requestSignIn = useRequestSignIn();
 
-  const transact = async (action: PlanId | 'restore') => {
+  const runTransaction = async (action: PlanId | 'restore') => {
     if (session.getState().token === null) {
       if (!(await requestSignIn('purchase'))) {
         return 'cancelled';
@@ -32,7 +32,7 @@ export const usePurchase = (onEntitled?: () => void) => {
   };
 
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: transact,
+    mutationFn: runTransaction,
     onSuccess: outcome => {
       if (outcome === 'purchased' || outcome === 'restored') {
         platform.haptics.trigger('success');

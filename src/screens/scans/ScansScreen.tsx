@@ -10,7 +10,11 @@ import {
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useScanQueue, useStores } from '../../stores/hooks';
-import { isWaiting, MAX_WAITING_SCANS } from '../../stores/scans/scanEntry';
+import {
+  isUnseenResult,
+  isWaiting,
+  MAX_WAITING_SCANS,
+} from '../../stores/scans/scanEntry';
 import { RemoveScansDialog } from './RemoveScansDialog';
 import { ScanRow } from './ScanRow';
 
@@ -21,7 +25,7 @@ const useMarkResultsSeenOnExit = () => {
     () => () => {
       const { entries, updateEntry } = scanQueue.getState();
       entries
-        .filter(entry => !entry.isInBatch && !entry.isSeen && !isWaiting(entry))
+        .filter(isUnseenResult)
         .forEach(entry => updateEntry(entry.id, { isSeen: true }));
     },
     [scanQueue],

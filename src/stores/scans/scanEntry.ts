@@ -44,6 +44,10 @@ export const isWaiting = (entry: ScanEntry): boolean =>
 export const isHistory = (entry: ScanEntry): boolean =>
   entry.isSeen && !entry.isInBatch && !isWaiting(entry);
 
+/** A single scan whose result the user has not opened yet. */
+export const isUnseenResult = (entry: ScanEntry): boolean =>
+  !entry.isSeen && !entry.isInBatch && !isWaiting(entry);
+
 export const getScanStage = (entry: ScanEntry): ScanStage => {
   if (isWaiting(entry)) {
     return 'waiting';
@@ -79,9 +83,7 @@ export const selectWaitingCount = ({ entries }: HasEntries): number =>
   entries.filter(isWaiting).length;
 
 export const selectUnseenCount = ({ entries }: HasEntries): number =>
-  entries.filter(
-    entry => !entry.isInBatch && !isWaiting(entry) && !entry.isSeen,
-  ).length;
+  entries.filter(isUnseenResult).length;
 
 export const selectHeldEntry = ({
   entries,

@@ -4,9 +4,9 @@ import { useRef } from 'react';
 import { getHeadlineValue } from '../../pricing/headline';
 import { createPriceQuoteOptions } from '../../queries/prices';
 import type { Money } from '../../services/api/types';
-import { createOwnValue } from '../../services/sync/changes';
+import { createOwnValue, type NewCard } from '../../services/sync/changes';
 import { useStores } from '../hooks';
-import { useSaveToVault, type NewCard } from '../useSaveToVault';
+import { useSaveToVault } from '../useSaveToVault';
 import { getImageFileName, type ScanEntry } from './scanEntry';
 
 export interface CardToSave extends Pick<NewCard, 'card' | 'slab' | 'folder'> {

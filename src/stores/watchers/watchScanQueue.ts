@@ -31,18 +31,18 @@ export const watchScanQueue = ({
   let isStopped = false;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const resume = () => {
+  const resumeUploads = () => {
     clearTimeout(resumeTimer);
     scanQueue.setState({ pauseReason: null });
   };
 
-  const pause = (
+  const pauseUploads = (
     pauseReason: ScanQueueState['pauseReason'],
     seconds: number,
   ) => {
     clearTimeout(resumeTimer);
     if (!isStopped) {
-      resumeTimer = setTimeout(resume, seconds * 1000);
+      resumeTimer = setTimeout(resumeUploads, seconds * 1000);
       scanQueue.setState({ pauseReason });
     }
   };
@@ -50,9 +50,9 @@ export const watchScanQueue = ({
   const postponeUploads = async (error: ApiError) => {
     if (error.code === 'quota_exhausted') {
       await quota.getState().refreshQuota();
-      pause('quota', error.retryAfterSeconds ?? QUOTA_PAUSE_SECONDS);
+      pauseUploads('quota', error.retryAfterSeconds ?? QUOTA_PAUSE_SECONDS);
     } else if (connectivity.getState().isOnline) {
-      pause('busy', error.retryAfterSeconds ?? BUSY_PAUSE_SECONDS);
+      pauseUploads('busy', error.retryAfterSeconds ?? BUSY_PAUSE_SECONDS);
     }
   };
 
@@ -125,7 +125,7 @@ export const watchScanQueue = ({
         scanQueue.getState().pauseReason === 'quota' &&
         selectRemainingScans(state)
       ) {
-        resume();
+        resumeUploads();
       }
     }),
   ];

@@ -28,7 +28,7 @@ export const watchServer = (stores: Stores) => {
     }
   };
 
-  const reconnect = () => {
+  const reconnectToServer = () => {
     closeLiveConnection?.();
     closeLiveConnection = undefined;
     if (!isInForeground || !connectivity.getState().isOnline) {
@@ -58,16 +58,17 @@ export const watchServer = (stores: Stores) => {
   const appStateSubscription = AppState.addEventListener('change', status => {
     if (status !== 'inactive' && isInForeground !== (status === 'active')) {
       isInForeground = status === 'active';
-      reconnect();
+      reconnectToServer();
     }
   });
   const unsubscribeSession = session.subscribe(
-    (state, previous) => state.token !== previous.token && reconnect(),
+    (state, previous) => state.token !== previous.token && reconnectToServer(),
   );
   const unsubscribeConnectivity = connectivity.subscribe(
-    (state, previous) => state.isOnline !== previous.isOnline && reconnect(),
+    (state, previous) =>
+      state.isOnline !== previous.isOnline && reconnectToServer(),
   );
-  reconnect();
+  reconnectToServer();
 
   return () => {
     appStateSubscription.remove();
