@@ -65,6 +65,8 @@ export const TextField = ({
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS scrolls a multiline field above the keyboard only if it does not scroll itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
