@@ -28,6 +28,8 @@ def get_broker_url(settings: Settings) -> str:
 
 
 app = Celery("waxfolio", broker=get_broker_url(Settings()))
+# The redirection would put a text prefix before each JSON log line.
+app.conf.worker_redirect_stdouts = False
 
 
 @worker_init.connect
