@@ -115,18 +115,20 @@ def _sample_lines(
     line_normals = normals[:, None]
     points = line_normals * distances[:, None, None] + _turn_perpendicular(line_normals) * positions
 
-    def sample(source: Image, offset: float) -> FloatArray:
+    def sample_image(source: Image, offset: float) -> FloatArray:
         shifted = points + line_normals * offset
         return cv2.remap(source, shifted, None, cv2.INTER_LINEAR).astype(np.float32)
 
     has_edge = np.zeros(points.shape[:2], bool)
     for offset in (-1, 1):
-        sampled = sample(gradient, offset)
+        sampled = sample_image(gradient, offset)
         across = abs(np.einsum("lpc,lc->lp", sampled, normals))
         along = abs(np.einsum("lpc,lc->lp", sampled, _turn_perpendicular(normals)))
         has_edge |= (across > MIN_GRADIENT) & (across > 2.5 * along)
     # A clear holder's edge is a thin ridge with the same colour on both sides; a card's is a step.
-    difference = abs(sample(image, STEP_DISTANCE) - sample(image, -STEP_DISTANCE)).max(axis=2)
+    difference = abs(sample_image(image, STEP_DISTANCE) - sample_image(image, -STEP_DISTANCE)).max(
+        axis=2
+    )
     step = np.minimum(difference / FULL_STEP, 1) * has_edge
     return EdgeFamily(
         normals,

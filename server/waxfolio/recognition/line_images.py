@@ -21,7 +21,7 @@ def get_natural_width(quad: Quad) -> float:
 
 def crop_line(page: Page, quad: Quad, stretch: float = 1) -> Image:
     width = int(np.clip(get_natural_width(quad) * stretch, MIN_LINE_WIDTH, MAX_LINE_WIDTH))
-    return page.crop(quad, width, LINE_HEIGHT)
+    return page.crop_quad(quad, width, LINE_HEIGHT)
 
 
 def narrow_wide_type(line_image: Image) -> Image:

@@ -46,7 +46,7 @@ class LineRecognizer:
         self.page = page
         self.cost = 0
 
-    def recognize(self, quad: Quad) -> Line:
+    def recognize_quad(self, quad: Quad) -> Line:
         line_image = narrow_wide_type(crop_line(self.page, quad))
         line = self._recognize_image(quad, line_image)
         is_crowded = line_image.shape[1] < CROWDED_CHARACTER_WIDTH * len(line.text)
@@ -61,11 +61,11 @@ class LineRecognizer:
 
     def recognize_any_direction(self, quad: Quad, quarter_turns: list[int]) -> Line:
         """Try each of `quarter_turns` until one gives a reliable reading."""
-        best = self.recognize(rotate_corners(quad, quarter_turns[0]))
+        best = self.recognize_quad(rotate_corners(quad, quarter_turns[0]))
         for turns in quarter_turns[1:]:
             if best.confidence >= RELIABLE_CONFIDENCE and len(best.text) > 1:
                 break
-            other = self.recognize(rotate_corners(quad, turns))
+            other = self.recognize_quad(rotate_corners(quad, turns))
             if other.quality > best.quality + 0.05:
                 best = other
         return best

@@ -59,7 +59,7 @@ def recognize_layout(recognizer: LineRecognizer, layout: Layout, cross_turns: in
 
 
 def _recognize_within(recognizer: LineRecognizer, quads: list[Quad], budget: int) -> list[Line]:
-    return [recognizer.recognize(quad) for quad in quads if recognizer.cost < budget]
+    return [recognizer.recognize_quad(quad) for quad in quads if recognizer.cost < budget]
 
 
 def _recognize_notice(
@@ -82,7 +82,7 @@ def _recognize_notice(
         # The line after the copyright ends the product's name, and the last holds Topps's code.
         is_boilerplate = is_small_print and any(map(has_copyright_year, lines[:-1]))
         if not is_boilerplate or index == len(paragraph) - 1:
-            lines.append(recognizer.recognize(quad))
+            lines.append(recognizer.recognize_quad(quad))
     return lines, []
 
 

@@ -100,7 +100,7 @@ def _measure_side(
 
     def sum_between(sums: FloatArray, start: np.ndarray, end: np.ndarray) -> FloatArray:
         limit = 2 * family.origin
-        return sums[indexes, end.clip(0, limit)] - sums[indexes, start.clip(0, limit)]
+        return np.asarray(sums[indexes, end.clip(0, limit)] - sums[indexes, start.clip(0, limit)])
 
     def measure_corner(corner: np.ndarray, outward: int) -> FloatArray:
         near, far = (outward * distance for distance in CORNER_RANGE)

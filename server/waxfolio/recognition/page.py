@@ -46,7 +46,7 @@ class Page:
     def _to_photo(self) -> np.ndarray:
         return cv2.getPerspectiveTransform(self.bounds, self.region_corners)
 
-    def rotate(self, quarter_turns: int) -> "Page":
+    def rotate_upright(self, quarter_turns: int) -> "Page":
         """Return the page on which content turned clockwise by `quarter_turns` is upright."""
         return Page(
             self.photo,
@@ -60,7 +60,7 @@ class Page:
     def map_from_photo(self, quad: Quad) -> Quad:
         return transform_points(quad, np.linalg.inv(self._to_photo))
 
-    def crop(self, quad: Quad, width: int, height: int) -> Image:
+    def crop_quad(self, quad: Quad, width: int, height: int) -> Image:
         """Sample the photo itself, since small print does not survive two interpolations."""
         return warp_quad(self.photo, self.map_to_photo(quad), width, height)
 

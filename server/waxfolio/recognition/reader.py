@@ -43,7 +43,7 @@ class CardReader:
             page, quads = self._detect_page(image, outline)
 
         page_turns, cross_turns = estimate_orientation(self._engine, page, quads)
-        upright = page.rotate(page_turns)
+        upright = page.rotate_upright(page_turns)
         quads = [
             rotate_corners(upright.map_from_photo(page.map_to_photo(quad)), page_turns)
             for quad in quads

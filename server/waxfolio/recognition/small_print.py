@@ -65,7 +65,7 @@ def _find_small_print(page: Page) -> list[Quad]:
     left, _ = page.card_quad.min(axis=0)
     right, bottom = page.card_quad.max(axis=0)
     origin = np.array([left, bottom - BAND_HEIGHT], np.float32)
-    band = page.crop(
+    band = page.crop_quad(
         make_rectangle(left, bottom - BAND_HEIGHT, right, bottom), round(right - left), BAND_HEIGHT
     )
     strokes = np.sqrt(abs(cv2.Sobel(cv2.cvtColor(band, cv2.COLOR_BGR2GRAY), cv2.CV_32F, 1, 0)))
