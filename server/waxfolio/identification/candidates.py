@@ -1,5 +1,7 @@
 """Turn a hypothesis into a card that its owner can price and save."""
 
+from collections.abc import Sequence
+
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.listed_card import ListedCard, ListedParallel, build_card_ref
@@ -26,11 +28,24 @@ from waxfolio.identification.wording import has_back_code
 FIELD_FLAGS = (CardFlag.ROOKIE, CardFlag.AUTOGRAPH, CardFlag.MEMORABILIA, CardFlag.INSERT)
 
 
-def build_candidate(
-    session: Session, *, evidence: Evidence, hypothesis: Hypothesis, owner_key: str
+def create_candidates(
+    session: Session, *, evidence: Evidence, hypotheses: Sequence[Hypothesis], owner_key: str
+) -> list[Candidate]:
+    """Return a candidate for each hypothesis, and store those that the catalog lacks."""
+    parallels = get_parallels(session, card_ids=[item.card.id for item in hypotheses if item.card])
+    candidates = [
+        _build_candidate(evidence, item, parallels[item.card.id] if item.card else [])
+        for item in hypotheses
+    ]
+    unlisted_cards = [candidate.card for candidate in candidates if not candidate.card.is_listed]
+    add_unlisted_cards(session, cards=unlisted_cards, owner_key=owner_key)
+    return candidates
+
+
+def _build_candidate(
+    evidence: Evidence, hypothesis: Hypothesis, parallels: list[ListedParallel]
 ) -> Candidate:
     listed = hypothesis.card
-    parallels = get_parallels(session, card_ids=[listed.id])[listed.id] if listed else []
     details = _describe_listed(listed) if listed else _describe_unlisted(hypothesis, evidence)
     flags = decide_flags(evidence, hypothesis, details.subset)
     parallel = choose_parallel(evidence, details, listed, parallels)
@@ -44,8 +59,6 @@ def build_candidate(
     else:
         card = build_unlisted_card_ref(details)
     card.team = card.team or evidence.team
-    if not card.is_listed:
-        add_unlisted_cards(session, cards=[card], owner_key=owner_key)
 
     if parallel.name and parallel.source:
         flags[CardFlag.PARALLEL] = parallel.source

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.index import get_catalog_index
-from waxfolio.identification.candidates import build_candidate
+from waxfolio.identification.candidates import create_candidates
 from waxfolio.identification.evidence import gather_evidence
 from waxfolio.identification.hypotheses import select_distinct
 from waxfolio.identification.schemas import (
@@ -71,10 +71,10 @@ def identify_readings(
     hypotheses = find_hypotheses(
         session, evidence=evidence, index=index, card_image=front.card_image
     )
-    candidates = [
-        build_candidate(session, evidence=evidence, hypothesis=hypothesis, owner_key=owner_key)
-        for hypothesis in select_distinct(hypotheses, MAX_CANDIDATE_COUNT)
-    ]
+    best_hypotheses = select_distinct(hypotheses, MAX_CANDIDATE_COUNT)
+    candidates = create_candidates(
+        session, evidence=evidence, hypotheses=best_hypotheses, owner_key=owner_key
+    )
     if not candidates:
         return ScanOutcome(_build_failure(readings), readings, text.front_index)
     best = candidates[0]

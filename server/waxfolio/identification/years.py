@@ -37,11 +37,11 @@ def get_year_prior(year: int) -> float:
 def repair_years(text: str) -> str:
     """Replace the letters that OCR reads for digits within a year, as in "2O2S"."""
 
-    def repair(match: re.Match[str]) -> str:
+    def repair_digits(match: re.Match[str]) -> str:
         is_mostly_digits = sum(map(str.isdigit, match[0])) >= 2
         return match[0].translate(DIGIT_REPAIRS) if is_mostly_digits else match[0]
 
-    return YEAR_PATTERN.sub(repair, text)
+    return YEAR_PATTERN.sub(repair_digits, text)
 
 
 def find_copyright_year(text: CardText) -> int | None:
