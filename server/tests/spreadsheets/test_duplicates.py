@@ -1,3 +1,4 @@
+from tests.catalog.checklists import import_checklist
 from tests.spreadsheets.requests import (
     HEADER,
     TROUT,
@@ -69,6 +70,13 @@ def test_card_that_was_saved_by_hand_is_a_duplicate(collector):
     save_item(collector, create_card(collector, year=2020, set="Topps Chrome", cardNumber="1"))
 
     assert preview_file(collector, HEADER, TROUT)["rowCounts"]["duplicate"] == 1
+
+
+def test_card_that_the_catalog_listed_after_its_import_is_still_a_duplicate(collector, session):
+    import_file(collector, HEADER, UNLISTED)
+    import_checklist(session, "Baseball,1999,1999 Ace,Heroes,7,Al Kay,,")
+
+    assert preview_file(collector, HEADER, UNLISTED)["rowCounts"]["duplicate"] == 1
 
 
 def test_duplicates_are_added_on_request(collector):

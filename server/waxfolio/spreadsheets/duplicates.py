@@ -1,26 +1,31 @@
 """Finds the copies that the Vault already holds, and merges the repeated rows of a file."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from waxfolio.catalog.schemas import CardRef
 from waxfolio.spreadsheets.entries import Entry
+from waxfolio.vault.cards import get_item_cards
 from waxfolio.vault.fields import MAX_NOTES_LENGTH, MAX_QUANTITY, ItemFields
 from waxfolio.vault.models import ItemRecord, Tombstone
 
 CopyKey = tuple[str, int | None, str | None, float | None, str | None]
 
 
-def get_copy_key(item: ItemFields | ItemRecord) -> CopyKey:
+def get_copy_key(item: ItemFields | ItemRecord, card: CardRef) -> CopyKey:
+    """Use the id of `card`: an item keeps its unlisted id until its next price refresh."""
     serial_number = item.attributes.serial_number if item.attributes else None
-    return item.card_ref_id, serial_number, item.grader, item.grade, item.cert_number
+    return card.id, serial_number, item.grader, item.grade, item.cert_number
 
 
-def count_new_copies(entries: Sequence[Entry], items: Sequence[ItemRecord]) -> list[int]:
+def count_new_copies(
+    entries: Sequence[Entry], items: Sequence[ItemRecord], cards: Mapping[str, CardRef]
+) -> list[int]:
     """Return, per entry, its quantity less the copies among `items`. Each copy counts once.
 
     An entry first claims the item with its id, then any other copy of its card in its grade.
@@ -33,9 +38,9 @@ def count_new_copies(entries: Sequence[Entry], items: Sequence[ItemRecord]) -> l
         counts.append(entry.fields.quantity - claimed_count)
     unclaimed_by_key: Counter[CopyKey] = Counter()
     for item in items:
-        unclaimed_by_key[get_copy_key(item)] += unclaimed_by_id[item.id]
+        unclaimed_by_key[get_copy_key(item, cards[item.card_ref_id])] += unclaimed_by_id[item.id]
     for index, entry in enumerate(entries):
-        key = get_copy_key(entry.fields)
+        key = get_copy_key(entry.fields, entry.card)
         claimed_count = min(counts[index], unclaimed_by_key[key])
         unclaimed_by_key[key] -= claimed_count
         counts[index] -= claimed_count
@@ -75,7 +80,9 @@ def plan_items(
     """Return the items to create, and the number of copies that each of `entries` adds."""
     items = session.scalars(select(ItemRecord).filter_by(user_id=user_id)).all()
     deleted_ids = session.scalars(select(Tombstone.item_id).filter_by(user_id=user_id))
-    counts = count_new_copies(entries, [] if include_duplicates else items)
+    held_items = [] if include_duplicates else items
+    cards = get_item_cards(session, user_id=user_id, items=held_items)
+    counts = count_new_copies(entries, held_items, cards)
     new_entries = [
         replace(entry, fields=entry.fields.model_copy(update={"quantity": count}))
         for entry, count in zip(entries, counts, strict=True)
