@@ -169,5 +169,3 @@ export const createWatchlistStore = ({
       createPersistOptions<WatchlistState>(storage, 'watchlist'),
     ),
   );
-
-export type WatchlistStore = ReturnType<typeof createWatchlistStore>;
