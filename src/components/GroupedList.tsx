@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { ListCell } from './ListCell';
 import { GroupedItem, SectionTitle } from './RowGroup';
 import { useScrollState } from './scrollState';
 import { useBottomInset } from './useBottomInset';
@@ -47,6 +48,7 @@ export const GroupedList = <Item,>({
     <FlashList
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[styles.content, { paddingBottom }]}
