@@ -44,5 +44,9 @@ export class ErrorBoundary extends Component<
 
 const useStyles = createStyles(({ colors }) => ({
   page: { backgroundColor: colors.background },
-  content: { flexGrow: 1, paddingVertical: spacing.xxl },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
 }));

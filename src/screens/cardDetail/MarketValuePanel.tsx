@@ -87,6 +87,7 @@ export const MarketValuePanel = ({ item, value }: MarketValuePanelProps) => {
         )}
         {item.valuation?.isSample && <SampleDataChip />}
       </ValueHeading>
+      {headline && <PriceRange headline={headline} />}
       {isLoading && <Skeleton height={CHART_HEIGHT} />}
       {sales && (
         <ValueChart
@@ -100,7 +101,6 @@ export const MarketValuePanel = ({ item, value }: MarketValuePanelProps) => {
           onScrub={setScrubbedPoint}
         />
       )}
-      {headline && <PriceRange headline={headline} />}
     </Surface>
   );
 };

@@ -74,6 +74,7 @@ export const UnreadableFile = ({
   return (
     <EmptyState
       icon="file-alert-outline"
+      tone="negative"
       title={t('spreadsheets.import.unreadable')}
       message={message}
     >
@@ -102,6 +103,7 @@ export const ImportInterrupted = ({
   return (
     <EmptyState
       icon="pause"
+      tone="highlight"
       title={t('spreadsheets.import.interrupted')}
       message={`${cause} ${t('spreadsheets.import.interruptedMessage')}`}
     >
@@ -117,6 +119,7 @@ export const ImportDone = ({ preview }: { preview: ImportPreview }) => {
   return (
     <EmptyState
       icon="check"
+      tone="positive"
       title={t('spreadsheets.import.done', { count: preview.cardCount })}
       message={
         rejected > 0

@@ -3,7 +3,13 @@ import { View } from 'react-native';
 import { Text, Touchable } from '../../components';
 import { useFormatters } from '../../i18n';
 import type { RowStatus } from '../../services/api/types';
-import { createStyles, radius, spacing, type ColorName } from '../../theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  useHasLargeText,
+  type ColorName,
+} from '../../theme';
 import { ROW_STATUSES } from './previewRules';
 
 const COLORS: Record<RowStatus, ColorName> = {
@@ -23,6 +29,7 @@ interface StatusTabsProps {
 export const StatusTabs = ({ counts, value, onChange }: StatusTabsProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { formatNumber } = useFormatters();
   return (
     <View role="tablist" style={styles.tabs}>
@@ -32,7 +39,11 @@ export const StatusTabs = ({ counts, value, onChange }: StatusTabsProps) => {
           role="tab"
           aria-selected={status === value}
           onPress={() => counts[status] > 0 && onChange(status)}
-          style={[styles.tab, status === value && styles.selected]}
+          style={[
+            styles.tab,
+            hasLargeText && styles.halfWidth,
+            status === value && styles.selected,
+          ]}
         >
           <Text
             variant="subheading"
@@ -63,5 +74,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  halfWidth: { flexBasis: '40%' },
   selected: { borderColor: colors.accent },
 }));
