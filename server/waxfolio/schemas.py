@@ -1,5 +1,6 @@
 """The base model and the value types that several packages share."""
 
+import re
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
 from typing import Annotated
@@ -9,6 +10,7 @@ from pydantic.alias_generators import to_camel
 
 MAX_AMOUNT = Decimal(100_000_000)
 CENT = Decimal("0.01")
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
 class ApiModel(BaseModel):
@@ -57,7 +59,7 @@ class Grader(StrEnum):
 
 def check_storable_text(text: str) -> str:
     """Reject the characters that PostgreSQL cannot store in a text or JSONB value."""
-    if any(character == "\0" or "\ud800" <= character <= "\udfff" for character in text):
+    if UNSTORABLE_CHARACTER.search(text):
         raise ValueError("text must not contain NUL or an unpaired surrogate")
     return text
 
