@@ -66,6 +66,12 @@ def test_unusable_back_leaves_the_scan_unchanged(client):
     assert response.json() == scan | {"backErrorCode": "blurry_image"}
 
 
+def test_unusable_back_of_a_new_scan_is_reported_and_not_stored(client):
+    scan = post_scan(client, back="blurry-front").json()
+
+    assert (scan["backErrorCode"], scan["backImageUrl"]) == ("blurry_image", None)
+
+
 def test_second_back_is_ignored(client):
     scan = post_scan(client, back="base-back").json()
 

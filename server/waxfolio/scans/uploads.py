@@ -67,6 +67,9 @@ class UploadHandler:
         self.count_upload()
         photos = [decode_photo(file) for file in files]
         readings = [self.reader.read_side(convert_to_bgr_array(photo)) for photo in photos]
+        back_error_code = ERROR_BY_VERDICT.get(readings[1].verdict) if len(readings) > 1 else None
+        if back_error_code:  # A scan accepts one back, so an unusable one is left to be retaken.
+            photos, readings = photos[:1], readings[:1]
         analysis = self.analyze_readings(readings, release_id)
         image_ids = [
             self.store_photo(photo, reading)
@@ -80,7 +83,8 @@ class UploadHandler:
                     id=scan_id, owner_key=self.viewer.owner_key, release_id=release_id
                 )
                 self.save_analysis(session, record, analysis, image_ids)
-            return build_scan(session, record=record, viewer=self.viewer)
+            scan = build_scan(session, record=record, viewer=self.viewer)
+        return scan.model_copy(update={"back_error_code": back_error_code})
 
     def add_back(self, scan_id: UUID, file: BinaryIO) -> Scan:
         self.count_upload()
