@@ -32,6 +32,8 @@ from waxfolio.recognition.reading import BorderColor, SideReading
 from waxfolio.schemas import Sport
 
 SET_PRIOR = 0.03
+# A design counts twice, for the year and for the set, and sister sets share their designs.
+MAX_DESIGN_ODDS = 5
 
 
 @dataclass(frozen=True)
@@ -114,7 +116,10 @@ def add_design_clues(evidence: Evidence, matches: Sequence[DesignMatch]) -> Evid
     for match in matches:
         strongest.setdefault((match.design.year, get_set_key(match.design.set_name)), match)
     # The matches compete, so together they are one clue.
-    odds = {key: match.strength / (1 - match.strength) for key, match in strongest.items()}
+    odds = {
+        key: min(match.strength / (1 - match.strength), MAX_DESIGN_ODDS)
+        for key, match in strongest.items()
+    }
     year_clue: dict[int, float] = defaultdict(float)
     set_clue: dict[str, float] = defaultdict(float)
     for (year, set_key), release_odds in odds.items():

@@ -11,10 +11,12 @@ from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.normalization import get_player_keys
 from waxfolio.catalog.schemas import is_valid_year
+from waxfolio.catalog.vocabulary.products import get_set_key
 from waxfolio.identification.clues import Estimate, Value
 from waxfolio.identification.evidence import SET_PRIOR, Evidence
 from waxfolio.identification.hypotheses import Hypothesis
 from waxfolio.identification.likelihood import SPECIAL_EDITION_TERMS, CardLikelihood, remove_league
+from waxfolio.identification.names import CARD_WORDS
 from waxfolio.identification.players import PlayerMention, select_featured_players
 from waxfolio.identification.years import get_year_prior
 
@@ -23,13 +25,18 @@ LISTED_SHARE = 0.65
 HALF_COVERAGE_CARD_COUNT = 130
 # The relative odds of an unlisted card when its release is listed.
 LISTED_RELEASE_FACTOR = 0.6
-# The accuracy of an unlisted card whose year and set come from separate, indirect clues.
+# The accuracy of a year and set from indirect clues, unless a listed number confirms them.
 INFERRED_RELEASE_ACCURACY = 0.75
 # Unlisted cards for each listed card of the player in one release.
 CHECKLIST_GAP = 0.08
+# A label shortens set names and numbers, which only the back or the catalog can correct.
+LABEL_ONLY_ACCURACY = 0.85
 COMMON_PRINT_RUN = 300
 INSERT_PRINT_WEIGHT = 0.3
 SPECIAL_EDITION_PRINT_WEIGHT = 0.15
+MASS_MARKET_PRINT_WEIGHT = 1.8
+OTHER_SET_PRINT_WEIGHT = 0.6
+MASS_MARKET_SET_KEYS = frozenset(map(get_set_key, CARD_WORDS["mass_market_sets"]))
 UNREAD_PLAYER_ODDS = 1e-4
 MAX_HYPOTHESIS_COUNT = 150
 
@@ -66,8 +73,17 @@ def _merge_and_normalize(
     for group in groups.values():
         # A listed card stands for its identity unless the evidence all but rules it out.
         best = max(group, key=lambda item: item.probability * (5 if item.card else 1))
-        accuracy = 1 if best.card or evidence.is_release_named else INFERRED_RELEASE_ACCURACY
-        yield replace(best, probability=accuracy * sum(item.probability for item in group) / total)
+        probability = sum(item.probability for item in group) / total
+        yield replace(best, probability=probability * _estimate_accuracy(best, evidence))
+
+
+def _estimate_accuracy(hypothesis: Hypothesis, evidence: Evidence) -> float:
+    """Allow for the errors that no competing hypothesis represents."""
+    if hypothesis.card and hypothesis.number_key in evidence.numbers.probabilities:
+        return 1.0
+    if not evidence.is_release_named:
+        return INFERRED_RELEASE_ACCURACY
+    return LABEL_ONLY_ACCURACY if evidence.text.label and not evidence.text.back else 1.0
 
 
 def _weigh_players(
@@ -92,6 +108,10 @@ def _get_print_weight(card: ListedCard) -> float:
     rarity = math.sqrt(min(card.print_run / COMMON_PRINT_RUN, 1)) if card.print_run else 1
     if not SPECIAL_EDITION_TERMS.isdisjoint(card.set_key.split()):
         rarity *= SPECIAL_EDITION_PRINT_WEIGHT
+    elif remove_league(card.set_key) in MASS_MARKET_SET_KEYS:
+        rarity *= MASS_MARKET_PRINT_WEIGHT
+    else:
+        rarity *= OTHER_SET_PRINT_WEIGHT
     return rarity * (1.0 if card.is_base else INSERT_PRINT_WEIGHT)
 
 
