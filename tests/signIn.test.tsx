@@ -4,6 +4,7 @@ import {
   fillField,
   openTab,
   pressButton,
+  renderSignedInApp,
   renderSignedOutApp,
 } from './support/accountFlows';
 import { SIGN_IN_CODE } from './support/fakeAccountServer';
@@ -75,4 +76,13 @@ test('leaving Sign in during a save keeps the result and saves nothing', async (
     }),
   ).toBeOnTheScreen();
   expect(server.getUser().vault.items.size).toBe(0);
+});
+
+test('an expired session can be renewed only for its own account', async () => {
+  const { server, controls } = await renderSignedInApp();
+  server.usersByToken.clear();
+  await act(async () => controls.setOnline(false));
+  await act(async () => controls.setOnline(true));
+  await pressButton('Sign in');
+  expect(await screen.findByLabelText('Email')).toHaveProp('readOnly', true);
 });

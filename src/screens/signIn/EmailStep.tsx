@@ -9,12 +9,14 @@ import { StepHeading } from './StepHeading';
 
 interface EmailStepProps {
   initialEmail: string;
+  isEmailFixed: boolean;
   reason: 'general' | 'save' | 'watch' | 'purchase';
   onCodeSent(email: string): void;
 }
 
 export const EmailStep = ({
   initialEmail,
+  isEmailFixed,
   reason,
   onCodeSent,
 }: EmailStepProps) => {
@@ -59,7 +61,8 @@ export const EmailStep = ({
         name="email"
         label={t('account.email.label')}
         placeholder={t('account.email.placeholder')}
-        autoFocus
+        readOnly={isEmailFixed}
+        autoFocus={!isEmailFixed}
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
@@ -73,7 +76,7 @@ export const EmailStep = ({
         onPress={requestCode}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        {t('account.email.hint')}
+        {t(isEmailFixed ? 'account.email.fixedHint' : 'account.email.hint')}
       </Text>
     </>
   );

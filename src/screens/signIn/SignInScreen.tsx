@@ -24,6 +24,8 @@ export const SignInScreen = ({
       ) : (
         <EmailStep
           initialEmail={email}
+          // Changing accounts deletes unsaved scans, and only signing out warns of that.
+          isEmailFixed={expiredEmail !== undefined}
           reason={route.params?.reason ?? 'general'}
           onCodeSent={sentEmail => {
             setEmail(sentEmail);
