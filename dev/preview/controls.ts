@@ -1,7 +1,7 @@
-import { clear as clearPhotoFiles } from 'idb-keyval';
 import type { PurchaseSettings } from '../standIns/fakeBilling';
 import { deviceState, type DeviceState } from './deviceState';
-import { appStorage, billing, keychain } from './previewPlatform';
+import { billing } from './previewPlatform';
+import { requestUninstall } from './uninstall';
 
 /** `window.preview`: what a user does outside the app, for the console and end-to-end tests. */
 export const previewControls = {
@@ -11,13 +11,7 @@ export const previewControls = {
   configurePurchases: (settings: PurchaseSettings) =>
     billing.configurePurchases(settings),
   /** Reload afterwards. The device id and the store account remain, as on a phone. */
-  uninstall: async () => {
-    await Promise.all([
-      appStorage.clear(),
-      keychain.clearToken(),
-      clearPhotoFiles(),
-    ]);
-  },
+  uninstall: requestUninstall,
 };
 
 declare global {
