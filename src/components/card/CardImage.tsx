@@ -37,7 +37,7 @@ export const CardImage = ({
               source={source}
               blurRadius={12}
               resizeMethod="resize"
-              style={[StyleSheet.absoluteFill, size, styles.backdrop]}
+              style={[StyleSheet.absoluteFill, size]}
             />
           )}
           <Image
@@ -65,8 +65,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.sm,
     backgroundColor: colors.border,
   },
-  // A blur fades out at its edges, so they lie outside the box.
-  backdrop: { transform: [{ scale: 1.4 }] },
   // A white card border would vanish on a white surface.
   outline: {
     borderRadius: radius.sm,
