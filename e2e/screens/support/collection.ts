@@ -51,17 +51,13 @@ const addScannedCard = async ({ api, vault }: HeadlessDevice, name: string) => {
     card: scan.candidates[0].card,
     scanId: scan.id,
   });
-  await vault
-    .getState()
-    .commitChanges([
-      addition,
-      createUpdate(addition.itemId, {
-        addedAt: new Date(
-          Date.now() - HISTORY_DAY_COUNT * DAY_MS,
-        ).toISOString(),
-        ...FIELDS_BY_SAMPLE[name],
-      }),
-    ]);
+  await vault.getState().commitChanges([
+    addition,
+    createUpdate(addition.itemId, {
+      addedAt: new Date(Date.now() - HISTORY_DAY_COUNT * DAY_MS).toISOString(),
+      ...FIELDS_BY_SAMPLE[name],
+    }),
+  ]);
 };
 
 const addValueHistory = ({ api, vault }: HeadlessDevice) => {
