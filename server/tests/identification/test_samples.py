@@ -6,9 +6,8 @@ from pathlib import Path
 import cv2
 import pytest
 
-from tests.identification.written_cards import OWNER_KEY, get_identity
+from tests.identification.written_cards import get_identity, identify
 from waxfolio.catalog.normalization import get_player_key
-from waxfolio.identification.service import identify_scan
 from waxfolio.recognition.reader import CardReader
 
 SAMPLE_DIRECTORY = Path(__file__).parents[3] / "dev" / "samples"
@@ -23,10 +22,9 @@ def reader():
 
 
 def scan(session, reader, name, with_back=False):
-    front = cv2.imread(str(SAMPLE_DIRECTORY / f"{name}-front.jpg"))
-    back = cv2.imread(str(SAMPLE_DIRECTORY / f"{name}-back.jpg")) if with_back else None
-    outcome = identify_scan(session, reader=reader, front=front, back=back, owner_key=OWNER_KEY)
-    return outcome.identification
+    sides = ["front", "back"] if with_back else ["front"]
+    photos = [cv2.imread(str(SAMPLE_DIRECTORY / f"{name}-{side}.jpg")) for side in sides]
+    return identify(session, *map(reader.read_side, photos))
 
 
 @pytest.mark.parametrize(

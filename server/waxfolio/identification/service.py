@@ -1,4 +1,4 @@
-"""Identify a card from photos of one or both of its sides."""
+"""Identify a card from the readings of one or both of its sides."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -17,9 +17,7 @@ from waxfolio.identification.schemas import (
 )
 from waxfolio.identification.search import find_hypotheses
 from waxfolio.identification.sides import sort_sides
-from waxfolio.recognition.geometry import Image
 from waxfolio.recognition.material import detect_material_window
-from waxfolio.recognition.reader import CardReader
 from waxfolio.recognition.reading import SideReading, Verdict
 
 MAX_CANDIDATE_COUNT = 3
@@ -33,24 +31,6 @@ class ScanOutcome:
     identification: Identification
     readings: list[SideReading]
     front_index: int
-
-
-def identify_scan(
-    session: Session,
-    *,
-    reader: CardReader,
-    front: Image | SideReading,
-    back: Image | SideReading | None,
-    owner_key: str,
-    release_id: str | None = None,
-) -> ScanOutcome:
-    """Either side may be the stored reading of an earlier call, which is not read again."""
-    readings = [
-        side if isinstance(side, SideReading) else reader.read_side(side)
-        for side in (front, back)
-        if side is not None
-    ]
-    return identify_readings(session, readings=readings, owner_key=owner_key, release_id=release_id)
 
 
 def identify_readings(

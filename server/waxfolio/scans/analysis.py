@@ -1,22 +1,20 @@
-"""The processor-heavy part of a scan: photos in, identification and condition estimate out."""
+"""Analyze a scan: readings in, identification and condition estimate out."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from io import BytesIO
 
 import numpy as np
-from PIL.Image import Image
 from sqlalchemy.orm import Session
 
 from waxfolio.grading.schemas import ConditionEstimate
 from waxfolio.grading.service import estimate_condition
 from waxfolio.identification.schemas import Identification, IdentificationStatus
-from waxfolio.identification.service import identify_scan
+from waxfolio.identification.service import identify_readings
 from waxfolio.media.images import convert_to_bgr_array, decode_photo
 from waxfolio.media.service import ImageVariant, format_file_name
 from waxfolio.media.stores import MediaStore
 from waxfolio.recognition.outline import rectify_card
-from waxfolio.recognition.reader import CardReader
 from waxfolio.recognition.reading import SideReading
 from waxfolio.scans.models import ScanRecord
 
@@ -33,20 +31,13 @@ class ScanAnalysis:
 
 def analyze_sides(
     session: Session,
-    reader: CardReader,
     *,
-    sides: Sequence[Image | SideReading],
+    readings: Sequence[SideReading],
     owner_key: str,
     release_id: str | None,
 ) -> ScanAnalysis:
-    inputs = [convert_to_bgr_array(side) if isinstance(side, Image) else side for side in sides]
-    outcome = identify_scan(
-        session,
-        reader=reader,
-        front=inputs[0],
-        back=inputs[1] if len(inputs) > 1 else None,
-        owner_key=owner_key,
-        release_id=release_id,
+    outcome = identify_readings(
+        session, readings=readings, owner_key=owner_key, release_id=release_id
     )
     identification = outcome.identification
     front = outcome.readings[outcome.front_index]

@@ -137,8 +137,7 @@ class UploadHandler:
         with self.begin_owner_transaction() as session:
             return analyze_sides(
                 session,
-                self.reader,
-                sides=readings,
+                readings=readings,
                 owner_key=self.viewer.owner_key,
                 release_id=release_id,
             )
