@@ -8,7 +8,7 @@ from waxfolio.catalog import queries
 from waxfolio.catalog.identity import split_card_ref_id
 from waxfolio.catalog.listed_card import build_card_ref
 from waxfolio.catalog.schemas import CardRef
-from waxfolio.catalog.unlisted import get_unlisted_cards
+from waxfolio.catalog.unlisted import add_unlisted_cards, get_unlisted_cards
 from waxfolio.errors import ApiError, ErrorCode
 
 
@@ -65,4 +65,9 @@ def list_card_versions(session: Session, *, card_ref_id: str, owner_key: str) ->
         parallels = queries.get_parallels(session, card_ids=[card_id])[card_id]
         card_refs = (build_card_ref(card, parallel) for parallel in [None, *parallels])
         versions = {card_ref.id: card_ref for card_ref in card_refs}
+    elif requested.id != card_id:
+        # The owner may pick the base version, so it becomes one of their unlisted cards.
+        base = requested.model_copy(update={"id": card_id, "parallel": None, "serial_total": None})
+        add_unlisted_cards(session, cards=[base], owner_key=owner_key)
+        versions = {base.id: base}
     return list((versions | {requested.id: requested}).values())
