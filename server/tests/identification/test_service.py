@@ -44,6 +44,12 @@ def test_front_and_back_identify_the_listed_card(session):
     assert (result.status, result.is_verified) == ("identified", True)
 
 
+def test_a_heading_is_not_offered_as_an_alternative_to_a_known_player(session):
+    front = write_side("JOE BURROW", "FIELD GENERAL", "ERIC SHOWDOWN", "PANINI MOSAIC")
+    players = {candidate.card.player for candidate in identify(session, front).candidates}
+    assert players == {"Joe Burrow"}
+
+
 def test_the_back_may_come_first(session):
     outcome = identify_readings(session, readings=[PRIZM_BACK, FRONT], owner_key=OWNER_KEY)
     assert (outcome.front_index, outcome.identification.status) == (1, "identified")

@@ -44,12 +44,25 @@ class Hypothesis:
 
 
 def select_distinct(ranked: Sequence[Hypothesis], count: int) -> list[Hypothesis]:
-    """Return the first `count`, without those that only repeat part of a better one."""
+    """Return the first `count`, without those that add no real choice to a better one."""
     selected: list[Hypothesis] = []
     for hypothesis in ranked:
-        if len(selected) < count and not any(_is_part_of(hypothesis, other) for other in selected):
+        if len(selected) < count and not any(
+            _is_part_of(hypothesis, better) or _is_probable_heading(hypothesis, better)
+            for better in selected
+        ):
             selected.append(hypothesis)
     return selected
+
+
+def _is_probable_heading(hypothesis: Hypothesis, better: Hypothesis) -> bool:
+    """An unknown name that ranks below a known player is usually an insert's title."""
+    has_only_unknown_names = bool(hypothesis.players) and not _has_known_player(hypothesis)
+    return has_only_unknown_names and _has_known_player(better)
+
+
+def _has_known_player(hypothesis: Hypothesis) -> bool:
+    return hypothesis.card is not None or any(player.known for player in hypothesis.players)
 
 
 def _is_part_of(part: Hypothesis, whole: Hypothesis) -> bool:
