@@ -19,6 +19,7 @@ from waxfolio.live.hub import EventHub
 from waxfolio.recognition.reader import CardReader
 from waxfolio.routes import include_routes
 from waxfolio.scans.scheduler import ScanScheduler
+from waxfolio.scans.threads import create_scan_executor
 from waxfolio.services import Services
 from waxfolio.settings import ApiSettings
 
@@ -40,7 +41,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     )
     app.state.event_hub = event_hub = EventHub()
     relay_task = asyncio.create_task(event_hub.relay_notifications(settings.database_url))
-    yield
+    with create_scan_executor(worker_count=settings.scan_worker_count) as app.state.scan_executor:
+        yield
     relay_task.cancel()
 
 

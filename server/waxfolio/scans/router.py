@@ -1,4 +1,6 @@
+import asyncio
 from collections.abc import Callable
+from contextvars import copy_context
 from typing import Annotated
 from uuid import UUID
 
@@ -38,7 +40,8 @@ Uploads = Annotated[UploadHandler, Depends(create_upload_handler)]
 async def run_on_scan_worker(request: Request, viewer: Viewer, task: Callable[[], Scan]) -> Scan:
     scheduler: ScanScheduler = request.app.state.scan_scheduler
     async with scheduler.acquire_worker(is_pro=viewer.is_pro):
-        return await run_in_threadpool(task)
+        executor = request.app.state.scan_executor
+        return await asyncio.get_running_loop().run_in_executor(executor, copy_context().run, task)
 
 
 @router.post("/scans")
