@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 
 from waxfolio.grading.schemas import ConditionEstimate
 from waxfolio.grading.service import estimate_condition
-from waxfolio.identification.schemas import Identification, IdentificationStatus
-from waxfolio.identification.service import identify_readings
+from waxfolio.identification.schemas import IdentificationStatus
+from waxfolio.identification.service import ScanOutcome, identify_readings
 from waxfolio.media.images import convert_to_bgr_array, decode_photo
 from waxfolio.media.service import ImageVariant, format_file_name
 from waxfolio.media.stores import MediaStore
@@ -20,13 +20,8 @@ from waxfolio.scans.models import ScanRecord
 
 
 @dataclass(frozen=True)
-class ScanAnalysis:
-    """`readings` is in upload order; `front_index` names the one that shows the card's front."""
-
-    identification: Identification
+class ScanAnalysis(ScanOutcome):
     condition_estimate: ConditionEstimate | None
-    readings: list[SideReading]
-    front_index: int
 
 
 def analyze_sides(
@@ -47,7 +42,7 @@ def analyze_sides(
         condition_estimate = estimate_condition(
             front.card_image if front.is_outline_found else None
         )
-    return ScanAnalysis(identification, condition_estimate, outcome.readings, outcome.front_index)
+    return ScanAnalysis(identification, outcome.readings, outcome.front_index, condition_estimate)
 
 
 def restore_front_reading(record: ScanRecord, store: MediaStore) -> SideReading:
