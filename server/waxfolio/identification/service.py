@@ -22,6 +22,10 @@ from waxfolio.recognition.reading import SideReading, Verdict
 
 MAX_CANDIDATE_COUNT = 3
 MIN_VERIFIED_CONFIDENCE = 0.9
+ERROR_BY_VERDICT = {
+    Verdict.BLURRY: IdentificationError.BLURRY_IMAGE,
+    Verdict.NO_CARD: IdentificationError.NO_CARD_FOUND,
+}
 
 
 @dataclass(frozen=True)
@@ -80,12 +84,9 @@ def _add_material_window(front: SideReading) -> SideReading:
 
 def _build_failure(readings: Sequence[SideReading]) -> Identification:
     is_blurry = any(reading.verdict is Verdict.BLURRY for reading in readings)
-    error_code = (
-        IdentificationError.BLURRY_IMAGE if is_blurry else IdentificationError.NO_CARD_FOUND
-    )
     return Identification(
         status=IdentificationStatus.FAILED,
-        error_code=error_code,
+        error_code=ERROR_BY_VERDICT[Verdict.BLURRY if is_blurry else Verdict.NO_CARD],
         confidence=0,
         candidates=[],
         slab=None,
