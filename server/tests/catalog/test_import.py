@@ -63,6 +63,7 @@ def test_bad_cardlists_card_is_reported_and_the_rest_loads(session, tmp_path):
         ("Baseball,2020,Topps,Base,2,,,", "player ''"),
         ("Baseball,2020,,Base,2,Aaron Judge,,", "product ''"),
         ("Baseball,2020,Topps,Base,2,Aaron\0Judge,,", "NUL"),
+        ('Baseball,2020,Topps,Base,2,"Aaron Judge,,', "quotes are malformed"),
         ("Baseball,2020,Topps,Base,2,Aaron Judge,,/99999999999", "print run"),
     ],
 )

@@ -37,6 +37,13 @@ def test_bad_row_is_reported_with_its_line_and_the_rest_loads(session, tmp_path)
     assert get_exchange_rates(session).rates["USD"] == Decimal("1.1721")
 
 
+def test_unclosed_quote_rejects_only_its_row(session, tmp_path):
+    report = import_text(session, tmp_path, 'Date,USD\n2026-01-05,"1.1\n2026-01-02,1.1721\n')
+
+    assert report.rejections == ["rates.csv:2: the quotes are malformed (unexpected end of data)"]
+    assert get_exchange_rates(session).rates["USD"] == Decimal("1.1721")
+
+
 def test_later_file_corrects_a_rate(session, tmp_path):
     import_text(session, tmp_path, DAILY)
     import_text(session, tmp_path, "Date,USD\n2026-01-05,1.2\n")

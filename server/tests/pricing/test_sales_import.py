@@ -87,6 +87,8 @@ def test_corrected_title_takes_the_value_from_the_former_card(session, card_id, 
         (f"b,2025-01-05,{TITLE},40,JPY,,", "currency 'JPY'"),
         (f",2025-01-05,{TITLE},40,USD,,", "sale_id is empty"),
         (f"b,2025-01-05,{TITLE}\0,40,USD,,", "NUL"),
+        (f'b,2025-01-05,"{TITLE},40,USD,,', "quotes are malformed"),
+        (f'b,2025-01-05,"{TITLE} "Gem"",40,USD,,', "quotes are malformed"),
     ],
 )
 def test_bad_row_is_reported_with_its_line_and_the_rest_loads(

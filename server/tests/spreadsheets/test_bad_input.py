@@ -55,8 +55,18 @@ def test_unusable_file_is_refused_with_its_cause(collector, content, code):
     assert post_file(collector, content).json()["code"] == code
 
 
-def test_unclosed_quote_names_its_line_and_imports_nothing(collector):
+def test_unclosed_quote_rejects_only_its_row(collector):
     preview = preview_file(collector, HEADER, TROUT, '"Al Kay,1999,Ace,7', TROUT)
+
+    [row] = [row for row in preview["rows"] if row["status"] == "rejected"]
+    assert (row["lineNumber"], row["rejection"]["reason"]) == (3, "malformed_row")
+    assert preview["cardCount"] == 2
+
+
+def test_malformed_multiline_note_names_its_line_and_imports_nothing(collector):
+    note = '"A "gem"\nfrom Dad"'
+
+    preview = preview_file(collector, f"{HEADER},Notes", TROUT, f"{TROUT},{note}", TROUT)
 
     assert (preview["brokenLineNumber"], preview["batchCount"]) == (3, 0)
 

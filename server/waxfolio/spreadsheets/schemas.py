@@ -143,7 +143,7 @@ class ImportPreview(ApiModel):
     date_order: DateOrder | None
     decimal_mark: DecimalMark | None
     broken_line_number: int | None = Field(
-        description="The line whose quotes are malformed. Such a file imports nothing."
+        description="The line of a multi-line cell with malformed quotes. The file imports nothing."
     )
     row_counts: RowCounts
     rows: list[PreviewRow] = Field(description="All rejected rows, and the first of the others.")

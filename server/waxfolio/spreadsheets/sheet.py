@@ -3,12 +3,13 @@
 import io
 from collections.abc import Callable
 from dataclasses import dataclass
+from itertools import islice
 
 from waxfolio.catalog.normalization import parse_season
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.spreadsheets.columns import recognize_fields
 from waxfolio.spreadsheets.schemas import MAX_COLUMN_COUNT, MAX_FILE_BYTES, MAX_ROW_COUNT
-from waxfolio.tabular.reader import QuoteError, Row, Table, TableError, read_table
+from waxfolio.tabular.reader import Row, Table, TableError, read_table
 
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 # From the strictest test to the loosest, so that a title above the header is not taken for it.
@@ -60,14 +61,12 @@ def check_header(header: list[str]) -> None:
 def read_sheet(content: bytes) -> Sheet:
     table = find_table(decode_text(content))
     check_header(table.header)
-    rows: list[Row] = []
-    try:
-        for row in table.rows:
-            if len(rows) == MAX_ROW_COUNT:
-                raise ApiError(ErrorCode.FILE_TOO_LARGE, f"file exceeds {MAX_ROW_COUNT} rows.")
-            rows.append(row)
-    except QuoteError as error:
-        return Sheet(table.header, [], broken_line_number=error.line_number)
+    rows = list(islice(table.rows, MAX_ROW_COUNT + 1))
+    if len(rows) > MAX_ROW_COUNT:
+        raise ApiError(ErrorCode.FILE_TOO_LARGE, f"file exceeds {MAX_ROW_COUNT} rows.")
+    # A name alone is a valid row, so any further line of a broken note could become a card.
+    if fragment := next((row for row in rows if row.continued_line_number), None):
+        return Sheet(table.header, [], broken_line_number=fragment.continued_line_number)
     if not rows:
         raise ApiError(ErrorCode.FILE_EMPTY, "file has no row below its header.")
     return Sheet(table.header, rows)

@@ -1,27 +1,22 @@
 """The one CSV reader, for files as spreadsheets and people save them."""
 
-import csv
 import re
 from collections.abc import Callable, Collection, Iterator
 from dataclasses import dataclass
-from itertools import islice
+from itertools import chain, islice
 from pathlib import Path
 from typing import TextIO
 
+from waxfolio.tabular.records import Record, read_records, split_first_record
+
 DELIMITERS = (",", ";", "\t", "|")
 MAX_HEADER_LINE = 50
+UNDECODABLE_BYTE = re.compile(r"[\udc80-\udcff]")
+ENCODING_ADVICE = 'is not UTF-8 text; save the file as "CSV UTF-8"'
 
 
 class TableError(ValueError):
     """The file cannot be read at all. The message names the cause."""
-
-
-class QuoteError(TableError):
-    """A record's quotes are malformed, so the rows from `line_number` on cannot be told apart."""
-
-    def __init__(self, line_number: int, cause: object) -> None:
-        super().__init__(f"line {line_number}: {cause}; check the quotes")
-        self.line_number = line_number
 
 
 class RowError(ValueError):
@@ -34,6 +29,9 @@ class Row:
     cells: list[str]
     column_indexes: dict[str, int]
     column_count: int
+    quote_error: str = ""
+    # The line of the malformed row whose multi-line cell this row may be a part of.
+    continued_line_number: int | None = None
 
     def get(self, column: str) -> str:
         """Return the stripped cell of `column`, or "" if the file or the row lacks it."""
@@ -42,12 +40,19 @@ class Row:
 
     def check_cells(self) -> None:
         """Raise RowError if the cells are shifted or hold text that cannot be stored."""
+        if self.quote_error:
+            raise RowError(self.quote_error)
+        if self.continued_line_number:
+            raise RowError(f"the row may continue a cell of line {self.continued_line_number}")
         if len(self.cells) > self.column_count and "".join(self.cells[self.column_count :]).strip():
             raise RowError(
                 f"the row has {len(self.cells)} cells and the header {self.column_count};"
                 " put quotes around a value that contains the delimiter"
             )
-        if "\0" in "".join(self.cells):
+        text = "".join(self.cells)
+        if not text.isascii() and UNDECODABLE_BYTE.search(text):
+            raise RowError(f"the row {ENCODING_ADVICE}")
+        if "\0" in text:
             raise RowError("the row contains a NUL character")
 
 
@@ -65,7 +70,8 @@ def normalize_column(name: str) -> str:
 
 
 def open_csv(path: Path) -> TextIO:
-    return path.open(encoding="utf-8-sig", newline="")
+    """A byte that is not UTF-8 fails `Row.check_cells`, and leaves the other rows readable."""
+    return path.open(encoding="utf-8-sig", errors="surrogateescape", newline="")
 
 
 def read_table(
@@ -77,52 +83,38 @@ def read_table(
     """Find the header and return the rows below it, without empty rows and repeated headers.
 
     The header is the first line whose normalised cells include `required_columns` and satisfy
-    `is_header`. Both this function and iterating over the rows can raise TableError.
+    `is_header`. Without one, this raises TableError.
     """
-    lines = read_lines(file)
-    for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE), start=1):
+    first_lines = list(islice(file, MAX_HEADER_LINE))
+    for index, line in enumerate(first_lines):
         for delimiter in sorted(DELIMITERS, key=line.count, reverse=True):
-            header = split_line(line, delimiter)
+            header, line_count = split_first_record(first_lines[index:], delimiter)
             columns = [normalize_column(cell) for cell in header]
             if set(required_columns) <= set(columns) and is_header(columns):
-                records = read_records(lines, delimiter, line_number + 1)
+                records = read_records(
+                    chain(first_lines[index + line_count :], file),
+                    delimiter=delimiter,
+                    column_count=len(columns),
+                    line_number=index + line_count + 1,
+                )
                 return Table(header, columns, delimiter, build_rows(records, header, columns))
+    if UNDECODABLE_BYTE.search("".join(first_lines)):
+        raise TableError(f"the content {ENCODING_ADVICE}")
     expected = f" with the columns {', '.join(required_columns)}" if required_columns else ""
     raise TableError(f"no header row{expected} in the first {MAX_HEADER_LINE} lines")
 
 
-def split_line(line: str, delimiter: str) -> list[str]:
-    """Return the cells of a possible header line, or none if it is not valid CSV."""
-    try:
-        return next(read_records(iter([line]), delimiter, 1))[1]
-    except TableError:
-        return []
-
-
-def read_lines(file: TextIO) -> Iterator[str]:
-    try:
-        yield from file
-    except UnicodeDecodeError as error:
-        raise TableError('the file is not UTF-8 text; save it as "CSV UTF-8"') from error
-
-
-def read_records(
-    lines: Iterator[str], delimiter: str, first_line_number: int
-) -> Iterator[tuple[int, list[str]]]:
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    line_number = first_line_number
-    try:
-        for cells in reader:
-            yield line_number, cells
-            line_number = first_line_number + reader.line_num
-    except csv.Error as error:
-        raise QuoteError(line_number, error) from error
-
-
-def build_rows(
-    records: Iterator[tuple[int, list[str]]], header: list[str], columns: list[str]
-) -> Iterator[Row]:
+def build_rows(records: Iterator[Record], header: list[str], columns: list[str]) -> Iterator[Row]:
     column_indexes = {column: columns.index(column) for column in columns}
-    for line_number, cells in records:
-        if cells != header and "".join(cells).strip():
-            yield Row(line_number, cells, column_indexes, len(columns))
+    malformed_line_number = None
+    for line_number, cells, quote_error in records:
+        if cells == header or not "".join(cells).strip():
+            continue
+        row = Row(line_number, cells, column_indexes, len(columns), quote_error)
+        if quote_error:
+            malformed_line_number = line_number
+        elif malformed_line_number and 2 * len(cells) <= len(columns):
+            row.continued_line_number = malformed_line_number
+        else:
+            malformed_line_number = None
+        yield row

@@ -51,20 +51,21 @@ def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
     with open_csv(path) as file:
         for row in read_table(file, required_columns=REQUIRED_COLUMNS).rows:
             get = row.get
-            release = get_release_key(get("sport"), get("year"), get("product"))
-            if release not in checklists and buffered_row_count > MAX_BUFFERED_ROW_COUNT:
-                yield from checklists.values()
-                checklists, buffered_row_count = {}, 0
+            release_cells = get("sport"), get("year"), get("product")
+            release = get_release_key(*release_cells)
             try:
                 row.check_cells()
                 card = get("card_number"), get("player"), get("team"), parse_flags(get("flags"))
                 entry = build_entry(*card, get("parallel"), get("back_code"))
-                if release not in checklists:
-                    checklists[release] = start_checklist(get("sport"), get("year"), get("product"))
+                checklist = checklists.get(release) or start_checklist(*release_cells)
             except RowError as error:
                 report.reject_row(path, row.line_number, error)
                 continue
-            checklists[release].entries_by_subset[get("subset")].append(entry)
+            if release not in checklists and buffered_row_count > MAX_BUFFERED_ROW_COUNT:
+                yield from checklists.values()
+                checklists, buffered_row_count = {}, 0
+            checklists[release] = checklist
+            checklist.entries_by_subset[get("subset")].append(entry)
             buffered_row_count += 1
             report.accepted_count += 1
     yield from checklists.values()

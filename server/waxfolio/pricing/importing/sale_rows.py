@@ -49,7 +49,7 @@ def read_rows(path: Path) -> Iterator[Row]:
 
 
 def survey_file(path: Path) -> FileSurvey:
-    """Read the whole file once, so that an unreadable one raises before any row is stored."""
+    """Read the whole file once, since any row can settle the others' ambiguous values."""
     row_count = 0
     prices, dates = set(), set()
     for row in read_rows(path):
