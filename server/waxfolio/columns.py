@@ -27,7 +27,9 @@ class PydanticJson(TypeDecorator[Any]):
         return None if value is None else self.adapter.validate_python(value)
 
 
-def is_any_of(column: QueryableAttribute[Any], values: Collection[Any]) -> ColumnElement[bool]:
+def is_any_of(
+    column: QueryableAttribute[Any] | ColumnElement[Any], values: Collection[Any]
+) -> ColumnElement[bool]:
     """Compare with one array parameter, since IN takes at most 65,535 parameters."""
     item_type = Text() if isinstance(column.type, Text) else column.type  # Without its collation.
     return column == any_(literal(list(values), ARRAY(item_type)))

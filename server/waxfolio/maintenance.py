@@ -10,6 +10,7 @@ from waxfolio.accounts.codes import delete_expired_codes
 from waxfolio.accounts.tokens import delete_expired_tokens
 from waxfolio.accounts.viewer import USER_KEY_PREFIX
 from waxfolio.catalog.models import UnlistedCard
+from waxfolio.catalog.unlisted import extract_card_id
 from waxfolio.database import open_session
 from waxfolio.media.models import StoredImage
 from waxfolio.media.service import delete_images
@@ -65,8 +66,10 @@ def delete_unused_cards(session: Session) -> None:
             card.search_text.is_(None),
             ~card.is_correction,
             *(
-                ~exists().where(table.user_id == user_id, table.card_ref_id == card.card_ref_id)
+                ~exists().where(table.user_id == user_id, table.card_ref_id == card_ref_id)
                 for table in (ItemRecord, WatchRecord)
+                # The base version is derived from the row of a parallel.
+                for card_ref_id in (card.card_ref_id, extract_card_id(card.card_ref_id))
             ),
             ~exists().where(
                 ScanRecord.owner_key == card.owner_key,

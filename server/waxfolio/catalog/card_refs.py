@@ -8,7 +8,7 @@ from waxfolio.catalog import queries
 from waxfolio.catalog.identity import split_card_ref_id
 from waxfolio.catalog.listed_card import build_card_ref
 from waxfolio.catalog.schemas import CardRef
-from waxfolio.catalog.unlisted import add_unlisted_cards, get_unlisted_cards
+from waxfolio.catalog.unlisted import get_unlisted_cards, get_unlisted_parallels
 from waxfolio.errors import ApiError, ErrorCode
 
 
@@ -26,13 +26,9 @@ def get_listed_card_refs(session: Session, *, card_ref_ids: Collection[str]) -> 
     return {card_ref.id: card_ref for card_ref in card_refs if card_ref.id in keys}
 
 
-def get_card_refs(
+def get_stored_card_refs(
     session: Session, *, card_ref_ids: Collection[str], owner_key: str
 ) -> dict[str, CardRef]:
-    """Return the cards by requested id, without the ids that `owner_key` cannot see.
-
-    An unlisted card that an import has linked is returned as its listing, whose id may differ.
-    """
     owned = get_unlisted_cards(session, card_ref_ids=card_ref_ids, owner_key=owner_key)
     links = {row.card_ref_id: row.listed_card_ref_id for row in owned if row.listed_card_ref_id}
     if links:
@@ -47,6 +43,35 @@ def get_card_refs(
         for card_ref_id, current_id in current_ids.items()
         if current_id in cards
     }
+
+
+def derive_base_versions(
+    session: Session, *, card_ids: Collection[str], owner_key: str
+) -> dict[str, CardRef]:
+    """Return the base version of each card that the owner has stored only in a parallel."""
+    cards: dict[str, CardRef] = {}
+    links = {}
+    for row in get_unlisted_parallels(session, card_ids=card_ids, owner_key=owner_key):
+        card_id, _ = split_card_ref_id(row.card_ref_id)
+        base_fields = {"id": card_id, "parallel": None, "serial_total": None}
+        cards.setdefault(card_id, CardRef.model_validate(row.details | base_fields))
+        if row.listed_card_ref_id:
+            links[card_id], _ = split_card_ref_id(row.listed_card_ref_id)
+    listed = get_stored_card_refs(session, card_ref_ids=links.values(), owner_key=owner_key)
+    return cards | {card_id: listed[link] for card_id, link in links.items() if link in listed}
+
+
+def get_card_refs(
+    session: Session, *, card_ref_ids: Collection[str], owner_key: str
+) -> dict[str, CardRef]:
+    """Return the cards by requested id, without the ids that `owner_key` cannot see.
+
+    An unlisted card that an import has linked is returned as its listing, whose id may differ.
+    """
+    cards = get_stored_card_refs(session, card_ref_ids=card_ref_ids, owner_key=owner_key)
+    if missing_ids := set(filter(None, card_ref_ids)) - cards.keys():
+        cards |= derive_base_versions(session, card_ids=missing_ids, owner_key=owner_key)
+    return cards
 
 
 def get_card_ref(session: Session, *, card_ref_id: str, owner_key: str) -> CardRef:
@@ -66,8 +91,6 @@ def list_card_versions(session: Session, *, card_ref_id: str, owner_key: str) ->
         card_refs = (build_card_ref(card, parallel) for parallel in [None, *parallels])
         versions = {card_ref.id: card_ref for card_ref in card_refs}
     elif requested.id != card_id:
-        # The owner may pick the base version, so it becomes one of their unlisted cards.
-        base = requested.model_copy(update={"id": card_id, "parallel": None, "serial_total": None})
-        add_unlisted_cards(session, cards=[base], owner_key=owner_key)
+        base = get_card_ref(session, card_ref_id=card_id, owner_key=owner_key)
         versions = {base.id: base}
     return list((versions | {requested.id: requested}).values())

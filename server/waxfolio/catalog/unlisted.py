@@ -2,14 +2,20 @@
 
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import delete, literal, select
+from sqlalchemy import ColumnElement, Text, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import QueryableAttribute, Session
 
+from waxfolio.catalog.identity import PARALLEL_SEPARATOR, split_card_ref_id
 from waxfolio.catalog.models import UnlistedCard
 from waxfolio.catalog.normalization import split_words
 from waxfolio.catalog.schemas import CardRef
 from waxfolio.columns import is_any_of
+
+
+def extract_card_id(column: QueryableAttribute[str | None]) -> ColumnElement[str]:
+    """Return the SQL form of `split_card_ref_id(column)[0]`."""
+    return func.split_part(column, PARALLEL_SEPARATOR, 1, type_=Text)
 
 
 def build_row(card: CardRef, owner_key: str) -> dict[str, object]:
@@ -55,6 +61,18 @@ def get_unlisted_cards(
     return list(session.scalars(statement.execution_options(populate_existing=True)))
 
 
+def get_unlisted_parallels(
+    session: Session, *, card_ids: Collection[str], owner_key: str
+) -> Sequence[UnlistedCard]:
+    """Return the owner's stored versions of `card_ids`, oldest first."""
+    statement = select(UnlistedCard).where(
+        UnlistedCard.owner_key == owner_key,
+        is_any_of(extract_card_id(UnlistedCard.card_ref_id), card_ids),
+    )
+    statement = statement.order_by(UnlistedCard.created_at, UnlistedCard.card_ref_id)
+    return session.scalars(statement.execution_options(populate_existing=True)).all()
+
+
 def search_unlisted_cards(
     session: Session, *, words: Sequence[str], owner_key: str, limit: int
 ) -> list[CardRef]:
@@ -70,10 +88,12 @@ def search_unlisted_cards(
 
 def list_linked_ids(session: Session, *, listed_card_ref_id: str, owner_key: str) -> Sequence[str]:
     """Return the ids under which the owner knew a card before an import listed it."""
-    query = select(UnlistedCard.card_ref_id).filter_by(
-        owner_key=owner_key, listed_card_ref_id=listed_card_ref_id
-    )
-    return session.scalars(query).all()
+    link = UnlistedCard.listed_card_ref_id
+    query = select(UnlistedCard.card_ref_id).filter_by(owner_key=owner_key)
+    linked_ids = session.scalars(query.where(link == listed_card_ref_id)).all()
+    # A derived base version has no row, and follows the link of its parallel.
+    version_ids = session.scalars(query.where(extract_card_id(link) == listed_card_ref_id))
+    return [*linked_ids, *(split_card_ref_id(version_id)[0] for version_id in version_ids)]
 
 
 def transfer_unlisted_cards(session: Session, *, from_owner_key: str, to_owner_key: str) -> None:
