@@ -30,6 +30,12 @@ def test_repeated_import_changes_nothing(session):
     assert (list_cards(session), list_parallels(session, card)) == ([card], parallels)
 
 
+def test_card_number_written_as_a_decimal_number_is_whole(session):
+    import_checklist(session, TROUT.replace(",1,", ",1.0,"))
+
+    assert [card.card_number for card in list_cards(session)] == ["1"]
+
+
 def test_both_formats_merge_into_one_card(session, tmp_path):
     import_checklist(session, TROUT)
 

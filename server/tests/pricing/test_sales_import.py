@@ -65,6 +65,12 @@ def test_second_import_changes_nothing(session, card_id, import_lines):
     assert (report.unchanged_count, list_values(session)) == (1, [(card_id, 40, 1)])
 
 
+def test_id_written_as_a_decimal_number_is_the_same_sale(session, card_id, import_lines):
+    import_lines(HEADER, f"1042,2025-01-05,{TITLE},40,USD,ebay,")
+    import_lines(HEADER, f"1042.0,2025-01-05,{TITLE},40,USD,ebay,")
+    assert list_values(session) == [(card_id, 40, 1)]
+
+
 def test_corrected_price_replaces_the_stored_one(session, card_id, import_lines):
     import_lines(HEADER, f"a,2025-01-05,{TITLE},400,USD,ebay,")
     import_lines(HEADER, f"a,2025-01-05,{TITLE},40,USD,ebay,")

@@ -25,6 +25,8 @@ reuse_fixtures = settings(max_examples=40, suppress_health_check=list(HealthChec
         ("Date", "01/02/2024", "ambiguous_date"),
         ("Date", "31/31/2024", "invalid_date"),
         ("Grade", "11", "invalid_grade"),
+        ("Grade", "1.0E+01", "invalid_value"),
+        ("Cert number", "1.23457E+11", "invalid_value"),
         ("Serial", "99/12", "invalid_serial"),
         ("Folder", "x" * 61, "text_too_long"),
     ],

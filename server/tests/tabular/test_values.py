@@ -5,10 +5,18 @@ import pytest
 from hypothesis import given, strategies
 
 from waxfolio.tabular.reader import RowError
-from waxfolio.tabular.values import detect_date_order, detect_decimal_mark, parse_amount, parse_date
+from waxfolio.tabular.values import (
+    detect_date_order,
+    detect_decimal_mark,
+    parse_amount,
+    parse_date,
+    parse_identifier,
+)
 
 
-@pytest.mark.parametrize("text", ["1234.5", "1,234.50", "1.234,50", "1 234,5 €", "$1,234.50"])
+@pytest.mark.parametrize(
+    "text", ["1234.5", "1,234.50", "1.234,50", "1 234,5 €", "$1,234.50", "1.2345E+03"]
+)
 def test_amount_spellings_have_one_value(text):
     assert parse_amount(text, column="price") == Decimal("1234.5")
 
@@ -28,6 +36,17 @@ def test_column_settles_an_ambiguous_amount():
     decimal_mark = detect_decimal_mark(["1.234", "12,50", "3"])
 
     assert parse_amount("1.234", column="price", decimal_mark=decimal_mark) == 1234
+
+
+@pytest.mark.parametrize(("text", "expected"), [("114.0", "114"), ("007", "007"), ("1E5", "1E5")])
+def test_identifier_loses_only_a_zero_fraction(text, expected):
+    assert parse_identifier(text, column="card_number") == expected
+
+
+@pytest.mark.parametrize("text", ["2.96512E+11", "#REF!"])
+def test_identifier_that_a_spreadsheet_altered_is_an_error(text):
+    with pytest.raises(RowError, match="altered by a spreadsheet"):
+        parse_identifier(text, column="sale_id")
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,5 @@
 """Typed access to the cells of one row. A bad cell raises RejectedRowError."""
 
-import re
 from contextlib import suppress
 from datetime import date, datetime, time
 from decimal import Decimal
@@ -13,7 +12,13 @@ from waxfolio.spreadsheets.formulas import unescape_formula
 from waxfolio.spreadsheets.layout import Layout
 from waxfolio.spreadsheets.schemas import ImportField, ImportSource, Rejection, RejectionReason
 from waxfolio.tabular.reader import Row, RowError
-from waxfolio.tabular.values import NUMERIC_DATE, parse_amount, parse_date, read_amounts
+from waxfolio.tabular.values import (
+    NUMERIC_DATE,
+    parse_amount,
+    parse_date,
+    parse_identifier,
+    read_amounts,
+)
 from waxfolio.vault.fields import check_timestamp_range
 
 MAX_TEXT_LENGTH = 300
@@ -57,10 +62,13 @@ class RowCells:
         return text
 
     def get_identifier(self, field: ImportField, max_length: int) -> str:
-        """A spreadsheet that takes a card number for a decimal number writes 114 as "114.0"."""
         text = self.get_text(field, max_length)
-        is_exported = self.layout.source == ImportSource.WAXFOLIO
-        return text if is_exported else re.sub(r"^(\d+)[.,]0+$", r"\1", text)
+        if not text or self.layout.source == ImportSource.WAXFOLIO:
+            return text
+        try:
+            return parse_identifier(text, column=field)
+        except RowError as error:
+            raise self.build_error(RejectionReason.INVALID_VALUE, field) from error
 
     def get_uuid(self, field: ImportField) -> UUID | None:
         text = self.get_text(field)

@@ -41,7 +41,7 @@ def read_quantity(cells: RowCells) -> int:
 
 def read_grading(cells: RowCells, description: str) -> Grading:
     grader_name = cells.get_text(ImportField.GRADER).lower()
-    grade_text = cells.get_text(ImportField.GRADE, MAX_LABEL_LENGTH)
+    grade_text = cells.get_identifier(ImportField.GRADE, MAX_LABEL_LENGTH)
     condition = cells.get_text(ImportField.CONDITION, MAX_LABEL_LENGTH)
     for text in filter(None, (f"{grader_name} {grade_text}".strip(), condition, description)):
         stated = parse_grade(text.lower())

@@ -1,4 +1,4 @@
-"""Amounts and dates in cells. An ambiguous value raises RowError instead of being guessed."""
+"""Amounts, dates and ids in cells. An ambiguous value raises RowError and is not guessed."""
 
 import re
 from collections.abc import Iterable
@@ -19,6 +19,9 @@ AMOUNT_PATTERNS = {
     ",": re.compile(r"-?(?=.*\d)(\d{0,15}|[1-9]\d{0,2}(\.\d{3}){1,4})(,\d{0,20})?", re.ASCII),
 }
 AMOUNT_DECORATION = re.compile(r"US\s?\$|USD|EUR|GBP|[$€£'\u2019\s]", re.IGNORECASE)
+EXPONENT_NUMBER = re.compile(r"\d(?:[.,]\d{1,20})?E[+-]\d\d", re.IGNORECASE | re.ASCII)
+WHOLE_DECIMAL_NUMBER = re.compile(r"(\d+)[.,]0+")
+FORMULA_ERRORS = frozenset({"#DIV/0!", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"})
 NUMERIC_DATE = re.compile(r"(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?!\d)", re.ASCII)
 
 
@@ -30,6 +33,8 @@ class DateOrder(Enum):
 def read_amounts(text: str) -> dict[DecimalMark, Decimal]:
     """Return the value of `text` under each decimal mark that makes it a number."""
     digits = AMOUNT_DECORATION.sub("", text)
+    if EXPONENT_NUMBER.fullmatch(digits):
+        return dict.fromkeys(DECIMAL_MARKS, Decimal(digits.replace(",", ".")))
     return {
         mark: Decimal(digits.replace("," if mark == "." else ".", "").replace(",", "."))
         for mark in DECIMAL_MARKS
@@ -53,6 +58,14 @@ def parse_amount(text: str, *, column: str, decimal_mark: DecimalMark | None = N
     if decimal_mark is None:
         raise RowError(f"{column} {text!r} is ambiguous; write it without a thousands separator")
     return amounts[decimal_mark]
+
+
+def parse_identifier(text: str, *, column: str) -> str:
+    """Undo a spreadsheet's number format: "114.0" is "114", but "2.97E+11" has lost digits."""
+    if text in FORMULA_ERRORS or EXPONENT_NUMBER.fullmatch(text):
+        raise RowError(f"{column} {text!r} was altered by a spreadsheet; format the column as text")
+    match = WHOLE_DECIMAL_NUMBER.fullmatch(text)
+    return match[1] if match else text
 
 
 def get_date_order(text: str) -> DateOrder | None:

@@ -13,10 +13,13 @@ from waxfolio.catalog.vocabulary.wording import find_sport
 from waxfolio.schemas import Sport
 from waxfolio.tabular.reader import RowError, open_csv, read_table
 from waxfolio.tabular.report import ImportReport
+from waxfolio.tabular.values import parse_identifier
 
 REQUIRED_COLUMNS = ("sport", "year", "product", "subset", "card_number", "player")
 # Past this many rows, the buffered releases are handed on when the next release starts.
 MAX_BUFFERED_ROW_COUNT = 300_000
+
+parse_cached_identifier = lru_cache(maxsize=65536)(parse_identifier)
 
 
 @lru_cache(maxsize=4096)
@@ -55,8 +58,10 @@ def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
             release = get_release_key(*release_cells)
             try:
                 row.check_cells()
-                card = get("card_number"), get("player"), get("team"), parse_flags(get("flags"))
-                entry = build_entry(*card, get("parallel"), get("back_code"))
+                card_number = parse_cached_identifier(get("card_number"), column="card_number")
+                back_code = parse_cached_identifier(get("back_code"), column="back_code")
+                card = card_number, get("player"), get("team"), parse_flags(get("flags"))
+                entry = build_entry(*card, get("parallel"), back_code)
                 checklist = checklists.get(release) or start_checklist(*release_cells)
             except RowError as error:
                 report.reject_row(path, row.line_number, error)

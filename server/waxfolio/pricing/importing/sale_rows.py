@@ -17,6 +17,7 @@ from waxfolio.tabular.values import (
     detect_decimal_mark,
     parse_amount,
     parse_date,
+    parse_identifier,
 )
 
 REQUIRED_COLUMNS = ("sale_id", "sold_at", "title", "price", "currency")
@@ -82,7 +83,7 @@ def parse_sale_row(row: Row, survey: FileSurvey) -> SaleRow:
         raise RowError(f"currency {currency_code!r} is not one of {', '.join(Currency)}")
     return SaleRow(
         marketplace=get_text(row, "marketplace").lower(),
-        listing_id=get_text(row, "sale_id"),
+        listing_id=parse_identifier(get_text(row, "sale_id"), column="sale_id"),
         sold_at=sold_at,
         title=get_text(row, "title"),
         price=round_amount(price),
