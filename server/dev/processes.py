@@ -1,6 +1,7 @@
-"""Runs the development API as a child process, for fault tests and benchmarks."""
+"""Runs the API and the job worker as child processes, for fault tests and benchmarks."""
 
 import os
+import signal
 import socket
 import subprocess
 import sys
@@ -61,3 +62,19 @@ def start_api_process(**environment: str) -> Iterator[ApiProcess]:
             yield ApiProcess(url, process)
         finally:
             process.kill()
+
+
+@contextmanager
+def start_worker_process(**environment: str) -> Iterator[None]:
+    """Run a job worker. Leaving the block kills it and its pool process with SIGKILL."""
+    with subprocess.Popen(
+        [sys.executable, "-m", "celery", "--app", "waxfolio.jobs", "worker", "--concurrency", "1"],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | environment,
+        stdout=subprocess.DEVNULL,
+        start_new_session=True,
+    ) as process:
+        try:
+            yield
+        finally:
+            os.killpg(process.pid, signal.SIGKILL)
