@@ -13,6 +13,12 @@ PIXELS_PER_MM = 10
 PORTRAIT_SIZE = (635, 889)
 PALE_LEVEL = 200
 MIN_OUTLINE_CONTRAST = 8
+OUTLINE_DEPTH = 6
+OUTLINE_SAMPLE_STEP = 8
+SHARPNESS_SAMPLE_STEP = 12
+# The share of a line's pixels that lie on its strongest steps, and the width of a blurred step.
+STRONG_STEP_SHARE = 0.002
+BLURRED_STEP_WIDTH = 8
 
 # In the order in which np.rot90 brings them to the top, and to the top left.
 SIDES = (CardPosition.TOP, CardPosition.RIGHT, CardPosition.BOTTOM, CardPosition.LEFT)
@@ -45,18 +51,25 @@ def measure_sharpness(view: CardView) -> float:
     """Return the share of the print's strongest steps that is completed within one pixel."""
     green = view.image[..., 1]
     ratios = []
-    for lines in (green[::12].astype(np.int16), green.T[::12].astype(np.int16)):
-        near, far = (
-            np.percentile(np.abs(lines[:, step:] - lines[:, :-step]), 99.8) for step in (1, 8)
-        )
-        ratios.append(near / max(far, 1))
+    for channel in (green, green.T):
+        lines = channel[::SHARPNESS_SAMPLE_STEP].astype(np.int32, order="C")
+        blurred_step = _measure_strong_step(lines, BLURRED_STEP_WIDTH)
+        ratios.append(_measure_strong_step(lines, 1) / max(blurred_step, 1))
     # A shaking hand blurs one direction only.
-    return float(min(ratios))
+    return min(ratios)
+
+
+def _measure_strong_step(lines: Image, width: int) -> int:
+    steps = np.abs(lines[:, width:] - lines[:, :-width]).ravel()
+    rank = round((1 - STRONG_STEP_SHARE) * (steps.size - 1))
+    # Several times faster than np.percentile, which selects more than one rank.
+    return int(np.partition(steps, rank)[rank])
 
 
 def is_pale_on_pale(view: CardView) -> bool:
     """Wear on a white border shows only as background, so the background has to differ from it."""
-    profiles = np.array([np.median(view.get_strip(side, 6)[:, ::8], axis=1) for side in SIDES])
+    strips = [view.get_strip(side, OUTLINE_DEPTH)[:, ::OUTLINE_SAMPLE_STEP] for side in SIDES]
+    profiles = np.array([np.median(strip, axis=1) for strip in strips])
     # The outermost row is a blend of the card and its background.
     outermost, border = profiles[:, 0], profiles[:, -1]
     contrast = np.median(measure_color_distance(outermost, border))

@@ -14,6 +14,8 @@ MIN_BORDER_WIDTH = PIXELS_PER_MM // 2
 MAX_BORDER_WIDTH = 9 * PIXELS_PER_MM
 SEGMENT_COUNT = 24
 MIN_FRAME_CONTRAST = 12
+# Logos and nameplates may cover this percentage of the frame.
+FRAME_PERCENTILE = 35
 # The frame's step against the variation within the border, which a patterned border fails.
 MIN_FRAME_PROMINENCE = 2.5
 MAX_BORDER_COLOR_DISTANCE = 70
@@ -48,10 +50,12 @@ def grade_centering(view: CardView) -> Subgrade:
 
 def measure_border_shares(view: CardView) -> tuple[float, float] | None:
     """Return the left and top borders' percentages, or None without an even border."""
-    found = (_find_border(view.get_strip(side, MAX_BORDER_WIDTH)) for side in SIDES)
-    borders = [border for border in found if border]
-    if len(borders) < len(SIDES):
-        return None
+    borders = []
+    for side in SIDES:
+        border = _find_border(view.get_strip(side, MAX_BORDER_WIDTH))
+        if border is None:
+            return None
+        borders.append(border)
     colors = np.array([border.color for border in borders])
     if measure_color_distance(colors, np.median(colors, axis=0)).max() > MAX_BORDER_COLOR_DISTANCE:
         return None
@@ -68,8 +72,7 @@ def _find_border(strip: Image) -> Border | None:
     profiles = averaged.swapaxes(0, 1)
     # steps[:, row] is the change across the pixel row + 1.
     steps = measure_color_distance(profiles[:, 2:], profiles[:, :-2])
-    # Logos and nameplates may cover a part of the frame.
-    strengths = np.percentile(steps, 35, axis=0)
+    strengths = np.percentile(steps, FRAME_PERCENTILE, axis=0)
     for row in range(MIN_BORDER_WIDTH, len(strengths) - 2):
         if strengths[row] >= max(MIN_FRAME_CONTRAST, strengths[row - 2 : row + 3].max()):
             pixels = middle[row // 2]

@@ -3,20 +3,9 @@
 import cv2
 import numpy as np
 
-from waxfolio.grading.card_view import (
-    CORNERS,
-    PIXELS_PER_MM,
-    CardView,
-    is_pale_on_pale,
-    measure_color_distance,
-)
+from waxfolio.grading.card_view import CORNERS, PIXELS_PER_MM, CardView, measure_color_distance
 from waxfolio.grading.schemas import ConditionAspect, ConditionNoteCode
-from waxfolio.grading.subgrade import (
-    Scale,
-    Subgrade,
-    create_unmeasured_subgrade,
-    grade_wear,
-)
+from waxfolio.grading.subgrade import Scale, Subgrade, create_unmeasured_subgrade, grade_wear
 from waxfolio.recognition.geometry import Image
 
 TIP_SIZE = 3 * PIXELS_PER_MM
@@ -32,8 +21,6 @@ CORNER_SCALE: Scale = ((0.04, 10), (0.2, 9), (0.45, 8), (0.9, 6.5), (1.8, 4.5), 
 
 def grade_corners(view: CardView) -> Subgrade:
     aspect = ConditionAspect.CORNERS
-    if is_pale_on_pale(view):
-        return create_unmeasured_subgrade(aspect, ConditionNoteCode.OUTLINE_NOT_FOUND)
     worn_areas = {}
     for turns, corner in enumerate(CORNERS):
         if np.rot90(view.glare, turns)[:TIP_SIZE, :TIP_SIZE].any():

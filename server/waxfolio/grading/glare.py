@@ -1,3 +1,5 @@
+"""Reflections that hide a part of the card."""
+
 import cv2
 import numpy as np
 
@@ -13,8 +15,8 @@ MIN_AREA = 30
 
 def find_glare(card_image: Image) -> Image:
     """Return a mask of clipped highlights that fade out gradually, unlike white print."""
-    blue, green, red = cv2.split(np.ascontiguousarray(card_image[::REDUCTION, ::REDUCTION]))
-    whiteness = cv2.min(cv2.min(blue, green), red)
+    blue, green, red = np.moveaxis(card_image[::REDUCTION, ::REDUCTION], -1, 0)
+    whiteness = np.minimum(np.minimum(blue, green), red)
     is_clipped = (cv2.medianBlur(whiteness, 3) >= CLIPPED_LEVEL).astype(np.uint8)
     contours, _ = cv2.findContours(is_clipped, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
     glare = np.zeros_like(is_clipped)

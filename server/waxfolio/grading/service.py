@@ -1,4 +1,4 @@
-from waxfolio.grading.card_view import create_card_view, measure_sharpness
+from waxfolio.grading.card_view import create_card_view, is_pale_on_pale, measure_sharpness
 from waxfolio.grading.centering import grade_centering
 from waxfolio.grading.corners import grade_corners
 from waxfolio.grading.edges import grade_edges
@@ -30,9 +30,14 @@ def estimate_condition(card_image: Image | None) -> ConditionEstimate:
     view = create_card_view(card_image)
     if measure_sharpness(view) < MIN_SHARPNESS:
         return _create_unmeasured_estimate(ConditionNoteCode.LOW_RESOLUTION)
-    return combine_subgrades(
-        [grade_centering(view), grade_corners(view), grade_edges(view), grade_surface(view)]
-    )
+    if is_pale_on_pale(view):
+        corners, edges = (
+            create_unmeasured_subgrade(aspect, ConditionNoteCode.OUTLINE_NOT_FOUND)
+            for aspect in (ConditionAspect.CORNERS, ConditionAspect.EDGES)
+        )
+    else:
+        corners, edges = grade_corners(view), grade_edges(view)
+    return combine_subgrades([grade_centering(view), corners, edges, grade_surface(view)])
 
 
 def _create_unmeasured_estimate(reason: ConditionNoteCode) -> ConditionEstimate:
