@@ -1,4 +1,4 @@
-"""Measures how much each proposed region looks like recessed fabric."""
+"""Measure how much each proposed region looks like recessed fabric."""
 
 from dataclasses import dataclass
 from math import log
@@ -7,12 +7,16 @@ import cv2
 import numpy as np
 
 from waxfolio.recognition.geometry import Image, resize_long_side
-from waxfolio.recognition.material_regions import Region, propose_regions
+from waxfolio.recognition.material_regions import Region, measure_margin, propose_regions
 
 # Shapes are measured at WORKING_SIZE, and the weave at TEXTURE_SCALE times that.
 WORKING_SIZE = 360
 TEXTURE_SCALE = 3
+TEXTURE_SIDE_RANGE = (16, 96)
 TYPICAL_AREA_SHARE = 0.05
+MAX_SCORED_MARGIN = 0.25
+MIN_CIRCLE_CIRCULARITY = 0.85
+INTERIOR_SCALE = 0.85
 RIM_SAMPLE_COUNT = 48
 # Distances from the outline at which the rim is sampled; negative is inside.
 RIM_OFFSETS = np.arange(-4, 9)
@@ -33,9 +37,7 @@ class WindowCandidate:
 
 
 def find_window_candidates(card_image: Image) -> list[WindowCandidate]:
-    detailed = resize_long_side(card_image, WORKING_SIZE * TEXTURE_SCALE)
-    gray = cv2.cvtColor(detailed, cv2.COLOR_BGR2GRAY)
-    lab = cv2.cvtColor(resize_long_side(detailed, WORKING_SIZE), cv2.COLOR_BGR2Lab)
+    lab = cv2.cvtColor(_resize_to_working_size(card_image), cv2.COLOR_BGR2Lab)
     # The median removes the weave and the holes of mesh jerseys, and keeps the window's edge.
     smoothed = cv2.medianBlur(lab, 5)
     candidates = []
@@ -47,13 +49,21 @@ def find_window_candidates(card_image: Image) -> list[WindowCandidate]:
         features = {
             **_measure_shape(region, outline, lab),
             **_measure_rim(outline, lab),
-            **_measure_texture(region, gray),
+            **_measure_texture(region, card_image),
             "lightness": float(dominant_color[0]) / 255,
             "color_spread": log(1 + np.median(distances)),
         }
         second_color_share = float(np.mean(distances > SECOND_COLOR_DISTANCE))
         candidates.append(WindowCandidate(region, features, second_color_share))
     return candidates
+
+
+def _resize_to_working_size(image: Image) -> Image:
+    """Interpolate to twice the size and halve it: area resampling is fast only by that factor."""
+    scale = WORKING_SIZE / max(image.shape[:2])
+    height, width = (max(1, round(length * scale)) for length in image.shape[:2])
+    doubled = cv2.resize(image, (2 * width, 2 * height))
+    return cv2.resize(doubled, (width, height), interpolation=cv2.INTER_AREA)
 
 
 def _sample_outline(region: Region) -> np.ndarray:
@@ -66,7 +76,7 @@ def _sample_outline(region: Region) -> np.ndarray:
 
 def _get_interior_colors(lab: Image, region: Region) -> np.ndarray:
     left, top, width, height = cv2.boundingRect(region.hull)
-    interior = (region.hull - region.center) * 0.85 + region.center - (left, top)
+    interior = (region.hull - region.center) * INTERIOR_SCALE + region.center - (left, top)
     mask = np.zeros((height, width), np.uint8)
     cv2.fillConvexPoly(mask, interior.round().astype(np.int32), 1)
     return np.asarray(lab[top : top + height, left : left + width][mask > 0][::3], np.float32)
@@ -74,7 +84,6 @@ def _get_interior_colors(lab: Image, region: Region) -> np.ndarray:
 
 def _measure_shape(region: Region, outline: np.ndarray, lab: Image) -> Features:
     height, width = lab.shape[:2]
-    x, y = region.center[0] / width, region.center[1] / height
     relative_area = log(region.area / (width * height) / TYPICAL_AREA_SHARE)
     opposite = np.roll(outline, RIM_SAMPLE_COUNT // 2, axis=0)
     asymmetry = np.abs((outline + opposite) / 2 - region.center).mean() / np.sqrt(region.area)
@@ -86,8 +95,8 @@ def _measure_shape(region: Region, outline: np.ndarray, lab: Image) -> Features:
         "circularity": region.circularity,
         "elongation": log(region.elongation),
         "asymmetry": log(0.005 + asymmetry),
-        "tilt": log(1 + region.tilt_degrees) if region.circularity < 0.85 else 0,
-        "margin": min(x, y, 1 - x, 1 - y, 0.25),
+        "tilt": log(1 + region.tilt_degrees) if region.circularity < MIN_CIRCLE_CIRCULARITY else 0,
+        "margin": min(measure_margin(region.center, lab), MAX_SCORED_MARGIN),
         "is_joined": float(region.is_joined),
     }
 
@@ -112,11 +121,19 @@ def _measure_rim(outline: np.ndarray, lab: Image) -> Features:
     }
 
 
-def _measure_texture(region: Region, gray: Image) -> Features:
+def _crop_texture(region: Region, card_image: Image) -> Image:
+    """Return the middle of `region` in gray, at TEXTURE_SCALE times the working size."""
+    side = int(np.clip(region.short_side * TEXTURE_SCALE * 2 / 3, *TEXTURE_SIDE_RANGE))
+    scale = max(card_image.shape[:2]) / WORKING_SIZE
+    source_side = max(1, round(side / TEXTURE_SCALE * scale))
+    left, top = (max(0, round(axis * scale - source_side / 2)) for axis in region.center)
+    crop = card_image[top : top + source_side, left : left + source_side]
+    return resize_long_side(cv2.cvtColor(crop, cv2.COLOR_BGR2GRAY), side).astype(np.float32)
+
+
+def _measure_texture(region: Region, card_image: Image) -> Features:
     """Fabric has an even, fine texture; a printed jersey has folds and shading instead."""
-    side = int(np.clip(region.short_side * TEXTURE_SCALE * 2 / 3, 16, 96))
-    center = (region.center[0] * TEXTURE_SCALE, region.center[1] * TEXTURE_SCALE)
-    patch = cv2.getRectSubPix(gray, (side, side), center).astype(np.float32)
+    patch = _crop_texture(region, card_image)
     fine, medium, coarse = (cv2.GaussianBlur(patch, (0, 0), sigma) for sigma in (1, 2.5, 6))
     weave = np.abs(fine - medium)
     weave_energy = np.median(weave) + 0.05
