@@ -1,6 +1,7 @@
 """Local features of a rectified, upright card front."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
@@ -8,12 +9,20 @@ from numpy.typing import NDArray
 
 from waxfolio.recognition.geometry import Image, resize_long_side
 
-WORKING_SIZE = 560
+WORKING_SIZE = 360
 MAX_FEATURE_COUNT = 700
+MIN_CONTRAST = 0.02
+# KeyPoint.octave holds the octave in its lowest byte, where -1 is the image at twice its size.
+OCTAVE_MASK = 0xFF
+UPSAMPLED_OCTAVE = -1 & OCTAVE_MASK
+# Less blur than the detector's 1.6, which suits the keypoints of the upsampled octave.
+DESCRIPTOR_SIGMA = 1.2
 DESCRIPTOR_LENGTH = 128
 # Positions are stored in thousandths of the card's width and height.
 POSITION_SCALE = 1000
 FEATURE_TYPE = np.dtype([("position", "<u2", 2), ("descriptor", "u1", DESCRIPTOR_LENGTH)])
+
+Points = NDArray[np.float32]
 
 
 @dataclass(frozen=True)
@@ -27,11 +36,11 @@ class DesignFeatures:
     def to_bytes(self) -> bytes:
         return self.records.tobytes()
 
-    @property
-    def positions(self) -> NDArray[np.float32]:
+    @cached_property
+    def positions(self) -> Points:
         return self.records["position"].astype(np.float32)
 
-    @property
+    @cached_property
     def descriptors(self) -> NDArray[np.float32]:
         """RootSIFT unit vectors, whose dot product is their similarity."""
         counts = self.records["descriptor"].astype(np.float32)
@@ -39,17 +48,25 @@ class DesignFeatures:
 
 
 def extract_features(card_image: Image) -> DesignFeatures:
-    grey = cv2.cvtColor(resize_long_side(card_image, WORKING_SIZE), cv2.COLOR_BGR2GRAY)
+    gray = resize_long_side(cv2.cvtColor(card_image, cv2.COLOR_BGR2GRAY), WORKING_SIZE)
     # Foil is dark in a scan and uneven in a photo.
-    grey = cv2.createCLAHE(clipLimit=2, tileGridSize=(4, 4)).apply(grey)
-    sift = cv2.SIFT.create(MAX_FEATURE_COUNT, contrastThreshold=0.02)
-    keypoints = list({keypoint.pt: keypoint for keypoint in sift.detect(grey)}.values())
+    gray = cv2.createCLAHE(clipLimit=2, tileGridSize=(4, 4)).apply(gray)
+    keypoints = _detect_keypoints(gray)
     records = np.zeros(len(keypoints), FEATURE_TYPE)
     if keypoints:
-        # The card is upright, so rotation invariance would only confuse distinct shapes.
-        for keypoint in keypoints:
-            keypoint.angle = 0
-        records["descriptor"] = sift.compute(grey, keypoints)[1]
+        records["descriptor"] = cv2.SIFT.create(sigma=DESCRIPTOR_SIGMA).compute(gray, keypoints)[1]
         points = np.array([keypoint.pt for keypoint in keypoints])
-        records["position"] = points * POSITION_SCALE / grey.shape[::-1]
+        records["position"] = points * POSITION_SCALE / gray.shape[::-1]
     return DesignFeatures(records)
+
+
+def _detect_keypoints(gray: Image) -> list[cv2.KeyPoint]:
+    detector = cv2.SIFT.create(MAX_FEATURE_COUNT, contrastThreshold=MIN_CONTRAST)
+    keypoints = list({keypoint.pt: keypoint for keypoint in detector.detect(gray)}.values())
+    for keypoint in keypoints:
+        # The card is upright, so rotation invariance would only confuse distinct shapes.
+        keypoint.angle = 0
+        # Describing a keypoint at the image's own size saves a second pyramid of twice that size.
+        if keypoint.octave & OCTAVE_MASK == UPSAMPLED_OCTAVE:
+            keypoint.octave = 0
+    return keypoints
