@@ -52,6 +52,7 @@ class CardLikelihood:
             for line in [*evidence.text.label_lines, *headings]
             for term in split_terms(line.text)
         }
+        self.weigh_year = cache(evidence.years.get_likelihood_ratio)
         self.weigh_set = cache(self._weigh_set)
         self.weigh_number = cache(self._weigh_number)
         self.weigh_subset = cache(self._weigh_subset)
@@ -60,7 +61,7 @@ class CardLikelihood:
     def weigh_card(self, card: ListedCard) -> float:
         evidence = self.evidence
         return (
-            evidence.years.get_likelihood_ratio(card.year)
+            self.weigh_year(card.year)
             * self.weigh_set(card.set_key, card.manufacturer)
             * self.weigh_number(card.number_key)
             * self.weigh_subset(card.subset, card.set_key)
@@ -106,8 +107,7 @@ class CardLikelihood:
         if len(number_key) >= 4 and not number_key.isdecimal() and number_key in self.display_key:
             ratio = max(ratio, 100)
         for read_key, probability in numbers.probabilities.items():
-            if read_key != number_key:
-                share = _get_misreading_probability(read_key, number_key)
+            if read_key != number_key and (share := _get_misreading_share(read_key, number_key)):
                 ratio += share * probability / numbers.get_prior(read_key)
         return ratio
 
@@ -173,9 +173,14 @@ def _list_subset_spellings(subset: str | None) -> tuple[str, str]:
     return "".join(terms), compact_text(subset or "")
 
 
-def _get_misreading_probability(read_key: str, number_key: str) -> float:
+@lru_cache(maxsize=16384)
+def _merge_confusables(number_key: str) -> str:
+    return number_key.translate(CONFUSABLE_CHARACTERS)
+
+
+def _get_misreading_share(read_key: str, number_key: str) -> float:
     """Return the probability that OCR reads `number_key` as the different `read_key`."""
-    if read_key.translate(CONFUSABLE_CHARACTERS) == number_key.translate(CONFUSABLE_CHARACTERS):
+    if _merge_confusables(read_key) == _merge_confusables(number_key):
         return 0.3
     # A slab label may omit the letters before the number.
     if number_key.endswith(read_key) and number_key.removesuffix(read_key).isalpha():

@@ -41,8 +41,10 @@ def score_side_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tup
 
 
 def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
-    matches = index.players.find(phrase, allow_typos=len(phrase) <= MAX_NAME_PHRASE_LENGTH)
     name = parse_name(phrase, index)
+    is_spelled_right = name is not None and index.players.get(name) is not None
+    allow_typos = len(phrase) <= MAX_NAME_PHRASE_LENGTH and not is_spelled_right
+    matches = index.players.find(phrase, allow_typos=allow_typos)
     length = len(get_player_key(name or phrase))
     for match in matches:
         score = (4.0 if match.end - match.start >= length - 2 else 2.5) - 0.8 * match.edit_count

@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from rapidfuzz import fuzz
 
@@ -29,7 +30,7 @@ class PlayerMention:
     known: KnownPlayer | None
     score: float
 
-    @property
+    @cached_property
     def key(self) -> str:
         return get_player_key(self.name)
 

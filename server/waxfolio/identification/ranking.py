@@ -2,10 +2,12 @@
 
 import math
 from collections import defaultdict
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from functools import lru_cache
 from heapq import nlargest
 from itertools import product
+from operator import itemgetter
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.listed_card import ListedCard
@@ -38,7 +40,10 @@ MASS_MARKET_PRINT_WEIGHT = 1.8
 OTHER_SET_PRINT_WEIGHT = 0.6
 MASS_MARKET_SET_KEYS = frozenset(map(get_set_key, CARD_WORDS["mass_market_sets"]))
 UNREAD_PLAYER_ODDS = 1e-4
-MAX_HYPOTHESIS_COUNT = 150
+MAX_LISTED_COUNT = 60
+
+# The prior odds of the listed cards by player key, year and set key.
+ReleaseOdds = dict[tuple[str, int, str], float]
 
 
 def rank_hypotheses(
@@ -46,34 +51,41 @@ def rank_hypotheses(
 ) -> list[Hypothesis]:
     """Return one hypothesis for each player, year, set and number, the best first."""
     likelihood = CardLikelihood(evidence)
-    priors = {name: _weigh_players(name, evidence) for name in {card.player for card in cards}}
-    release_odds: dict[tuple[object, ...], float] = defaultdict(float)
-    hypotheses = []
+    featured = select_featured_players(evidence.players)
+    priors = {
+        names: _weigh_players(names, evidence.players, featured)
+        for names in {card.player for card in cards}
+    }
+    release_odds: ReleaseOdds = defaultdict(float)
+    weighed_cards = []
     for card in cards:
         players, odds = priors[card.player]
-        odds *= _get_print_weight(card)
-        posterior_odds = odds * likelihood.weigh_card(card)
-        hypothesis = Hypothesis(
-            posterior_odds, players, card.year, card.set_key, card.number_key, card
-        )
-        hypotheses.append(hypothesis)
-        release_odds[hypothesis.identity[:3]] += odds
-    hypotheses += _weigh_unlisted_cards(evidence, release_odds, index)
-    return sorted(_merge_and_normalize(hypotheses, evidence), key=lambda item: -item.confidence)
+        odds *= _get_print_weight(card.set_key, card.is_base, card.print_run)
+        weighed_cards.append((odds * likelihood.weigh_card(card), players, card))
+        if players:
+            release_odds[players[0].key, card.year, remove_league(card.set_key)] += odds
+    unlisted = list(_weigh_unlisted_cards(evidence, featured, release_odds, index))
+    listed = [
+        Hypothesis(odds, players, card.year, card.set_key, card.number_key, card)
+        for odds, players, card in nlargest(MAX_LISTED_COUNT, weighed_cards, key=itemgetter(0))
+    ]
+    # The players' scores are odds against a card whose name was not read at all.
+    total_odds = 1 + sum(odds for odds, _, _ in weighed_cards)
+    total_odds += sum(hypothesis.probability for hypothesis in unlisted)
+    merged = _merge_and_normalize([*listed, *unlisted], total_odds, evidence)
+    return sorted(merged, key=lambda item: -item.confidence)
 
 
 def _merge_and_normalize(
-    hypotheses: Sequence[Hypothesis], evidence: Evidence
+    hypotheses: Sequence[Hypothesis], total_odds: float, evidence: Evidence
 ) -> Iterator[Hypothesis]:
-    # The players' scores are odds against a card whose name was not read at all.
-    total = sum(hypothesis.probability for hypothesis in hypotheses) + 1
     groups = defaultdict(list)
-    for hypothesis in nlargest(MAX_HYPOTHESIS_COUNT, hypotheses, key=lambda item: item.probability):
+    for hypothesis in hypotheses:
         groups[hypothesis.identity].append(hypothesis)
     for group in groups.values():
         # A listed card stands for its identity unless the evidence all but rules it out.
         best = max(group, key=lambda item: item.probability * (5 if item.card else 1))
-        probability = sum(item.probability for item in group) / total
+        probability = sum(item.probability for item in group) / total_odds
         yield replace(best, probability=probability * _estimate_accuracy(best, evidence))
 
 
@@ -87,12 +99,11 @@ def _estimate_accuracy(hypothesis: Hypothesis, evidence: Evidence) -> float:
 
 
 def _weigh_players(
-    card_players: str, evidence: Evidence
+    card_players: str, mentions: Sequence[PlayerMention], featured: Sequence[PlayerMention]
 ) -> tuple[tuple[PlayerMention, ...], float]:
     """Return the mentions of `card_players`, and the prior odds of one of their base cards."""
     keys = get_player_keys(card_players)
-    players = tuple(mention for mention in evidence.players if mention.key in keys)
-    featured = select_featured_players(evidence.players)
+    players = tuple(mention for mention in mentions if mention.key in keys)
     odds = 0.1 ** sum(mention not in players for mention in featured)
     if not players:
         return players, odds * UNREAD_PLAYER_ODDS
@@ -103,22 +114,25 @@ def _weigh_players(
     return players, odds * LISTED_SHARE / total_weight
 
 
-def _get_print_weight(card: ListedCard) -> float:
+@lru_cache(maxsize=16384)
+def _get_print_weight(set_key: str, is_base: bool, print_run: int | None) -> float:
     """Base cards are printed, and so scanned, far more often than inserts and numbered cards."""
-    rarity = math.sqrt(min(card.print_run / COMMON_PRINT_RUN, 1)) if card.print_run else 1
-    if not SPECIAL_EDITION_TERMS.isdisjoint(card.set_key.split()):
+    rarity = math.sqrt(min(print_run / COMMON_PRINT_RUN, 1)) if print_run else 1
+    if not SPECIAL_EDITION_TERMS.isdisjoint(set_key.split()):
         rarity *= SPECIAL_EDITION_PRINT_WEIGHT
-    elif remove_league(card.set_key) in MASS_MARKET_SET_KEYS:
+    elif remove_league(set_key) in MASS_MARKET_SET_KEYS:
         rarity *= MASS_MARKET_PRINT_WEIGHT
     else:
         rarity *= OTHER_SET_PRINT_WEIGHT
-    return rarity * (1.0 if card.is_base else INSERT_PRINT_WEIGHT)
+    return rarity * (1.0 if is_base else INSERT_PRINT_WEIGHT)
 
 
 def _weigh_unlisted_cards(
-    evidence: Evidence, release_odds: Mapping[tuple[object, ...], float], index: CatalogIndex
+    evidence: Evidence,
+    featured: Sequence[PlayerMention],
+    release_odds: ReleaseOdds,
+    index: CatalogIndex,
 ) -> Iterator[Hypothesis]:
-    featured = select_featured_players(evidence.players)
     others = [(mention,) for mention in evidence.players if mention not in featured]
     for players, (year, year_share), (set_key, set_share) in product(
         [tuple(featured), *others[:2]] if featured else [],

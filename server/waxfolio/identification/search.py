@@ -1,17 +1,28 @@
 """Load the catalog cards that the evidence points to, and rank them."""
 
+from sqlalchemy import any_, func, select
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.index import CatalogIndex, KnownRelease
 from waxfolio.catalog.listed_card import ListedCard
-from waxfolio.catalog.queries import get_player_cards, get_release_cards
+from waxfolio.catalog.models import Card, Subset
+from waxfolio.catalog.queries import get_player_cards, load_cards, select_cards
+from waxfolio.columns import is_any_of
 from waxfolio.designs.service import find_design_matches
 from waxfolio.identification.evidence import Evidence, add_design_clues
 from waxfolio.identification.hypotheses import Hypothesis
 from waxfolio.identification.ranking import rank_hypotheses
 from waxfolio.recognition.geometry import Image
 
+MAX_LOADED_PLAYER_COUNT = 4
+# In log-odds below the best player.
+MAX_LOADED_SCORE_GAP = 5
+# From this score the name is so certain that another player's card cannot rank.
+CERTAIN_PLAYER_SCORE = 7
 MAX_UNKNOWN_YEAR_PROBABILITY = 0.015
+MAX_LOADED_YEAR_COUNT = 4
+# For each of year, set and number.
+MAX_LOADED_VALUE_COUNT = 2
 MIN_SETTLED_CONFIDENCE = 0.8
 
 
@@ -19,40 +30,58 @@ def find_hypotheses(
     session: Session, *, evidence: Evidence, index: CatalogIndex, card_image: Image | None
 ) -> list[Hypothesis]:
     """Return the identities that the card may have, the best first. `card_image` is its front."""
-    ranked = _rank_cards(session, evidence, index)
-    is_settled = ranked and ranked[0].confidence >= MIN_SETTLED_CONFIDENCE
-    # Matching the design takes longer than all other steps, so it runs only when it can help.
-    if not is_settled and card_image is not None:
+    cards = _load_player_cards(session, evidence) + _load_numbered_cards(session, evidence, index)
+    cards = list({card.id: card for card in cards}.values())
+    ranked = rank_hypotheses(evidence, cards, index)
+    if card_image is not None and _can_design_help(evidence, ranked):
         matches = find_design_matches(session, card_image=card_image)
         if matches:
-            ranked = _rank_cards(session, add_design_clues(evidence, matches), index)
+            ranked = rank_hypotheses(add_design_clues(evidence, matches), cards, index)
     return _narrow_to_release(ranked, evidence.release) if ranked and evidence.release else ranked
 
 
-def _rank_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> list[Hypothesis]:
-    return rank_hypotheses(evidence, _load_cards(session, evidence, index), index)
+def _can_design_help(evidence: Evidence, ranked: list[Hypothesis]) -> bool:
+    """A design gives only year, set and subset, and its lookup takes longer than all else."""
+    if not ranked or ranked[0].confidence >= MIN_SETTLED_CONFIDENCE:
+        return False
+    return not (evidence.is_release_named and ranked[0].number_key in evidence.printed_numbers)
 
 
-def _load_cards(session: Session, evidence: Evidence, index: CatalogIndex) -> list[ListedCard]:
-    """Return the cards of the players that were read, and those at the number that was read."""
+def _load_player_cards(session: Session, evidence: Evidence) -> list[ListedCard]:
     player_keys = [
         mention.key
-        for mention in evidence.players[:4]
-        if mention.known and mention.score > evidence.players[0].score - 5
+        for mention in evidence.players[:MAX_LOADED_PLAYER_COUNT]
+        if mention.known and mention.score > evidence.players[0].score - MAX_LOADED_SCORE_GAP
     ]
+    if not player_keys:
+        return []
+    is_year_read = evidence.years.unknown_probability < MAX_UNKNOWN_YEAR_PROBABILITY
+    years = evidence.years.get_best_values(MAX_LOADED_YEAR_COUNT) if is_year_read else None
+    return get_player_cards(session, player_keys=player_keys, years=years)
+
+
+def _load_numbered_cards(
+    session: Session, evidence: Evidence, index: CatalogIndex
+) -> list[ListedCard]:
+    """Return the cards at the release and number that were read, in case the name was misread."""
+    if any(player.known and player.score >= CERTAIN_PLAYER_SCORE for player in evidence.players):
+        return []
     release_ids = [
         release.id
-        for year in evidence.years.get_best_values(2)
-        for set_key in evidence.sets.get_best_values(2)
+        for year in evidence.years.get_best_values(MAX_LOADED_VALUE_COUNT)
+        for set_key in evidence.sets.get_best_values(MAX_LOADED_VALUE_COUNT)
         for release in index.get_releases(year=year, set_key=set_key)
     ]
-    is_year_read = evidence.years.unknown_probability < MAX_UNKNOWN_YEAR_PROBABILITY
-    years = evidence.years.get_best_values(4) if is_year_read else None
-    cards = get_player_cards(session, player_keys=player_keys, years=years)
-    cards += get_release_cards(
-        session, release_ids=release_ids, number_keys=evidence.numbers.get_best_values(2)
+    number_keys = evidence.numbers.get_best_values(MAX_LOADED_VALUE_COUNT)
+    if not (release_ids and number_keys):
+        return []
+    # With a join instead of the array, PostgreSQL scans all cards for a rare number.
+    subset_ids = select(Subset.id).where(is_any_of(Subset.release_id, release_ids)).correlate(None)
+    statement = select_cards().where(
+        Card.subset_id == any_(func.array(subset_ids.scalar_subquery())),
+        is_any_of(Card.number_key, number_keys),
     )
-    return list(dict.fromkeys(cards))
+    return load_cards(session, statement)
 
 
 def _narrow_to_release(ranked: list[Hypothesis], release: KnownRelease) -> list[Hypothesis]:

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from waxfolio.identification.lines import Line, Role, classify_lines, join_keys, rotate_lines
 from waxfolio.identification.slab_labels import SlabLabel, read_slab_label
@@ -21,19 +22,19 @@ class CardText:
     label: SlabLabel | None
     front_index: int
 
-    @property
+    @cached_property
     def lines(self) -> list[Line]:
         return [*self.front, *self.back]
 
-    @property
+    @cached_property
     def label_lines(self) -> list[Line]:
         return self.label.description if self.label else []
 
-    @property
+    @cached_property
     def display_lines(self) -> list[Line]:
         return [line for line in self.lines if line.role is Role.DISPLAY]
 
-    @property
+    @cached_property
     def display_key(self) -> str:
         return join_keys([*self.label_lines, *self.display_lines])
 
