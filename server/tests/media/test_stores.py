@@ -40,7 +40,7 @@ def test_deleted_file_does_not_load(store):
 
     store.delete_file("photo.jpg")
 
-    with pytest.raises(OSError, match=r"No such file|NoSuchKey"):
+    with pytest.raises(FileNotFoundError):
         store.load_file("photo.jpg")
 
 

@@ -3,6 +3,7 @@
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+import structlog
 from PIL.Image import Image
 from sqlalchemy import ColumnElement, delete, update
 from sqlalchemy.orm import Session
@@ -11,6 +12,8 @@ from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.media.images import create_thumbnail, encode_jpeg
 from waxfolio.media.models import StoredImage
 from waxfolio.media.stores import MediaStore
+
+logger = structlog.get_logger()
 
 
 class ImageVariant(StrEnum):
@@ -43,13 +46,24 @@ def save_image_files(store: MediaStore, *, image_id: UUID, photo: Image, card: I
     store.save_file(format_file_name(image_id, ImageVariant.THUMBNAIL), thumbnail)
 
 
+def find_image_file(store: MediaStore, *, image_id: UUID, variant: ImageVariant) -> bytes | None:
+    """Return None if the store has lost the file. Unlike an outage, that is permanent."""
+    try:
+        return store.load_file(format_file_name(image_id, variant))
+    except FileNotFoundError:
+        logger.error("image_file_missing", image_id=str(image_id), variant=variant)
+        return None
+
+
 def load_image(
     session: Session, store: MediaStore, *, image_id: UUID, variant: ImageVariant, owner_key: str
 ) -> bytes:
     image = session.get(StoredImage, image_id)
-    if image is None or image.owner_key != owner_key:
+    is_owner = image is not None and image.owner_key == owner_key
+    content = find_image_file(store, image_id=image_id, variant=variant) if is_owner else None
+    if content is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"There is no image {image_id}.")
-    return store.load_file(format_file_name(image_id, variant))
+    return content
 
 
 def transfer_images(session: Session, *, from_owner_key: str, to_owner_key: str) -> None:

@@ -16,7 +16,7 @@ from waxfolio.settings import Settings
 
 
 class MediaStore(Protocol):
-    """Methods block and raise OSError. Deleting a missing file is not an error."""
+    """Methods block and raise OSError. Only loading a missing file raises FileNotFoundError."""
 
     def save_file(self, name: str, content: bytes) -> None: ...
 
@@ -72,7 +72,10 @@ class S3MediaStore:
 
     def load_file(self, name: str) -> bytes:
         with convert_s3_errors():
-            return self.client.get_object(Bucket=self.bucket, Key=name)["Body"].read()
+            try:
+                return self.client.get_object(Bucket=self.bucket, Key=name)["Body"].read()
+            except self.client.exceptions.NoSuchKey as error:
+                raise FileNotFoundError(f"Bucket {self.bucket} has no key {name}.") from error
 
     def delete_file(self, name: str) -> None:
         with convert_s3_errors():

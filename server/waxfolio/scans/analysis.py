@@ -12,7 +12,7 @@ from waxfolio.grading.service import estimate_condition
 from waxfolio.identification.schemas import IdentificationStatus
 from waxfolio.identification.service import ScanOutcome, identify_readings
 from waxfolio.media.images import convert_to_bgr_array, decode_photo
-from waxfolio.media.service import ImageVariant, format_file_name
+from waxfolio.media.service import ImageVariant, find_image_file
 from waxfolio.media.stores import MediaStore
 from waxfolio.recognition.outline import rectify_card
 from waxfolio.recognition.reading import SideReading
@@ -50,7 +50,9 @@ def restore_front_reading(record: ScanRecord, store: MediaStore) -> SideReading:
     reading = record.front_reading
     if not reading.card_corners:
         return reading
-    content = store.load_file(format_file_name(record.front_image_id, ImageVariant.FULL))
+    content = find_image_file(store, image_id=record.front_image_id, variant=ImageVariant.FULL)
+    if content is None:
+        return reading
     photo = convert_to_bgr_array(decode_photo(BytesIO(content)))
     card_image = rectify_card(photo, np.array(reading.card_corners, np.float32))
     return reading.model_copy(update={"card_image": card_image})
