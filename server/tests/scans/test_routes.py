@@ -1,3 +1,4 @@
+import shutil
 from io import BytesIO
 from uuid import uuid4
 
@@ -146,6 +147,39 @@ def test_unwritable_media_directory_uses_no_quota(client, settings):
 
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
     assert client.get("/quota").json()["used"] == 0
+
+
+class TestPhotoMissingFromTheStore:
+    @pytest.fixture
+    def scan(self, client, settings, seed_catalog):
+        scan = post_scan(client, "ambiguous-front").json()
+        shutil.rmtree(settings.media_directory)
+        return scan
+
+    def test_image_is_not_found(self, client, scan):
+        assert client.get(scan["imageUrl"]).json()["code"] == "not_found"
+
+    def test_back_still_settles_the_scan(self, client, scan):
+        assert post_back(client, scan["id"], "ambiguous-back").json()["status"] == "identified"
+
+
+class TestFullQueue:
+    @pytest.fixture(autouse=True)
+    def fill_queue(self, running_app, monkeypatch):
+        app, _ = running_app
+        monkeypatch.setattr(app.state.scan_scheduler, "idle_worker_count", 0)
+        monkeypatch.setattr(app.state.scan_scheduler, "queue_length", 0)
+
+    def test_refusal_says_when_to_retry(self, client):
+        response = post_scan(client)
+
+        assert response.json()["code"] == "server_busy"
+        assert 3 <= int(response.headers["Retry-After"]) <= 7
+
+    def test_refusal_uses_no_quota(self, client):
+        post_scan(client)
+
+        assert client.get("/quota").json()["used"] == 0
 
 
 class TestAnotherOwner:

@@ -37,11 +37,22 @@ async def create_upload_handler(
 Uploads = Annotated[UploadHandler, Depends(create_upload_handler)]
 
 
-async def run_on_scan_worker(request: Request, viewer: Viewer, task: Callable[[], Scan]) -> Scan:
+async def process_upload(
+    request: Request,
+    viewer: Viewer,
+    *,
+    admit: Callable[[], Scan | None],
+    recognize: Callable[[], Scan],
+) -> Scan:
+    """Return the stored scan that `admit` finds, or run `recognize` on a scan worker."""
     scheduler: ScanScheduler = request.app.state.scan_scheduler
+    scheduler.require_capacity(is_pro=viewer.is_pro)  # Refuse without a database query.
+    if stored_scan := await run_in_threadpool(admit):
+        return stored_scan
     async with scheduler.acquire_worker(is_pro=viewer.is_pro):
-        executor = request.app.state.scan_executor
-        return await asyncio.get_running_loop().run_in_executor(executor, copy_context().run, task)
+        return await asyncio.get_running_loop().run_in_executor(
+            request.app.state.scan_executor, copy_context().run, recognize
+        )
 
 
 @router.post("/scans")
@@ -54,8 +65,11 @@ async def create_scan(
     release_id: Annotated[SafeText | None, Form(alias="releaseId", max_length=200)] = None,
 ) -> Scan:
     files = [front.file, back.file] if back else [front.file]
-    return await run_in_threadpool(uploads.admit_scan, scan_id) or await run_on_scan_worker(
-        request, uploads.viewer, lambda: uploads.create_scan(scan_id, files, release_id)
+    return await process_upload(
+        request,
+        uploads.viewer,
+        admit=lambda: uploads.admit_scan(scan_id),
+        recognize=lambda: uploads.create_scan(scan_id, files, release_id),
     )
 
 
@@ -63,8 +77,11 @@ async def create_scan(
 async def add_scan_back(
     request: Request, uploads: Uploads, scan_id: UUID, back: UploadFile
 ) -> Scan:
-    return await run_in_threadpool(uploads.admit_back, scan_id) or await run_on_scan_worker(
-        request, uploads.viewer, lambda: uploads.add_back(scan_id, back.file)
+    return await process_upload(
+        request,
+        uploads.viewer,
+        admit=lambda: uploads.admit_back(scan_id),
+        recognize=lambda: uploads.add_back(scan_id, back.file),
     )
 
 

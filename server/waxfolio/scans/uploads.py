@@ -12,14 +12,14 @@ from sqlalchemy.orm import Session
 from waxfolio.accounts.users import prevent_account_deletion
 from waxfolio.accounts.viewer import Viewer
 from waxfolio.database import SessionFactory
-from waxfolio.identification.schemas import IdentificationError
+from waxfolio.identification.service import ERROR_BY_VERDICT
 from waxfolio.media.images import convert_from_bgr_array, convert_to_bgr_array, decode_photo
 from waxfolio.media.service import register_image, save_image_files
 from waxfolio.media.stores import MediaStore
 from waxfolio.quota.service import require_remaining_quota
 from waxfolio.rate_limits.service import count_request, refund_request
 from waxfolio.recognition.reader import CardReader
-from waxfolio.recognition.reading import SideReading, Verdict
+from waxfolio.recognition.reading import SideReading
 from waxfolio.scans.analysis import ScanAnalysis, analyze_sides, restore_front_reading
 from waxfolio.scans.models import ScanRecord
 from waxfolio.scans.picks import merge_back_result
@@ -27,11 +27,6 @@ from waxfolio.scans.records import find_scan, get_scan
 from waxfolio.scans.schemas import Scan
 from waxfolio.scans.service import build_scan, count_scan_once, lock_scan
 from waxfolio.settings import ApiSettings
-
-ERROR_BY_VERDICT = {
-    Verdict.BLURRY: IdentificationError.BLURRY_IMAGE,
-    Verdict.NO_CARD: IdentificationError.NO_CARD_FOUND,
-}
 
 
 @dataclass(frozen=True)
