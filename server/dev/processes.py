@@ -1,6 +1,7 @@
 """Runs the API and the job worker as child processes, for fault tests and benchmarks."""
 
 import os
+import re
 import signal
 import socket
 import subprocess
@@ -22,6 +23,11 @@ HTTP_CLIENT = httpx.Client()
 class ApiProcess:
     url: str
     process: subprocess.Popen[bytes]
+
+    def get_peak_memory_mb(self) -> int:
+        """Return the highest resident size so far. Linux only: psutil does not report it."""
+        status = Path(f"/proc/{self.process.pid}/status").read_text()
+        return int(re.findall(r"VmHWM:\s*(\d+)", status)[0]) // 1024
 
 
 def find_free_port() -> int:

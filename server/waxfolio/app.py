@@ -15,6 +15,7 @@ from waxfolio.database import MAX_REQUEST_SESSION_COUNT, get_session_factory
 from waxfolio.http.body_limit import BodyLimitMiddleware
 from waxfolio.http.error_handlers import register_error_handlers
 from waxfolio.http.request_log import RequestLogMiddleware
+from waxfolio.interpreter import tune_interpreter
 from waxfolio.live.hub import EventHub
 from waxfolio.recognition.reader import CardReader
 from waxfolio.routes import include_routes
@@ -40,6 +41,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         worker_count=settings.scan_worker_count, queue_length=settings.scan_queue_length
     )
     app.state.event_hub = event_hub = EventHub()
+    tune_interpreter()
     relay_task = asyncio.create_task(event_hub.relay_notifications(settings.database_url))
     with create_scan_executor(worker_count=settings.scan_worker_count) as app.state.scan_executor:
         yield

@@ -68,6 +68,8 @@ def get_card_refs(
 
     An unlisted card that an import has linked is returned as its listing, whose id may differ.
     """
+    if not card_ref_ids:
+        return {}
     cards = get_stored_card_refs(session, card_ref_ids=card_ref_ids, owner_key=owner_key)
     if missing_ids := set(filter(None, card_ref_ids)) - cards.keys():
         cards |= derive_base_versions(session, card_ids=missing_ids, owner_key=owner_key)

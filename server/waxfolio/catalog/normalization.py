@@ -13,6 +13,9 @@ NO_NUMBER_KEYS = frozenset({"nno", "na", "none"})
 SUBSET_STOP_WORDS = frozenset({"base", "set", "card", "insert", "the", "and", "checklist"})
 PARALLEL_STOP_WORDS = frozenset({"base", "set", "parallel", "and", "the"})
 FINISH_WORDS = frozenset({"prizm", "refractor"})
+WORD_PATTERN = re.compile(r"[a-z0-9]+")
+ELIDED_CHARACTER_PATTERN = re.compile(r"[.'`]")
+PLURAL_ENDING_PATTERN = re.compile(r"(?<=[cs]h)es$|(?<=\w\w[^s])s$|(?<=^sp)s$")
 SEASON_PATTERN = re.compile(r"(?<![\d#/])(18[89]\d|19\d\d|20\d\d)(?:[-/](\d{4}|\d\d))?(?!\d)")
 SHORT_SEASON_PATTERN = re.compile(r"(?<![\w#/-])(\d\d)[-/](\d\d)(?![\w/-])", re.ASCII)
 FIRST_SHORT_YEAR_OF_1900S = 40
@@ -28,19 +31,23 @@ WORD_ALIASES = {
 
 def split_words(text: str) -> list[str]:
     """Return the lower-case ASCII words of `text`. Periods and apostrophes do not split a word."""
-    return re.findall(r"[a-z0-9]+", re.sub(r"[.'`]", "", anyascii(text).lower()))
+    return WORD_PATTERN.findall(ELIDED_CHARACTER_PATTERN.sub("", anyascii(text).lower()))
 
 
+@lru_cache(maxsize=4096)
 def compact_text(text: str) -> str:
     return "".join(split_words(text))
 
 
+@lru_cache(maxsize=16384)
+def normalize_word(word: str) -> str:
+    singular = PLURAL_ENDING_PATTERN.sub("", word)
+    return WORD_ALIASES.get(singular, singular)
+
+
 def split_terms(text: str) -> list[str]:
     """Return the words of `text` in the singular and in one spelling ("Autos" is "autograph")."""
-    singulars = (
-        re.sub(r"(?<=[cs]h)es$|(?<=\w\w[^s])s$|(?<=^sp)s$", "", word) for word in split_words(text)
-    )
-    return [WORD_ALIASES.get(word, word) for word in singulars]
+    return list(map(normalize_word, split_words(text)))
 
 
 @lru_cache(maxsize=65536)
@@ -50,13 +57,14 @@ def get_player_key(name: str) -> str:
     return "".join(words[:1] + [word for word in words[1:] if word not in NAME_SUFFIXES])
 
 
-def split_players(players: str) -> list[str]:
+@lru_cache(maxsize=16384)
+def split_players(players: str) -> tuple[str, ...]:
     names = []
     for part in re.split(r"[/|;]", players):
         pieces = re.split(r",|&| and ", part)
         # A comma also precedes "Jr.", so it separates only what looks like full names.
         names += pieces if all(len(piece.split()) > 1 for piece in pieces) else [part]
-    return [name.strip() for name in names if get_player_key(name)]
+    return tuple(name.strip() for name in names if get_player_key(name))
 
 
 @lru_cache(maxsize=65536)
@@ -93,6 +101,7 @@ def get_parallel_key(parallel: str | None) -> str:
     return "-".join(sorted(terms - FINISH_WORDS or terms))[:MAX_PARALLEL_KEY_LENGTH]
 
 
+@lru_cache(maxsize=4096)
 def parse_season(text: str) -> tuple[int, str] | None:
     """Return the first year and the label of the first year or season in `text`."""
     match = SEASON_PATTERN.search(text)

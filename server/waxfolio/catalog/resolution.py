@@ -28,7 +28,7 @@ from waxfolio.catalog.vocabulary.products import get_product
 
 def parse_details(details: CardDetails) -> ParsedCard:
     return ParsedCard(
-        players=tuple(split_players(details.player)),
+        players=split_players(details.player),
         sport=details.sport,
         year=details.year,
         product=details.set or None,
@@ -57,7 +57,7 @@ def build_unlisted_card_ref(details: CardDetails) -> CardRef:
         season = str(details.year) if details.year else None
     return CardRef.model_validate(
         {
-            **dict(details),
+            **vars(details),
             "id": get_unlisted_card_ref_id(details),
             "is_listed": False,
             "player": PLAYER_SEPARATOR.join(split_players(details.player)),

@@ -1,16 +1,25 @@
 """Cards and parallels that only their owner can see, until an import lists them."""
 
 from collections.abc import Collection, Sequence
+from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Text, delete, func, literal, select
+from sqlalchemy import ColumnElement, Select, Text, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import QueryableAttribute, Session
 
+from waxfolio.bulk_insert import build_bulk_insert
 from waxfolio.catalog.identity import PARALLEL_SEPARATOR, split_card_ref_id
 from waxfolio.catalog.models import UnlistedCard
 from waxfolio.catalog.normalization import split_words
 from waxfolio.catalog.schemas import CardRef
 from waxfolio.columns import is_any_of
+
+
+class StoredCard(NamedTuple):
+    card_ref_id: str
+    details: dict[str, Any]
+    is_correction: bool
+    listed_card_ref_id: str | None
 
 
 def extract_card_id(column: QueryableAttribute[str | None]) -> ColumnElement[str]:
@@ -20,9 +29,7 @@ def extract_card_id(column: QueryableAttribute[str | None]) -> ColumnElement[str
 
 def build_row(card: CardRef, owner_key: str) -> dict[str, object]:
     # A serial number belongs to one copy, not to the card.
-    details = card.model_copy(update={"serial_number": None}).model_dump(
-        mode="json", by_alias=False
-    )
+    details = card.model_dump(mode="json", by_alias=False) | {"serial_number": None}
     return {
         "owner_key": owner_key,
         "card_ref_id": card.id,
@@ -35,7 +42,7 @@ def add_unlisted_cards(session: Session, *, cards: Sequence[CardRef], owner_key:
     """Store `cards` for their owner, keeping the details of those that are already stored."""
     rows = [build_row(card, owner_key) for card in sorted(cards, key=lambda card: card.id)]
     if rows:
-        session.execute(insert(UnlistedCard).on_conflict_do_nothing(), rows)
+        session.execute(build_bulk_insert(UnlistedCard, rows).on_conflict_do_nothing())
 
 
 def save_edited_card(session: Session, *, card: CardRef, owner_key: str) -> None:
@@ -52,25 +59,29 @@ def delete_edited_card(session: Session, *, card_ref_id: str, owner_key: str) ->
     session.execute(delete(UnlistedCard).filter_by(owner_key=owner_key, card_ref_id=card_ref_id))
 
 
+def select_stored_cards(owner_key: str) -> Select[*tuple[Any, ...]]:
+    columns = (getattr(UnlistedCard, field) for field in StoredCard._fields)
+    return select(*columns).where(UnlistedCard.owner_key == owner_key)
+
+
 def get_unlisted_cards(
     session: Session, *, card_ref_ids: Collection[str], owner_key: str
-) -> list[UnlistedCard]:
-    statement = select(UnlistedCard).where(
-        UnlistedCard.owner_key == owner_key, is_any_of(UnlistedCard.card_ref_id, card_ref_ids)
-    )
-    return list(session.scalars(statement.execution_options(populate_existing=True)))
+) -> list[StoredCard]:
+    is_requested = is_any_of(UnlistedCard.card_ref_id, card_ref_ids)
+    rows = session.execute(select_stored_cards(owner_key).where(is_requested))
+    return list(map(StoredCard._make, rows))
 
 
 def get_unlisted_parallels(
     session: Session, *, card_ids: Collection[str], owner_key: str
-) -> Sequence[UnlistedCard]:
+) -> list[StoredCard]:
     """Return the owner's stored versions of `card_ids`, oldest first."""
-    statement = select(UnlistedCard).where(
-        UnlistedCard.owner_key == owner_key,
-        is_any_of(extract_card_id(UnlistedCard.card_ref_id), card_ids),
+    statement = (
+        select_stored_cards(owner_key)
+        .where(is_any_of(extract_card_id(UnlistedCard.card_ref_id), card_ids))
+        .order_by(UnlistedCard.created_at, UnlistedCard.card_ref_id)
     )
-    statement = statement.order_by(UnlistedCard.created_at, UnlistedCard.card_ref_id)
-    return session.scalars(statement.execution_options(populate_existing=True)).all()
+    return list(map(StoredCard._make, session.execute(statement)))
 
 
 def search_unlisted_cards(

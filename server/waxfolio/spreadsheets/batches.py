@@ -34,7 +34,8 @@ def store_batches(
             batch_index=batch_index,
             owner_cards=[item.card for item in batch if item.is_owner_card],
             fields_by_item_id={
-                str(item.item_id): item.fields.model_dump(mode="json") for item in batch
+                str(item.item_id): item.fields.model_dump(mode="json", exclude_defaults=True)
+                for item in batch
             },
         )
         for batch_index, batch in enumerate(batches)

@@ -25,8 +25,9 @@ MAX_TEXT_LENGTH = 300
 MAX_QUOTED_LENGTH = 60
 EMPTY_TEXTS = frozenset({"", "-", "--", "\u2013", "\u2014", "n/a", "#n/a", "?", "null"})
 
-# A file repeats few dates, and parsing one costs as much as the rest of its row.
+# The rows of a file repeat few dates and amounts.
 parse_cached_date = lru_cache(maxsize=4096)(parse_date)
+parse_cached_amount = lru_cache(maxsize=4096)(parse_amount)
 
 
 class RejectedRowError(Exception):
@@ -45,8 +46,8 @@ class RowCells:
                 # Only notes and tags can end in white space, and they must come back unchanged.
                 is_verbatim = field in (ImportField.NOTES, ImportField.TAGS)
                 self.texts[field] = unescape_formula(cell if is_verbatim else cell.strip())
-            elif cell.strip().lower() not in EMPTY_TEXTS:
-                self.texts[field] = unescape_formula(cell.strip())
+            elif (text := cell.strip()).lower() not in EMPTY_TEXTS:
+                self.texts[field] = unescape_formula(text)
 
     def get_column_name(self, field: ImportField) -> str:
         index = self.layout.column_indexes.get(field)
@@ -80,7 +81,7 @@ class RowCells:
     def get_amount(self, field: ImportField) -> Decimal:
         text = self.get_text(field)
         try:
-            amount = parse_amount(text, column=field, decimal_mark=self.layout.decimal_mark)
+            amount = parse_cached_amount(text, column=field, decimal_mark=self.layout.decimal_mark)
         except RowError as error:
             is_number = bool(read_amounts(text))
             reason = (

@@ -3,6 +3,7 @@
 import re
 import tomllib
 from collections.abc import Sequence
+from functools import lru_cache
 from importlib.resources import files
 
 from waxfolio.catalog.normalization import compact_text
@@ -29,6 +30,7 @@ SOURCE_NAMES = {
 }
 
 
+@lru_cache(maxsize=4096)
 def find_currency(text: str) -> Currency | None:
     match = CURRENCY_PATTERN.search(text)
     return CURRENCIES_BY_SIGN.get(match[0].upper()) if match else None

@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+from functools import lru_cache
 from typing import NamedTuple
 
 from waxfolio.pricing.titles.grades import GRADERS_BY_NAME, parse_grade
@@ -24,6 +25,8 @@ QUANTITY_PATTERN = re.compile(r"x? ?(\d{1,9})(?:[.,]0{1,2})? ?x?", re.IGNORECASE
 GRADE_NUMBER_PATTERN = re.compile(r"\d+(?:[.,]\d+)?", re.ASCII)
 UNGRADED_TEXTS = frozenset({"", "raw", "ungraded", "no", "none", "false", "0"})
 
+parse_cached_grade = lru_cache(maxsize=4096)(parse_grade)
+
 
 class Grading(NamedTuple):
     grader: Grader | None = None
@@ -44,7 +47,7 @@ def read_grading(cells: RowCells, description: str) -> Grading:
     grade_text = cells.get_identifier(ImportField.GRADE, MAX_LABEL_LENGTH)
     condition = cells.get_text(ImportField.CONDITION, MAX_LABEL_LENGTH)
     for text in filter(None, (f"{grader_name} {grade_text}".strip(), condition, description)):
-        stated = parse_grade(text.lower())
+        stated = parse_cached_grade(text.lower())
         if stated.grade:
             return Grading(stated.grader, stated.grade)
     if grade_text.lower() not in UNGRADED_TEXTS and (
@@ -61,7 +64,7 @@ def read_grading(cells: RowCells, description: str) -> Grading:
 
 def read_tags(cells: RowCells, extra_tag: str) -> list[str]:
     text = cells.get_text(ImportField.TAGS, MAX_NOTES_LENGTH)
-    records = csv.reader(io.StringIO(text, newline=""), skipinitialspace=True)
+    records = csv.reader(io.StringIO(text, newline=""), skipinitialspace=True) if text else ()
     tags = [tag for record in records for tag in record] + [extra_tag]
     tags = list(dict.fromkeys(filter(str.strip, tags)))
     if len(tags) > MAX_TAG_COUNT or any(len(tag) > MAX_LABEL_LENGTH for tag in tags):
@@ -76,7 +79,7 @@ def read_own_value(cells: RowCells, quantity: int) -> OwnValue | None:
     if value is None:
         return None
     source = cells.get_text(ImportField.VALUE_SOURCE, MAX_LABEL_LENGTH) or cells.layout.value_source
-    return OwnValue(**dict(value), source=source, date=cells.get_date(ImportField.VALUE_DATE))
+    return OwnValue(**vars(value), source=source, date=cells.get_date(ImportField.VALUE_DATE))
 
 
 def read_sale(cells: RowCells) -> ItemSale | None:
@@ -86,7 +89,7 @@ def read_sale(cells: RowCells) -> ItemSale | None:
     # Spreadsheets fill the column with zeros for the cards that are still held.
     if not price.amount and not cells.get_text(ImportField.SALE_DATE):
         return None
-    return ItemSale(**dict(price), date=cells.get_date(ImportField.SALE_DATE))
+    return ItemSale(**vars(price), date=cells.get_date(ImportField.SALE_DATE))
 
 
 def read_copy_fields(cells: RowCells, description: str) -> ItemFields:

@@ -74,6 +74,12 @@ def merge_entries(entries: Sequence[Entry], *, used_ids: set[UUID]) -> list[Entr
     return list(items.values())
 
 
+def set_quantity(entry: Entry, quantity: int) -> Entry:
+    if quantity == entry.fields.quantity:
+        return entry
+    return replace(entry, fields=entry.fields.model_copy(update={"quantity": quantity}))
+
+
 def plan_items(
     session: Session, *, user_id: UUID, entries: Sequence[Entry], include_duplicates: bool
 ) -> tuple[list[Entry], list[int]]:
@@ -84,9 +90,7 @@ def plan_items(
     cards = get_item_cards(session, user_id=user_id, items=held_items)
     counts = count_new_copies(entries, held_items, cards)
     new_entries = [
-        replace(entry, fields=entry.fields.model_copy(update={"quantity": count}))
-        for entry, count in zip(entries, counts, strict=True)
-        if count
+        set_quantity(entry, count) for entry, count in zip(entries, counts, strict=True) if count
     ]
     used_ids = {*deleted_ids, *(item.id for item in items)}
     return merge_entries(new_entries, used_ids=used_ids), counts

@@ -22,6 +22,7 @@ from waxfolio.tabular.reader import Row, RowError
 from waxfolio.vault.fields import CopyAttributes, ItemFields
 
 ITEM_ID_NAMESPACE = UUID("5b0c6d0e-8f0a-4f43-9a57-2f6f1f1d7c21")
+ATTRIBUTE_NAMES = tuple(CopyAttributes.model_fields)
 # Rows that differ only in these describe further copies of one item.
 MERGED_FIELDS: dict[str, Any] = {
     "quantity": True,
@@ -75,7 +76,7 @@ def is_same_card(card: CardRef, details: CardDetails) -> bool:
 def build_entry(row: ParsedRow, resolved_card: CardRef, *, is_exported: bool) -> Entry:
     """An exported row states everything about its card; any other row only adds to the catalog."""
     details, card = row.card.details, resolved_card
-    attributes = {name: getattr(details, name) for name in CopyAttributes.model_fields}
+    attributes = {name: getattr(details, name) for name in ATTRIBUTE_NAMES}
     if is_exported:
         card = card.model_copy(update={"team": details.team, "manufacturer": details.manufacturer})
     else:
@@ -83,7 +84,7 @@ def build_entry(row: ParsedRow, resolved_card: CardRef, *, is_exported: bool) ->
     row.fields.card_ref_id = card.id
     row.fields.attributes = CopyAttributes.model_validate(attributes)
     content_id = uuid5(ITEM_ID_NAMESPACE, row.fields.model_dump_json(exclude=MERGED_FIELDS))
-    is_owner_card = not card.is_listed or card != resolved_card
+    is_owner_card = not card.is_listed or (card is not resolved_card and card != resolved_card)
     return Entry(
         row.line_number, row.item_id or content_id, content_id, card, row.fields, is_owner_card
     )

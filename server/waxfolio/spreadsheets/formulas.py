@@ -11,4 +11,4 @@ def escape_formula(text: str) -> str:
 
 
 def unescape_formula(text: str) -> str:
-    return text.removeprefix("'") if UNSAFE_START.match(text) else text
+    return text[1:] if text.startswith("'") and UNSAFE_START.match(text) else text

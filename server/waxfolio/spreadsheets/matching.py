@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.normalization import get_subset_key, split_terms
-from waxfolio.catalog.resolution import preview_card_details
+from waxfolio.catalog.resolution import build_card_refs, match_listed_cards, preview_card_details
 from waxfolio.catalog.schemas import CardDetails, CardRef
 from waxfolio.catalog.text_parser import cut_parallel
 from waxfolio.catalog.vocabulary import wording
@@ -66,16 +66,23 @@ def is_exact_match(details: CardDetails, card: CardRef) -> bool:
     return card.is_listed and get_subset_key(details.subset) == get_subset_key(card.subset)
 
 
+def check_probes(session: Session, probes: Sequence[CardDetails]) -> list[bool]:
+    """Return whether the catalog lists each probe. Most are not, and need no CardRef."""
+    listed_cards = match_listed_cards(session, details_list=probes)
+    pairs = [pair for pair in zip(probes, listed_cards, strict=True) if pair[1]]
+    card_refs = iter(build_card_refs(session, pairs=pairs))
+    return [
+        card is not None and is_exact_match(probe, next(card_refs))
+        for probe, card in zip(probes, listed_cards, strict=True)
+    ]
+
+
 def match_row_cards(session: Session, row_cards: Sequence[RowCard]) -> list[CardRef]:
     readings_by_row = [list_readings(card) for card in row_cards]
     probes = [reading.probe for readings, _ in readings_by_row for reading in readings]
-    probed_cards = iter(preview_card_details(session, details_list=probes))
+    is_listed = iter(check_probes(session, probes))
     details_list = []
     for readings, default_details in readings_by_row:
-        results = [
-            reading.result
-            for reading in readings
-            if is_exact_match(reading.probe, next(probed_cards))
-        ]
+        results = [reading.result for reading in readings if next(is_listed)]
         details_list.append(results[0] if results else default_details)
     return preview_card_details(session, details_list=details_list)

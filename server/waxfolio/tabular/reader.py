@@ -1,9 +1,10 @@
 """The one CSV reader, for files as spreadsheets and people save them."""
 
 import re
-from collections.abc import Callable, Collection, Iterator
+from collections.abc import Callable, Collection, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import chain, islice
+from operator import itemgetter
 from pathlib import Path
 from typing import TextIO
 
@@ -62,6 +63,13 @@ class Table:
     columns: list[str]
     delimiter: str
     rows: Iterator[Row]
+
+    def create_cell_getter(self, columns: Sequence[str]) -> Callable[[Row], tuple[str, ...]]:
+        """Return a fast `Row.get` of two or more `columns`, which leaves the cells unstripped."""
+        padding = [""] * len(self.columns)
+        indexes = [self.columns.index(name) if name in self.columns else -1 for name in columns]
+        get_cells = itemgetter(*indexes)
+        return lambda row: get_cells(row.cells + padding)
 
 
 def normalize_column(name: str) -> str:

@@ -9,7 +9,9 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.viewer import format_user_key
+from waxfolio.bulk_insert import build_bulk_insert
 from waxfolio.catalog.card_refs import get_card_refs
+from waxfolio.columns import is_any_of
 from waxfolio.errors import ErrorCode
 from waxfolio.scans.records import filter_owned_scan_ids
 from waxfolio.vault.fields import Condition, ItemFields
@@ -19,6 +21,7 @@ from waxfolio.vault.schemas import ChangeKind, ItemChange, RejectedChange
 from waxfolio.vault.valuation import get_price_key, price_items
 
 CHANGE_ID_RETENTION = timedelta(days=365)
+ITEM_COLUMN_NAMES = ItemRecord.__table__.columns.keys()
 
 
 def apply_changes(
@@ -32,16 +35,12 @@ def apply_changes(
             if error_code := batch.apply_change(change):
                 rejected.append(RejectedChange(change_id=change.change_id, code=error_code))
         unpriced_items = [item for item in batch.changed_items.values() if not item.valuation]
-        price_items(session, user_id=user_id, items=unpriced_items)
+        price_items(session, user_id=user_id, items=unpriced_items, known_cards=batch.visible_cards)
         for item in batch.changed_items.values():
             item.revision = assign_revision(user)
-        session.add_all(batch.changed_items.values())
         for item_id in batch.newly_deleted_ids:
             session.add(Tombstone(user_id=user_id, item_id=item_id, revision=assign_revision(user)))
-        session.add_all(
-            AppliedChange(user_id=user_id, change_id=change_id)
-            for change_id in batch.newly_applied_ids
-        )
+        batch.insert_new_rows()
     return rejected
 
 
@@ -75,17 +74,17 @@ class ChangeBatch:
         )
         item_ids = {change.item_id for change in changes}
         item_query = (
-            select(ItemRecord).filter_by(user_id=user_id).where(ItemRecord.id.in_(item_ids))
+            select(ItemRecord).filter_by(user_id=user_id).where(is_any_of(ItemRecord.id, item_ids))
         )
         self.items = {item.id: item for item in session.scalars(item_query)}
         tombstone_query = select(Tombstone.item_id).filter_by(user_id=user_id)
         self.deleted_ids = set(
-            session.scalars(tombstone_query.where(Tombstone.item_id.in_(item_ids)))
+            session.scalars(tombstone_query.where(is_any_of(Tombstone.item_id, item_ids)))
         )
         applied_query = select(AppliedChange.change_id).filter_by(user_id=user_id)
         self.applied_ids = set(
             session.scalars(
-                applied_query.where(AppliedChange.change_id.in_(self.fields_by_change_id))
+                applied_query.where(is_any_of(AppliedChange.change_id, self.fields_by_change_id))
             )
         )
 
@@ -99,6 +98,19 @@ class ChangeBatch:
         self.applied_ids.add(change.change_id)
         self.newly_applied_ids.add(change.change_id)
         return None
+
+    def insert_new_rows(self) -> None:
+        """The session writes the changes to the items that it loaded."""
+        new_items = [
+            {name: getattr(item, name) for name in ITEM_COLUMN_NAMES}
+            for item in self.changed_items.values()
+            if item not in self.session
+        ]
+        if new_items:
+            self.session.execute(build_bulk_insert(ItemRecord, new_items))
+        if self.newly_applied_ids:
+            rows = [{"user_id": self.user_id, "change_id": id} for id in self.newly_applied_ids]
+            self.session.execute(build_bulk_insert(AppliedChange, rows))
 
     def delete_item(self, item_id: UUID) -> None:
         item = self.items.pop(item_id, None)
@@ -116,7 +128,9 @@ class ChangeBatch:
         if item is None and change.kind == ChangeKind.UPDATE:
             return ErrorCode.NOT_FOUND
         values = {
-            name: value for name, value in fields if not item or name in fields.model_fields_set
+            name: value
+            for name, value in vars(fields).items()
+            if not item or name in fields.model_fields_set
         }
         if "card_ref_id" in values and fields.card_ref_id not in self.visible_cards:
             return ErrorCode.NOT_FOUND

@@ -14,6 +14,8 @@ from waxfolio.vault.fields import ItemFields
 from waxfolio.vault.models import ItemRecord, SnapshotRecord, Tombstone
 from waxfolio.vault.schemas import Snapshot, VaultItem, VaultPage
 
+FIELD_NAMES = tuple(ItemFields.model_fields)
+
 
 def get_page(session: Session, *, user_id: UUID, cursor: int, limit: int) -> VaultPage:
     # Rows that change while this runs get a revision above `latest_revision`: a later page's.
@@ -60,7 +62,7 @@ def build_items(
         image_id = image_ids.get(record.scan_id) if record.scan_id else None
         items.append(
             VaultItem(
-                **{name: getattr(record, name) for name in ItemFields.model_fields},
+                **{name: getattr(record, name) for name in FIELD_NAMES},
                 id=record.id,
                 card=cards[record.card_ref_id].model_copy(update=dict(record.attributes or {})),
                 image_url=format_image_url(image_id) if image_id else None,

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from waxfolio.catalog.schemas import CardRef
 from waxfolio.pricing.schemas import UnitValue, ValuePoint
 from waxfolio.pricing.service import get_unit_values
 from waxfolio.schemas import Grader
@@ -28,13 +29,16 @@ def get_price_key(item: ItemRecord) -> tuple[str, Grader | None, float | None]:
     return item.card_ref_id, None, None
 
 
-def price_items(session: Session, *, user_id: UUID, items: Sequence[ItemRecord]) -> None:
+def price_items(
+    session: Session, *, user_id: UUID, items: Sequence[ItemRecord], known_cards: dict[str, CardRef]
+) -> None:
     """An item of an unlisted card first moves to the listing that an import has linked."""
     if not items:
         return
     now = datetime.now(UTC)
-    with session.no_autoflush:  # New items are incomplete until they are priced.
-        cards = get_item_cards(session, user_id=user_id, items=items)
+    with session.no_autoflush:  # A changed item is written once, with its new value.
+        other_items = [item for item in items if item.card_ref_id not in known_cards]
+        cards = known_cards | get_item_cards(session, user_id=user_id, items=other_items)
         for item in items:
             item.card_ref_id = cards[item.card_ref_id].id
         unit_values = get_unit_values(session, [get_price_key(item) for item in items])
@@ -85,7 +89,7 @@ def refresh_prices(
             query = query.where(ItemRecord.id.in_(item_ids))
         matches = session.scalars(query.limit(MAX_PAGE_SIZE + 1)).all()
         items = matches[:MAX_PAGE_SIZE]
-        price_items(session, user_id=user_id, items=items)
+        price_items(session, user_id=user_id, items=items, known_cards={})
         for item in items:
             item.revision = assign_revision(user)
     return PriceRefreshResult(refreshed_count=len(items), has_more=len(matches) > len(items))

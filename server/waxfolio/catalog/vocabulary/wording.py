@@ -4,6 +4,7 @@ All word sets hold terms, as `split_terms` returns them.
 """
 
 import re
+from functools import lru_cache
 
 from waxfolio.catalog.normalization import get_subset_key, split_terms, split_words
 from waxfolio.catalog.vocabulary.phrases import load_vocabulary
@@ -34,6 +35,7 @@ SPORTS_BY_WORD = {
 }
 
 
+@lru_cache(maxsize=4096)
 def find_sport(text: str) -> Sport | None:
     """Return the sport of the last sport or league that `text` names."""
     sports = [SPORTS_BY_WORD[word] for word in split_words(text) if word in SPORTS_BY_WORD]
