@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from functools import lru_cache
 from pathlib import Path
 
-from waxfolio.catalog.importing.checklist import Checklist, Flags, build_entry, build_flags
+from waxfolio.catalog.importing.checklist import Checklist, Entry, Flags, build_entry, build_flags
 from waxfolio.catalog.normalization import compact_text, parse_season
 from waxfolio.catalog.schemas import MIN_YEAR, is_valid_year
 from waxfolio.catalog.vocabulary.products import get_set_key
@@ -16,10 +16,10 @@ from waxfolio.tabular.report import ImportReport
 from waxfolio.tabular.values import parse_identifier
 
 REQUIRED_COLUMNS = ("sport", "year", "product", "subset", "card_number", "player")
+RELEASE_COLUMNS = ("sport", "year", "product")
+ENTRY_COLUMNS = ("card_number", "player", "team", "flags", "parallel", "back_code")
 # Past this many rows, the buffered releases are handed on when the next release starts.
 MAX_BUFFERED_ROW_COUNT = 300_000
-
-parse_cached_identifier = lru_cache(maxsize=65536)(parse_identifier)
 
 
 @lru_cache(maxsize=4096)
@@ -32,6 +32,15 @@ def parse_flags(text: str) -> Flags:
 @lru_cache(maxsize=4096)
 def get_release_key(*cells: str) -> tuple[str, ...]:
     return tuple(map(compact_text, cells))
+
+
+@lru_cache(maxsize=65536)
+def parse_entry(*cells: str) -> Entry:
+    """`cells` are those of ENTRY_COLUMNS, which the rows of a card's parallels often repeat."""
+    card_number, player, team, flags, parallel, back_code = map(str.strip, cells)
+    card_number = parse_identifier(card_number, column="card_number")
+    back_code = parse_identifier(back_code, column="back_code")
+    return build_entry(card_number, player, team, parse_flags(flags), parallel, back_code)
 
 
 def start_checklist(sport: str, year: str, product: str) -> Checklist:
@@ -52,17 +61,18 @@ def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
     checklists: dict[tuple[str, ...], Checklist] = {}
     buffered_row_count = 0
     with open_csv(path) as file:
-        for row in read_table(file, required_columns=REQUIRED_COLUMNS).rows:
-            get = row.get
-            release_cells = get("sport"), get("year"), get("product")
+        table = read_table(file, required_columns=REQUIRED_COLUMNS)
+        get_release_cells = table.create_cell_getter(RELEASE_COLUMNS)
+        get_entry_cells = table.create_cell_getter(ENTRY_COLUMNS)
+        for row in table.rows:
+            release_cells = get_release_cells(row)
             release = get_release_key(*release_cells)
             try:
                 row.check_cells()
-                card_number = parse_cached_identifier(get("card_number"), column="card_number")
-                back_code = parse_cached_identifier(get("back_code"), column="back_code")
-                card = card_number, get("player"), get("team"), parse_flags(get("flags"))
-                entry = build_entry(*card, get("parallel"), back_code)
-                checklist = checklists.get(release) or start_checklist(*release_cells)
+                entry = parse_entry(*get_entry_cells(row))
+                checklist = checklists.get(release) or start_checklist(
+                    *map(str.strip, release_cells)
+                )
             except RowError as error:
                 report.reject_row(path, row.line_number, error)
                 continue
@@ -70,7 +80,7 @@ def read_checklist_csv(path: Path, report: ImportReport) -> Iterator[Checklist]:
                 yield from checklists.values()
                 checklists, buffered_row_count = {}, 0
             checklists[release] = checklist
-            checklist.entries_by_subset[get("subset")].append(entry)
+            checklist.entries_by_subset[row.get("subset")].append(entry)
             buffered_row_count += 1
             report.accepted_count += 1
     yield from checklists.values()

@@ -4,6 +4,7 @@ import re
 from collections import Counter, defaultdict
 from functools import lru_cache
 from itertools import groupby
+from operator import attrgetter
 
 from waxfolio.catalog.importing.checklist import Entry, Identity
 from waxfolio.catalog.normalization import PLAYER_SEPARATOR, get_number_key, split_terms
@@ -125,7 +126,7 @@ class Listing:
         return len(self.identities & identities) >= MIN_OVERLAP * len(self.identities)
 
     def has_mostly(self, flag: str) -> bool:
-        return 2 * sum(getattr(entry.flags, flag) for entry in self.entries) > len(self.entries)
+        return 2 * sum(map(attrgetter(f"flags.{flag}"), self.entries)) > len(self.entries)
 
 
 def extend_tails(listings: list[Listing]) -> None:

@@ -1,4 +1,5 @@
 from collections.abc import Iterable, Iterator
+from concurrent.futures import Future, ThreadPoolExecutor
 from pathlib import Path
 
 from sqlalchemy.orm import Session
@@ -43,16 +44,31 @@ def batch_releases(releases: Iterable[ReleaseRecords]) -> Iterator[list[ReleaseR
     yield list(batch.values())
 
 
+def commit_batch(session: Session, batch: list[ReleaseRecords]) -> None:
+    lock_key(session, IMPORT_LOCK_KEY)
+    store_releases(session, batch)
+    session.commit()
+
+
+def commit_batches(session: Session, batches: Iterable[list[ReleaseRecords]]) -> None:
+    """Read each batch while PostgreSQL stores the previous one. Only the writer uses `session`."""
+    with ThreadPoolExecutor(max_workers=1) as writer:
+        pending_write: Future[None] | None = None
+        for batch in batches:
+            if pending_write:
+                pending_write.result()
+            pending_write = writer.submit(commit_batch, session, batch)
+        if pending_write:
+            pending_write.result()
+
+
 def import_catalog(session: Session, *, paths: Iterable[Path]) -> ImportReport:
     """Import checklist CSV and CardLists JSON files. This is the body of a command or job.
 
     It commits whole releases as it goes, so an interrupted import is consistent and repeatable.
     """
     report = ImportReport()
-    for batch in batch_releases(read_releases(paths, report)):
-        lock_key(session, IMPORT_LOCK_KEY)
-        store_releases(session, batch)
-        session.commit()
+    commit_batches(session, batch_releases(read_releases(paths, report)))
     lock_key(session, IMPORT_LOCK_KEY)
     publish_catalog(session)
     session.commit()
