@@ -2,8 +2,8 @@
 
 from datetime import timedelta
 
-from sqlalchemy import Uuid, cast, delete, exists, func, type_coerce
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import Uuid, cast, delete, exists, func, select
+from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
 from sqlalchemy.orm import Session, aliased
 
 from waxfolio.accounts.codes import delete_expired_codes
@@ -29,6 +29,7 @@ UNSAVED_SCAN_RETENTION = timedelta(days=30)
 UNUSED_IMAGE_RETENTION = timedelta(hours=1)
 # A save can wait in an outbox long after its scan expired, and is rejected without its card.
 UNUSED_CARD_RETENTION = timedelta(days=365)
+CANDIDATE_ID_PATH = cast("$.candidates[*].card.id", JSONPATH)
 
 
 def run_maintenance() -> None:
@@ -58,8 +59,11 @@ def delete_unused_cards(session: Session) -> None:
     """Delete the unlisted cards that a scan or an import added, and that nothing refers to."""
     card, earlier_card = UnlistedCard, aliased(UnlistedCard)
     user_id = cast(func.substring(card.owner_key, f"^{USER_KEY_PREFIX}(.+)"), Uuid)
-    candidate = func.jsonb_build_object("card", func.jsonb_build_object("id", card.card_ref_id))
-    candidates = type_coerce(ScanRecord.identification, JSONB)["candidates"]
+    # Materialized, so that PostgreSQL joins on the id and does not test each of an owner's scans.
+    candidate_id = func.jsonb_path_query(ScanRecord.identification, CANDIDATE_ID_PATH, type_=JSONB)
+    candidates = (
+        select(ScanRecord.owner_key, candidate_id.label("id")).cte().prefix_with("MATERIALIZED")
+    )
     session.execute(
         delete(card).where(
             card.created_at < func.now() - UNUSED_CARD_RETENTION,
@@ -72,8 +76,8 @@ def delete_unused_cards(session: Session) -> None:
                 for card_ref_id in (card.card_ref_id, extract_card_id(card.card_ref_id))
             ),
             ~exists().where(
-                ScanRecord.owner_key == card.owner_key,
-                candidates.contains(func.jsonb_build_array(candidate)),
+                candidates.c.owner_key == card.owner_key,
+                candidates.c.id == func.to_jsonb(card.card_ref_id),
             ),
             ~exists().where(
                 earlier_card.owner_key == card.owner_key,

@@ -26,6 +26,10 @@ def parse_condition(label: str) -> Condition:
     return Condition(Grader(grader), float(grade))
 
 
+def format_condition(condition: Condition) -> str:
+    return RAW_LABEL if condition == RAW else f"{condition.grader} {condition.grade:g}"
+
+
 class ConditionLabel(TypeDecorator[Condition]):
     """Stores "raw" or "PSA 9.5". Unlike two nullable columns, one label can be part of a key."""
 
@@ -33,9 +37,7 @@ class ConditionLabel(TypeDecorator[Condition]):
     cache_ok = True
 
     def process_bind_param(self, value: Condition | None, dialect: Dialect) -> str | None:
-        if value is None:
-            return None
-        return RAW_LABEL if value == RAW else f"{value.grader} {value.grade:g}"
+        return None if value is None else format_condition(value)
 
     def process_result_value(self, value: str | None, dialect: Dialect) -> Condition | None:
         return None if value is None else parse_condition(value)

@@ -17,6 +17,7 @@ from waxfolio.schemas import Currency, round_amount
 MAX_LISTED_SALE_COUNT = 200
 MAX_HISTORY_SALE_COUNT = 1000
 MAX_POINT_COUNT = 60
+SALE_COLUMNS = [getattr(Sale, name) for name in SaleSummary.model_fields]
 
 
 def compute_value_history(observations: Sequence[Observation]) -> list[ValuePoint]:
@@ -42,8 +43,8 @@ def get_sales_history(
     if value is None:
         return SalesHistory(currency=currency, sale_count=0, is_sample=False, sales=[], history=[])
 
-    sales = session.scalars(
-        select(Sale)
+    sales = session.execute(
+        select(*SALE_COLUMNS)
         .filter_by(card_ref_id=card_ref_id, condition=condition, is_sample=value.is_sample)
         .order_by(*NEWEST_FIRST)
         .limit(MAX_HISTORY_SALE_COUNT)

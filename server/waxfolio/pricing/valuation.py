@@ -5,9 +5,9 @@ from collections.abc import Collection, Sequence
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from itertools import groupby
-from typing import Protocol
+from typing import Any, NamedTuple, Protocol
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import Select, delete, func, insert, select, true
 from sqlalchemy.orm import Session
 
 from waxfolio.columns import is_any_of
@@ -51,34 +51,49 @@ def list_observations(
     return observations
 
 
-def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
-    """Recompute every condition of these cards. One real sale hides a card's sample sales."""
-    series = (Sale.card_ref_id, Sale.condition, Sale.is_sample)
-    ranked = (
-        select(
-            *series,
-            Sale.era,
-            Sale.sold_at,
-            Sale.price,
-            Sale.currency,
-            Sale.is_best_offer,
-            func.row_number().over(partition_by=series, order_by=NEWEST_FIRST).label("rank"),
-            func.count().over(partition_by=series).label("sale_count"),
-            func.bool_and(Sale.is_sample).over(partition_by=Sale.card_ref_id).label("only_samples"),
-        )
+class LatestSale(NamedTuple):
+    sold_at: date
+    price: Decimal
+    currency: Currency
+    is_best_offer: bool
+    era: str
+
+
+def select_latest_sales(card_ref_ids: Collection[str]) -> Select[*tuple[Any, ...]]:
+    """Select each series' key and sale count with its latest sales, newest first."""
+    key = (Sale.card_ref_id, Sale.condition, Sale.is_sample)
+    has_only_samples = func.bool_and(Sale.is_sample).over(partition_by=Sale.card_ref_id)
+    series = (
+        select(*key, func.count().label("sale_count"), has_only_samples.label("has_only_samples"))
         .where(is_any_of(Sale.card_ref_id, card_ref_ids))
+        .group_by(*key)
         .subquery()
     )
-    rows = session.execute(
-        select(ranked)
-        .where(ranked.c.rank <= MAX_SALE_COUNT, ranked.c.is_sample == ranked.c.only_samples)
-        .order_by(ranked.c.card_ref_id, ranked.c.condition, ranked.c.rank)
+    latest = (
+        select(Sale.id, *(getattr(Sale, field) for field in LatestSale._fields))
+        .where(*(column == series.c[column.key] for column in key))
+        .order_by(*NEWEST_FIRST)
+        .limit(MAX_SALE_COUNT)
+        .lateral()
     )
+    series_columns = series.c["card_ref_id", "condition", "is_sample", "sale_count"]
+    return (
+        select(*series_columns, *latest.c[LatestSale._fields])
+        .join_from(series, latest, true())
+        .where(series.c.is_sample == series.c.has_only_samples)
+        .order_by(*series_columns, latest.c.sold_at.desc(), latest.c.id.desc())
+    )
+
+
+def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
+    """Recompute every condition of these cards. One real sale hides a card's sample sales."""
+    session.flush()
+    rows = session.execute(select_latest_sales(card_ref_ids)).all()
     rates = get_exchange_rates(session)
     today = datetime.now(UTC).date()
     values = []
-    for (card_ref_id, condition), group in groupby(rows, lambda r: (r.card_ref_id, r.condition)):
-        sales = list(group)
+    for (card_ref_id, condition, is_sample, sale_count), group in groupby(rows, lambda r: r[:4]):
+        sales = [LatestSale._make(row[4:]) for row in group]
         [(currency, _)] = Counter(sale.currency for sale in sales).most_common(1)
         observations = list_observations(sales, currency=currency, rates=rates)
         estimate = estimate_value(observations, as_of=today)
@@ -90,9 +105,9 @@ def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
                 "mid": round_amount(estimate.mid),
                 "currency": currency,
                 "log_spread": estimate.log_spread,
-                "sale_count": sales[0].sale_count,
+                "sale_count": sale_count,
                 "last_sold_at": observations[0].sold_at,
-                "is_sample": sales[0].is_sample,
+                "is_sample": is_sample,
             }
         )
     session.execute(delete(CardValue).where(is_any_of(CardValue.card_ref_id, card_ref_ids)))

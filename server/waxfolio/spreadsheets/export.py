@@ -2,6 +2,7 @@
 
 import csv
 import io
+from collections.abc import Iterator
 from datetime import date
 from uuid import UUID
 
@@ -14,7 +15,7 @@ from waxfolio.spreadsheets.schemas import VaultExport
 from waxfolio.vault.fields import Condition
 from waxfolio.vault.models import ItemRecord
 from waxfolio.vault.pages import build_items
-from waxfolio.vault.schemas import Valuation, VaultItem
+from waxfolio.vault.schemas import MAX_PAGE_SIZE, Valuation, VaultItem
 
 # Excel reads a file without it in a legacy encoding.
 BYTE_ORDER_MARK = "\ufeff"
@@ -87,19 +88,30 @@ def build_row(item: VaultItem) -> dict[str, object]:
     }
 
 
+def read_rows(session: Session, *, user_id: UUID) -> Iterator[dict[str, object]]:
+    """Load the items in parts, since an item's objects take far more memory than its row."""
+    query = (
+        select(ItemRecord)
+        .filter_by(user_id=user_id)
+        .order_by(ItemRecord.added_at, ItemRecord.id)
+        .execution_options(yield_per=MAX_PAGE_SIZE)
+    )
+    for records in session.scalars(query).partitions():
+        yield from map(build_row, build_items(session, user_id=user_id, records=records))
+
+
 def export_vault(session: Session, *, user_id: UUID, today: date) -> VaultExport:
-    query = select(ItemRecord).filter_by(user_id=user_id)
-    records = session.scalars(query.order_by(ItemRecord.added_at, ItemRecord.id)).all()
-    rows = [build_row(item) for item in build_items(session, user_id=user_id, records=records)]
     file = io.StringIO()
     writer = csv.writer(file)
-    writer.writerows(list(row) for row in rows[:1])
-    writer.writerows(
-        [escape_formula("" if value is None else str(value)) for value in row.values()]
-        for row in rows
-    )
+    item_count = 0
+    for item_count, row in enumerate(read_rows(session, user_id=user_id), start=1):
+        if item_count == 1:
+            writer.writerow(row.keys())
+        writer.writerow(
+            "" if value is None else escape_formula(str(value)) for value in row.values()
+        )
     return VaultExport(
         file_name=f"waxfolio-{today.isoformat()}.csv",
         content=BYTE_ORDER_MARK + file.getvalue(),
-        item_count=len(rows),
+        item_count=item_count,
     )
