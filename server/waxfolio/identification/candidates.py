@@ -56,6 +56,8 @@ def _build_candidate(
     details.serial_total = evidence.serial.total if evidence.serial else None
     if listed:
         card = build_listed_card_ref(details, listed, parallels).model_copy(update=flag_fields)
+        if hypothesis.number_key and hypothesis.number_key != listed.number_key:
+            card.card_number = evidence.printed_numbers[hypothesis.number_key]
     else:
         card = build_unlisted_card_ref(details)
     card.team = card.team or evidence.team

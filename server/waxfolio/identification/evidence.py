@@ -1,25 +1,17 @@
 """Everything that the photos say about a card, before any catalog card is considered."""
 
-from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 from waxfolio.catalog.index import CatalogIndex, KnownRelease
 from waxfolio.catalog.normalization import format_season, get_number_key
-from waxfolio.catalog.vocabulary.products import Product, get_product, get_set_key
+from waxfolio.catalog.vocabulary.products import Product, get_set_key
 from waxfolio.designs.service import DesignMatch
-from waxfolio.identification.card_numbers import (
-    find_back_number_clues,
-    find_front_number_clues,
-    find_label_number_clues,
-    get_number_prior,
-)
+from waxfolio.identification.card_numbers import find_number_clues, get_number_prior
 from waxfolio.identification.clues import Clue, Estimate, combine_clues
 from waxfolio.identification.manufacturers import find_manufacturer
 from waxfolio.identification.players import PlayerMention, find_players
-from waxfolio.identification.products import (
-    find_product_mentions,
-)
+from waxfolio.identification.products import find_product_mentions
 from waxfolio.identification.release_lines import ProductMention
 from waxfolio.identification.schemas import CardFlag, FlagSource
 from waxfolio.identification.serials import Serial, read_serial
@@ -32,8 +24,6 @@ from waxfolio.recognition.reading import BorderColor, SideReading
 from waxfolio.schemas import Sport
 
 SET_PRIOR = 0.03
-# A design counts twice, for the year and for the set, and sister sets share their designs.
-MAX_DESIGN_ODDS = 5
 
 
 @dataclass(frozen=True)
@@ -84,7 +74,7 @@ def gather_evidence(
         for mention in mentions
         if mention.season
     ]
-    number_clues = _find_all_number_clues(text)
+    number_clues = find_number_clues(text)
     return Evidence(
         text=text,
         release=release,
@@ -108,38 +98,6 @@ def gather_evidence(
         material_window=front.material_window,
         border_colors=front.border_colors,
     )
-
-
-def add_design_clues(evidence: Evidence, matches: Sequence[DesignMatch]) -> Evidence:
-    """Return `evidence` with the year and set of the known front designs that match."""
-    strongest: dict[tuple[int, str], DesignMatch] = {}
-    for match in matches:
-        strongest.setdefault((match.design.year, get_set_key(match.design.set_name)), match)
-    # The matches compete, so together they are one clue.
-    odds = {
-        key: min(match.strength / (1 - match.strength), MAX_DESIGN_ODDS)
-        for key, match in strongest.items()
-    }
-    year_clue: dict[int, float] = defaultdict(float)
-    set_clue: dict[str, float] = defaultdict(float)
-    for (year, set_key), release_odds in odds.items():
-        year_clue[year] += release_odds / (1 + sum(odds.values()))
-        set_clue[set_key] += release_odds / (1 + sum(odds.values()))
-    products = {key: get_product(match.design.set_name) for (_, key), match in strongest.items()}
-    return replace(
-        evidence,
-        years=evidence.years.add_clue(year_clue),
-        sets=evidence.sets.add_clue(set_clue),
-        products=products | evidence.products,
-        design_matches=list(matches),
-    )
-
-
-def _find_all_number_clues(text: CardText) -> Sequence[Clue[str]]:
-    """The back comes last, so that its spelling wins: labels omit hyphens."""
-    back_clues = list(find_back_number_clues(text.back, text.front))
-    label_clues = find_label_number_clues(text.label, back_clues) if text.label else []
-    return [*label_clues, *find_front_number_clues(text.front), *back_clues]
 
 
 def _key_numbers(clue: Clue[str]) -> Clue[str]:

@@ -48,7 +48,7 @@ def decide_memorabilia_kind(evidence: Evidence, card: CardRef) -> MemorabiliaKin
 
 
 def _has_material_window(evidence: Evidence) -> bool:
-    has_wording = evidence.text.back or evidence.text.label
+    has_wording = evidence.text.has_back_or_label
     minimum = MIN_UNCERTIFIED_WINDOW_PROBABILITY if has_wording else MIN_WINDOW_PROBABILITY
     return evidence.material_window is not None and evidence.material_window.probability >= minimum
 

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 
 from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.vocabulary.products import Product
-from waxfolio.identification.likelihood import remove_league
 from waxfolio.identification.players import PlayerMention
+from waxfolio.identification.set_keys import remove_league
 
 # Applies for each of year, set and number that is unread; some cards do lack a number.
-MISSING_FIELD_FACTOR = 0.35
+MISSING_FIELD_FACTOR = 0.15
 # A bare name gives the user nothing to choose by, so it follows that player's listed cards.
 PLAYER_ONLY_FACTOR = 0.001
 # Inserts repeat the numbers of the base set, so a number alone never identifies a card.

@@ -11,7 +11,7 @@ from waxfolio.recognition.reading import Box, TextLine
 
 LEGAL_PATTERN = re.compile(
     r"©|®.*20\d\d|\b(inc|llc|udc|copr|corp|ltd)\b|rights? ?res|trademar|company|licen[sc]e|"
-    r"(printed|produced|made) ?in|www\.",
+    r"(printed|produced|made) ?in|www\.|property of|respective|likeness|hologram",
     re.IGNORECASE,
 )
 VITALS_PATTERN = re.compile(

@@ -2,13 +2,12 @@
 
 import re
 
-from waxfolio.identification.lines import Role, join_keys
 from waxfolio.identification.sides import CardText
 
 MANUFACTURER_PATTERNS = {
-    "Topps": re.compile(r"t[oeu]pps|bowman|tcgpr"),
+    "Topps": re.compile(r"t[oeu0]pp[s5]|bowman|tcgpr"),
     "Panini": re.compile(r"panini|[pf]amimi"),
-    "Upper Deck": re.compile(r"up+erde?c|\dudc|caminoreal|mcwilliam"),
+    "Upper Deck": re.compile(r"up+erde?c|\dudc|cardhologram|caminoreal|mcwilliam"),
     "O-Pee-Chee": re.compile(r"opcp[rt]|opeecheeco"),
     "Fleer": re.compile(r"fleer"),
     "Donruss": re.compile(r"leafinc|donrussplayoff|donrusstrading"),
@@ -26,10 +25,13 @@ STABLE_MANUFACTURERS = frozenset({"Topps", "Panini", "Upper Deck", "Leaf"})
 
 
 def find_manufacturer(text: CardText) -> str | None:
-    key = join_keys([line for line in text.lines if line.role is not Role.PROSE])
-    counts = {name: len(pattern.findall(key)) for name, pattern in MANUFACTURER_PATTERNS.items()}
-    name = max(counts, key=lambda name: counts[name])
-    return name if counts[name] else None
+    """Prose comes second: it holds a garbled notice, but a biography may name another maker."""
+    for key in (text.non_prose_key, text.key):
+        counts = {name: len(item.findall(key)) for name, item in MANUFACTURER_PATTERNS.items()}
+        name = max(counts, key=lambda name: counts[name])
+        if counts[name]:
+            return name
+    return None
 
 
 def is_other_manufacturer(read: str | None, product_manufacturer: str) -> bool:

@@ -3,9 +3,6 @@
 import math
 import re
 from collections.abc import Iterator, Sequence
-from itertools import permutations
-
-from rapidfuzz import fuzz, process
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import get_player_key
@@ -59,22 +56,6 @@ def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float
         yield from _score_last_name(name, index)
     elif name and not index.players.get(name):
         yield format_name(name), 2.4 if has_first_name(name) else 0.6
-
-
-def recover_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[str]:
-    """Find known names that are badly misread, or whose two halves stand far apart."""
-    names = [name for line in lines if (name := parse_name(line.text, index))]
-    words = [name for name in names if not is_full_name(name)]
-    for first, last in permutations(words[:MAX_RECOVERY_PHRASE_COUNT], 2):
-        if player := index.players.get(f"{first} {last}"):
-            yield player.name
-    keys = [key for key in map(get_player_key, names) if len(key) >= 9]
-    for key in keys[:MAX_RECOVERY_PHRASE_COUNT]:
-        known_keys = index.players.players_by_key.keys()
-        if nearest := process.extractOne(key, known_keys, scorer=fuzz.ratio, score_cutoff=81):
-            player = index.players.players_by_key[nearest[0]]
-            if player.card_count >= 20:
-                yield player.name
 
 
 def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:

@@ -1,35 +1,23 @@
 """Recognise a person's name by its shape, for players that the catalog lacks."""
 
 import re
-import tomllib
-from importlib.resources import files
 
 from rapidfuzz import fuzz, process
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import NAME_SUFFIXES, compact_text, split_terms, split_words
 from waxfolio.catalog.vocabulary.teams import TEAMS_BY_KEY, find_teams
-from waxfolio.catalog.vocabulary.wording import (
-    AUTOGRAPH_WORDS,
-    FINISH_WORDS,
-    MEMORABILIA_WORDS,
-    SPORTS_BY_WORD,
+from waxfolio.identification.card_words import (
+    CITY_KEYS,
+    FIRST_NAMES,
+    NON_NAME_TERMS,
+    NON_PERSON_TERMS,
 )
 
-CARD_WORDS = tomllib.loads(files(__package__).joinpath("card_words.toml").read_text("utf-8"))
-NON_NAME_TERMS = (
-    frozenset(split_terms(CARD_WORDS["non_name_words"]))
-    | AUTOGRAPH_WORDS
-    | MEMORABILIA_WORDS
-    | FINISH_WORDS
-    | SPORTS_BY_WORD.keys()
-)
-CITY_KEYS = frozenset(
-    compact_text(team.name).removesuffix(key)
-    for key, teams in TEAMS_BY_KEY.items()
-    for team in teams
-)
-FIRST_NAMES = frozenset(CARD_WORDS["first_names"].split())
+MIN_TEAM_SIMILARITY = 88
+# A shorter team name, such as Magic or Jazz, may be part of a person's name.
+MIN_EMBEDDED_TEAM_LENGTH = 10
+MAX_NAME_WORD_LENGTH = 19
 MIN_RUN_ON_PART_LENGTH = 4
 # Positions, and the marks that a grader appends to a name.
 POSITION = (
@@ -53,7 +41,7 @@ def parse_name(phrase: str, index: CatalogIndex) -> str | None:
             NAME_PATTERN.fullmatch(part)
             and words
             and min(map(len, words)) > 1
-            and 2 < max(map(len, words)) < 20
+            and 2 < max(map(len, words)) <= MAX_NAME_WORD_LENGTH
             and NON_NAME_TERMS.isdisjoint(split_terms(part))
             and compact_text(part) not in CITY_KEYS
             and not find_teams(part)
@@ -63,17 +51,19 @@ def parse_name(phrase: str, index: CatalogIndex) -> str | None:
     return None
 
 
-def is_place_or_title(name: str) -> bool:
+def is_team_or_title(name: str) -> bool:
     """Checklists also list teams, cities and titles in the player column."""
-    terms = split_terms(name)
-    is_team = process.extractOne(
-        compact_text(name), TEAMS_BY_KEY.keys(), scorer=fuzz.ratio, score_cutoff=88
-    ) is not None or any(match.end - match.start > 9 for match in find_teams(name))
+    terms, key = split_terms(name), compact_text(name)
+    nearest_team = process.extractOne(
+        key, TEAMS_BY_KEY.keys(), scorer=fuzz.ratio, score_cutoff=MIN_TEAM_SIMILARITY
+    )
     return (
-        is_team
-        or compact_text(name) in CITY_KEYS
+        nearest_team is not None
+        or any(match.end - match.start >= MIN_EMBEDDED_TEAM_LENGTH for match in find_teams(name))
+        or key in CITY_KEYS
         or terms[0] == "the"
         or NON_NAME_TERMS.issuperset(terms)
+        or not NON_PERSON_TERMS.isdisjoint(terms)
     )
 
 

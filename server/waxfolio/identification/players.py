@@ -1,6 +1,5 @@
 """Find the players that a card shows, whether or not the catalog knows them."""
 
-import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -11,9 +10,10 @@ from rapidfuzz import fuzz
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import NAME_SUFFIXES, compact_text, get_player_key, split_words
 from waxfolio.catalog.players import KnownPlayer
-from waxfolio.identification.lines import Role, join_keys
-from waxfolio.identification.name_scores import recover_names, score_label_names, score_side_names
-from waxfolio.identification.names import has_first_name, is_full_name, is_place_or_title
+from waxfolio.identification.lines import join_keys
+from waxfolio.identification.name_recovery import recover_players
+from waxfolio.identification.name_scores import score_label_names, score_side_names
+from waxfolio.identification.names import has_first_name, is_full_name, is_team_or_title
 from waxfolio.identification.sides import CardText
 
 MIN_COMPANION_SCORE = 3.5
@@ -29,6 +29,10 @@ class PlayerMention:
     name: str
     known: KnownPlayer | None
     score: float
+
+    @property
+    def card_count(self) -> int:
+        return self.known.card_count if self.known else 0
 
     @cached_property
     def key(self) -> str:
@@ -51,11 +55,13 @@ def find_players(text: CardText, index: CatalogIndex) -> list[PlayerMention]:
     mentions = [
         _build_mention(name, scores[key], text, index)
         for key, name in names.items()
-        if not is_place_or_title(name)
+        if not is_team_or_title(name)
     ]
     if not any(mention.known and mention.score > RECOVERED_SCORE for mention in mentions):
-        recovered = recover_names(text.display_lines, index)
-        mentions += [_build_mention(name, [RECOVERED_SCORE], text, index) for name in recovered]
+        mentions += [
+            _build_mention(player.name, [RECOVERED_SCORE], text, index)
+            for player in recover_players(text, index)
+        ]
     return _drop_fragments(sorted(mentions, key=lambda mention: -mention.score))[:MAX_MENTION_COUNT]
 
 
@@ -87,16 +93,14 @@ def _build_mention(
 def _score_support(name: str, text: CardText) -> float:
     """A biography calls its subject by the first or the last name alone."""
     words = [word for word in split_words(name) if word not in NAME_SUFFIXES and len(word) > 2]
-    prose = " ".join(line.text for line in text.back if line.role is Role.PROSE)
-    prose_words = split_words(" ".join(re.findall(r"\b[A-Z]\w+", prose)))
-    is_in_prose = any(word in prose_words for word in words)
+    is_in_prose = not text.biography_names.isdisjoint(words)
     is_on_both_sides = bool(words) and all(
         words[-1] in join_keys(side) for side in (text.front, text.back)
     )
     return (
         1.2 * is_in_prose
         + 0.8 * is_on_both_sides
-        + 1.5 * (get_player_key(name) in compact_text(prose))
+        + 1.5 * (get_player_key(name) in compact_text(text.biography))
     )
 
 

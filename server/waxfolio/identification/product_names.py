@@ -22,7 +22,7 @@ MAX_ABBREVIATED_LENGTH = 36
 FUZZY_KEYS = [key for key in PRODUCTS_BY_KEY if len(key) >= MIN_FUZZY_KEY_LENGTH]
 PRODUCT_WORDS = frozenset(
     word for product in PRODUCTS_BY_KEY.values() for word in split_words(product.name)
-)
+) | {"womens"}
 LEAGUE_SUFFIX_PATTERN = re.compile(
     r"(uefa|uefachampionsleague|bundesliga|premierleague|laliga|seriea|mls|fifa|wnba|wwe|ufc|formula1)$"
 )
@@ -51,6 +51,7 @@ ABBREVIATIONS = {
     "saph": "Sapphire",
     "upd": "Update",
     "ucl": "UEFA Champions League",
+    "uwcl": "UEFA Women's Champions League",
     "ucc": "UEFA",
     "f1": "Formula 1",
     "coll": "Collection",
@@ -79,12 +80,12 @@ def is_known_product(product: Product, index: CatalogIndex) -> bool:
     )
 
 
-def parse_product(name: str, year: int, index: CatalogIndex) -> Product:
+def parse_product(name: str, year: int | None, index: CatalogIndex) -> Product:
     """Return the known product that `name` stands for, or else a new product of that name."""
     name = " ".join(map(_format_word, re.sub(r"(?i)(?<=^panini) ?- ?| - ", " ", name).split()))
     name = name.strip(" .,-")
     product = get_product(name, year)
-    if not product.manufacturer:
+    if year and not product.manufacturer:
         product = _add_brand(name, year, index) or product
     if is_known_product(product, index):
         return product

@@ -24,6 +24,8 @@ SPORT_PATTERN = re.compile(
     r"|h\wc[kx]ey|s\wccer|racing|nascar|wrestling|golf|tennis).*",
     re.IGNORECASE,
 )
+# A sentence goes on with the player: "... from 2025 Topps Royalty of:".
+NAME_END_PATTERN = re.compile(r"[®™©]| (?:of|featuring):?$", re.IGNORECASE)
 ZEROS_IN_WORD_PATTERN = re.compile(r"(?<=[A-Z])0+(?=[A-Z])|(?<= )0(?=[A-Z]{3})")
 EDITION_NAMES = (
     *("Update", "Traded", "High Number", "Draft Picks", "Sapphire", "Tiffany", "1st Edition"),
@@ -105,7 +107,7 @@ def _read_product_line(
     if "©" in match["lead"] or (len(match["lead"]) > 6 and not is_introduced):
         return None
     name = ZEROS_IN_WORD_PATTERN.sub(lambda zeros: "O" * len(zeros[0]), match["name"])
-    name = re.split(r"[®™©]", name)[0].removeprefix("NHL ")
+    name = NAME_END_PATTERN.split(name)[0].removeprefix("NHL ")
     if not SPORT_PATTERN.search(name):
         name = _append_wrapped_line(name, line, side, index)
     has_sport = SPORT_PATTERN.search(name) is not None

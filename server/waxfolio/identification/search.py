@@ -9,7 +9,8 @@ from waxfolio.catalog.models import Card, Subset
 from waxfolio.catalog.queries import get_player_cards, load_cards, select_cards
 from waxfolio.columns import is_any_of
 from waxfolio.designs.service import find_design_matches
-from waxfolio.identification.evidence import Evidence, add_design_clues
+from waxfolio.identification.design_clues import add_design_clues
+from waxfolio.identification.evidence import Evidence
 from waxfolio.identification.hypotheses import Hypothesis
 from waxfolio.identification.ranking import rank_hypotheses
 from waxfolio.recognition.geometry import Image

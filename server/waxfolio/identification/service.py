@@ -63,14 +63,13 @@ def identify_readings(
         return ScanOutcome(_build_failure(readings), readings, text.front_index)
     best = candidates[0]
     is_identified = best.confidence >= MIN_CONFIDENCE
-    has_details = bool(text.back or text.label)
     identification = Identification(
         status=IdentificationStatus.IDENTIFIED if is_identified else IdentificationStatus.AMBIGUOUS,
         error_code=None,
         confidence=best.confidence,
         candidates=candidates,
         slab=text.label.slab if text.label else None,
-        is_verified=has_details and best.confidence >= MIN_VERIFIED_CONFIDENCE,
+        is_verified=text.has_back_or_label and best.confidence >= MIN_VERIFIED_CONFIDENCE,
         is_back_helpful=len(readings) == 1 and not (text.label and is_identified),
     )
     return ScanOutcome(identification, readings, text.front_index)

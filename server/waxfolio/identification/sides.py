@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
+from waxfolio.catalog.normalization import split_words
 from waxfolio.identification.lines import Line, Role, classify_lines, join_keys, rotate_lines
 from waxfolio.identification.slab_labels import SlabLabel, read_slab_label
 from waxfolio.recognition.reading import SideReading
@@ -33,6 +34,32 @@ class CardText:
     @cached_property
     def display_lines(self) -> list[Line]:
         return [line for line in self.lines if line.role is Role.DISPLAY]
+
+    @cached_property
+    def has_back_or_label(self) -> bool:
+        return bool(self.back or self.label)
+
+    @cached_property
+    def is_convention_card(self) -> bool:
+        """Whether the card is a promotion of the National Sports Collectors Convention."""
+        return "collectorsconvention" in self.key
+
+    @cached_property
+    def biography(self) -> str:
+        return " ".join(line.text for line in self.back if line.role is Role.PROSE)
+
+    @cached_property
+    def biography_names(self) -> set[str]:
+        """The capitalised words of the biography, normalised."""
+        return set(split_words(" ".join(re.findall(r"\b[A-Z]\w+", self.biography))))
+
+    @cached_property
+    def key(self) -> str:
+        return join_keys(self.lines)
+
+    @cached_property
+    def non_prose_key(self) -> str:
+        return join_keys([line for line in self.lines if line.role is not Role.PROSE])
 
     @cached_property
     def display_key(self) -> str:

@@ -56,6 +56,7 @@ class SlabLabel:
     """`slab` is None when the label has no numeric grade, as for an authenticated card."""
 
     slab: Slab | None
+    grader: Grader
     year: int
     title: Line
     description: list[Line]
@@ -90,6 +91,7 @@ def read_slab_label(lines: Sequence[Line], reverse_lines: Sequence[Line]) -> Sla
         grade = _read_grade(label_lines, grade_name, grader)
         return SlabLabel(
             slab=Slab(grader=grader, grade=grade, cert_number=cert_number) if grade else None,
+            grader=grader,
             year=int(match[1]),
             title=title,
             description=[line for line in label_lines if _is_description(line, title)],

@@ -8,8 +8,9 @@ from rapidfuzz import fuzz
 from waxfolio.catalog.normalization import compact_text, split_terms
 from waxfolio.catalog.vocabulary.teams import find_teams
 from waxfolio.catalog.vocabulary.wording import PARALLEL_WORDS, is_base_section
+from waxfolio.identification.card_words import CITY_KEYS
 from waxfolio.identification.lines import Line, join_keys
-from waxfolio.identification.names import CITY_KEYS, format_name
+from waxfolio.identification.names import format_name
 from waxfolio.identification.sides import CardText
 from waxfolio.identification.wording import expand_label_words
 

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 
 from waxfolio.catalog.vocabulary.teams import Team, find_teams
 from waxfolio.catalog.vocabulary.wording import find_sport
-from waxfolio.identification.lines import Role, join_keys
+from waxfolio.identification.lines import Role
 from waxfolio.identification.players import PlayerMention
 from waxfolio.identification.sides import CardText
 from waxfolio.schemas import Sport
@@ -20,20 +20,20 @@ SPORT_PATTERNS = {
     Sport.RACING: re.compile(r"formula(1|one)|grandprix|speedway|motorsport|firesuit"),
     Sport.OTHER: re.compile(r"wrestl|olympic|octagon|smackdown"),
 }
+MIN_VOTING_PLAYER_SCORE = 0.5
 
 
 def read_sport(text: CardText, players: Sequence[PlayerMention]) -> Sport:
     votes: Counter[Sport] = Counter()
-    key = join_keys(text.lines)
     for sport, pattern in SPORT_PATTERNS.items():
-        votes[sport] += 2 * len({match[0] for match in pattern.finditer(key)})
+        votes[sport] += 2 * len({match[0] for match in pattern.finditer(text.key)})
     for line in text.lines:
         if named_sport := find_sport(line.text):
             is_product_line = line.role is Role.DISPLAY and line.key[:4].isdigit()
             votes[named_sport] += 20 if is_product_line else 1
     for team, team_votes in _count_teams(text).items():
         votes[team.sport] += min(team_votes + 1, 3)
-    if players and players[0].known:
+    if players and players[0].known and players[0].score >= MIN_VOTING_PLAYER_SCORE:
         # Two players of different sports may share a name.
         votes.update(3 * players[0].known.sports[:2] + players[0].known.sports[:1])
     sport, count = votes.most_common(1)[0]

@@ -9,8 +9,8 @@ from rapidfuzz import fuzz
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import compact_text
 from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product
+from waxfolio.identification.card_words import AMBIGUOUS_PRODUCT_KEYS
 from waxfolio.identification.lines import Role, join_keys
-from waxfolio.identification.logos import AMBIGUOUS_KEYS
 from waxfolio.identification.product_names import find_nearest_product
 from waxfolio.identification.release_lines import ProductMention
 from waxfolio.identification.sides import CardText
@@ -65,5 +65,5 @@ def _get_product_words(manufacturer: str | None) -> dict[str, Product]:
     return {
         key: product
         for key, product in products.items()
-        if len(key) >= 6 and key not in AMBIGUOUS_KEYS
+        if len(key) >= 6 and key not in AMBIGUOUS_PRODUCT_KEYS
     }

@@ -19,7 +19,7 @@ GUARANTEE_PATTERNS = {
         r"(game|player|event|race|match|athlete|fighter|practice|shoot)(worn|wom(?![ae]n)|used)|memorabil"
         r"|enclosed\w{0,30}(material|swatch|patch|jersey|piece)|relics?(card|contained|onthis|inthis)"
         r"|(piece|swatch|portion)s?of\w{0,30}(jersey|uniform|firesuit|tire|sheetmetal|stick|gamebat)"
-        r"|notfromanyspecific|(manufactured|commemorative)\w{0,12}(patch|relic|medallion)"
+        r"|notfromanyspecific|gameorevent|(manufactured|commemorative)\w{0,12}(patch|relic|medallion)"
     ),
     CardFlag.AUTOGRAPH: re.compile(
         r"certifiedauto|autographissue|autograph(ed)?s?(trading)?card|autographedby|(?<!farm)handsigned"
@@ -53,7 +53,7 @@ MAX_HEADING_WORD_COUNT = 4
 
 def find_worded_flags(text: CardText) -> dict[CardFlag, FlagSource]:
     label = expand_label_words(text.label_lines)
-    key = PRODUCT_NAME_PATTERN.sub("", join_keys(text.lines))
+    key = PRODUCT_NAME_PATTERN.sub("", text.key)
     headings = [line.text for line in text.display_lines if _is_heading(line)]
     flags = {}
     for flag, is_flag_name in NAME_TESTS.items():
@@ -66,7 +66,7 @@ def find_worded_flags(text: CardText) -> dict[CardFlag, FlagSource]:
 
 
 def find_memorabilia_kind(text: CardText, subset: str | None) -> MemorabiliaKind | None:
-    key = join_keys(text.lines) + expand_label_words(text.label_lines) + (subset or "").lower()
+    key = text.key + expand_label_words(text.label_lines) + (subset or "").lower()
     key = PRODUCT_NAME_PATTERN.sub("", key.replace(" ", ""))
     if MANUFACTURED_PATTERN.search(key):
         return MemorabiliaKind.MANUFACTURED

@@ -10,7 +10,7 @@ from waxfolio.identification.sides import CardText
 from waxfolio.schemas import Sport
 
 SEASON_SPORTS = frozenset({Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER})
-YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|2[0OoQa])[\dOoSsIlBZz]{2}(?![\d/])")
+YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|[2Zz][0OoQa])[\dOoSsIlBZz]{2}(?![\d/])")
 DIGIT_REPAIRS = str.maketrans("OoQaSsIlBZz", "00005511822")
 FRONT_YEAR_PATTERN = re.compile(
     r"(\d{4})(?:-\d\d)?|(?:'|(?:fleer|donruss|topps|score|leaf) ?'?)(\d\d)", re.IGNORECASE
@@ -25,6 +25,8 @@ PREVIOUS_YEAR_SHARES = {
     Sport.HOCKEY: 0.65,
     Sport.SOCCER: 0.55,
 }
+DEFAULT_PREVIOUS_YEAR_SHARE = 0.08
+CALENDAR_PREVIOUS_YEAR_SHARE = 0.25
 # Sets used to be printed earlier in their season.
 LATE_PRINTING_FIRST_YEAR = 2005
 FIRST_COPYRIGHT_YEAR = 1933
@@ -53,7 +55,11 @@ def find_copyright_year(text: CardText) -> int | None:
 def find_year_clues(text: CardText, sport: Sport, manufacturer: str | None) -> Iterator[Clue[int]]:
     copyright_year = find_copyright_year(text)
     if copyright_year:
-        yield _build_copyright_clue(copyright_year, sport, manufacturer)
+        # Leaf has no league licence, and so no seasons; a convention is held in one summer.
+        is_calendar_year = manufacturer == "Leaf" or text.is_convention_card
+        yield _build_copyright_clue(
+            copyright_year, sport, manufacturer, is_calendar_year=is_calendar_year
+        )
     statistics_year = _find_last_statistics_year(text.back)
     prose_year = max(
         _find_years([line for line in text.back if line.role is Role.PROSE]), default=0
@@ -70,8 +76,12 @@ def find_year_clues(text: CardText, sport: Sport, manufacturer: str | None) -> I
             yield {year: 0.8} if is_valid_year(year) else {}
 
 
-def _build_copyright_clue(year: int, sport: Sport, manufacturer: str | None) -> Clue[int]:
-    previous_share = PREVIOUS_YEAR_SHARES.get(sport, 0.08)
+def _build_copyright_clue(
+    year: int, sport: Sport, manufacturer: str | None, *, is_calendar_year: bool
+) -> Clue[int]:
+    previous_share = PREVIOUS_YEAR_SHARES.get(sport, DEFAULT_PREVIOUS_YEAR_SHARE)
+    if is_calendar_year:
+        previous_share = min(previous_share, CALENDAR_PREVIOUS_YEAR_SHARE)
     # In small print a 6 is often read as a 5.
     next_share = 0.12 if year % 10 == 5 else 0.015
     if year < LATE_PRINTING_FIRST_YEAR:
