@@ -122,14 +122,14 @@ def _sample_lines(
     has_edge = np.zeros(points.shape[:2], bool)
     for offset in (-1, 1):
         sampled = sample_image(gradient, offset)
-        across = abs(np.einsum("lpc,lc->lp", sampled, normals))
-        along = abs(np.einsum("lpc,lc->lp", sampled, _turn_perpendicular(normals)))
+        across, along = (
+            abs(sampled @ axes[..., None])[..., 0]
+            for axes in (normals, _turn_perpendicular(normals))
+        )
         has_edge |= (across > MIN_GRADIENT) & (across > 2.5 * along)
     # A clear holder's edge is a thin ridge with the same colour on both sides; a card's is a step.
-    difference = abs(sample_image(image, STEP_DISTANCE) - sample_image(image, -STEP_DISTANCE)).max(
-        axis=2
-    )
-    step = np.minimum(difference / FULL_STEP, 1) * has_edge
+    differences = abs(sample_image(image, STEP_DISTANCE) - sample_image(image, -STEP_DISTANCE))
+    step = np.minimum(np.max(cv2.split(differences), axis=0) / FULL_STEP, 1) * has_edge
     return EdgeFamily(
         normals,
         distances,

@@ -1,5 +1,6 @@
 """Quadrilaterals and perspective warps."""
 
+import math
 from typing import Any
 
 import cv2
@@ -25,8 +26,9 @@ def get_image_quad(image: Image) -> Quad:
 
 def measure_quad(quad: Quad) -> tuple[float, float]:
     """Return the mean width and height of `quad`."""
-    top, right, bottom, left = np.linalg.norm(quad - np.roll(quad, -1, axis=0), axis=1)
-    return float(top + bottom) / 2, float(left + right) / 2
+    corners = quad.tolist()
+    top, right, bottom, left = map(math.dist, corners, corners[1:] + corners[:1])
+    return (top + bottom) / 2, (left + right) / 2
 
 
 def contains_point(quad: Quad, point: NDArray[Any]) -> bool:
@@ -68,4 +70,13 @@ def warp_quad(image: Image, quad: Quad, width: int, height: int) -> Image:
 def resize_long_side(image: Image, long_side: int) -> Image:
     scale = long_side / max(image.shape[:2])
     size = (max(1, round(image.shape[1] * scale)), max(1, round(image.shape[0] * scale)))
-    return cv2.resize(image, size, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)
+    return resize_image(image, size)
+
+
+def resize_image(image: Image, size: tuple[int, int]) -> Image:
+    factor = math.ceil(max(image.shape[:2]) / max(size))
+    if factor <= 1:
+        return cv2.resize(image, size, interpolation=cv2.INTER_CUBIC)
+    # Area averaging is several times as fast by a whole factor.
+    multiple = cv2.resize(image, (size[0] * factor, size[1] * factor))
+    return cv2.resize(multiple, size, interpolation=cv2.INTER_AREA)

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from waxfolio.recognition.edges import find_edge_families
+from waxfolio.recognition.edges import FloatArray, find_edge_families
 from waxfolio.recognition.geometry import (
     Image,
     Quad,
@@ -14,7 +14,7 @@ from waxfolio.recognition.geometry import (
     resize_long_side,
     warp_quad,
 )
-from waxfolio.recognition.outline_candidates import CARD_ASPECT, Candidates, enumerate_candidates
+from waxfolio.recognition.outline_candidates import CARD_ASPECT, enumerate_candidates
 from waxfolio.recognition.outline_refinement import refine_corners
 
 WORKING_SIZE = 512
@@ -73,23 +73,25 @@ def _find_best_match(image: Image) -> _Match | None:
     area_shares = candidates.areas / (image.shape[0] * image.shape[1])
     side_scores = 0.4 * candidates.edge_shares + 0.6 * candidates.step_shares
     qualities = np.sqrt(side_scores.prod(axis=1)) * (0.4 + 0.6 * candidates.shape_scores)
-    is_plausible = (
+    (plausible,) = np.nonzero(
         (area_shares > MIN_AREA_SHARE)
         & (qualities > MIN_QUALITY * (1.2 - area_shares).clip(0.6, 1))
         & (candidates.edge_shares.min(axis=1) > MIN_EDGE_SHARE)
     )
-    if not is_plausible.any():
+    if not len(plausible):
         return None
     # Area favours the card over its printed frame; the penalty favours it over its holder.
-    scores = qualities * np.sqrt(area_shares) * _penalize_holders(candidates, image)
-    best = np.argmax(scores * is_plausible)
+    penalties = _penalize_holders(
+        candidates.corners[plausible], candidates.corner_scores[plausible], image
+    )
+    best = plausible[np.argmax((qualities * np.sqrt(area_shares))[plausible] * penalties)]
     return _Match(candidates.corners[best], float(qualities[best]), float(area_shares[best]))
 
 
-def _penalize_holders(candidates: Candidates, image: Image) -> np.ndarray:
+def _penalize_holders(corners: FloatArray, corner_scores: FloatArray, image: Image) -> np.ndarray:
     """A holder's edges run on past the corners, and a photo is often cropped to them."""
-    corners = candidates.corners / (image.shape[1], image.shape[0])
-    margins = np.hstack([corners.min(axis=1), 1 - corners.max(axis=1)])
+    positions = corners / (image.shape[1], image.shape[0])
+    margins = np.hstack([positions.min(axis=1), 1 - positions.max(axis=1)])
     closeness_to_frame = np.clip(1 - margins / 0.06, 0, 1).mean(axis=1)
-    corner_score = (0.8 + 0.2 * candidates.corner_scores).prod(axis=1)
+    corner_score = (0.8 + 0.2 * corner_scores).prod(axis=1)
     return np.asarray(corner_score * (1 - 0.45 * closeness_to_frame))

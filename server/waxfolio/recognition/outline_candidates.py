@@ -7,6 +7,7 @@ import numpy as np
 from waxfolio.recognition.edges import EdgeFamily, FloatArray
 
 CARD_ASPECT = 2.5 / 3.5
+MIN_ASPECT, MAX_ASPECT = 0.6, 0.84
 MIN_SIDE = 50
 MAX_PERSPECTIVE = 0.35
 CORNER_RANGE = (2, 8)
@@ -31,45 +32,53 @@ def enumerate_candidates(vertical: EdgeFamily, horizontal: EdgeFamily) -> Candid
     crossings = _intersect_families(vertical, horizontal)
     lefts, rights = _pair_edges(vertical)
     tops, bottoms = _pair_edges(horizontal)
-    left, right = np.repeat(lefts, len(tops)), np.repeat(rights, len(tops))
-    top, bottom = np.tile(tops, len(lefts)), np.tile(bottoms, len(lefts))
+    # Each side's length, for every pair of vertical edges and every pair of horizontal ones.
+    spans_x = np.linalg.norm(crossings[rights] - crossings[lefts], axis=2)
+    spans_y = np.linalg.norm(crossings[:, bottoms] - crossings[:, tops], axis=2)
+    lengths = np.array([spans_x[:, tops], spans_y[rights], spans_x[:, bottoms], spans_y[lefts]])
+    is_card_shaped, areas, shape_scores = _score_shapes(lengths.clip(min=1))
+
+    vertical_pairs, horizontal_pairs = np.nonzero(is_card_shaped)
+    left, right = lefts[vertical_pairs], rights[vertical_pairs]
+    top, bottom = tops[horizontal_pairs], bottoms[horizontal_pairs]
     corners = crossings[
         np.column_stack([left, right, right, left]), np.column_stack([top, top, bottom, bottom])
     ]
-
-    sides = np.roll(corners, -1, axis=1) - corners
-    lengths = np.maximum(np.hypot(sides[..., 0], sides[..., 1]), 1)
-    widths, heights = (lengths[:, 0] + lengths[:, 2]) / 2, (lengths[:, 1] + lengths[:, 3]) / 2
-    aspects = np.minimum(widths, heights) / np.maximum(widths, heights)
-    # Perspective, seen as unequal opposite sides, also distorts the proportions.
-    perspective = abs(np.log(lengths[:, :2] / lengths[:, 2:])).sum(axis=1)
-    tolerance = 0.025 + 0.8 * np.minimum(perspective, 0.1)
-    shape_scores = (1 - 2 * perspective) * np.exp(
-        -0.5 * (np.log(aspects / CARD_ASPECT) / tolerance) ** 2
-    )
-    keep = (
-        (perspective < MAX_PERSPECTIVE)
-        & (lengths.min(axis=1) > MIN_SIDE)
-        & (aspects > 0.6)
-        & (aspects < 0.84)
-    )
-
-    corners = corners[keep]
     side_edges = [(horizontal, top), (vertical, right), (horizontal, bottom), (vertical, left)]
     shares = np.array(
         [
-            _measure_side(family, indexes[keep], corners[:, side], corners[:, (side + 1) % 4])
+            _measure_side(family, indexes, corners[:, side], corners[:, (side + 1) % 4])
             for side, (family, indexes) in enumerate(side_edges)
         ]
     )
     return Candidates(
         corners,
-        (widths * heights)[keep],
+        areas[is_card_shaped],
         shares[:, 0].T,
         shares[:, 1].T,
         shares[:, 2].T,
-        shape_scores[keep],
+        shape_scores[is_card_shaped],
     )
+
+
+def _score_shapes(lengths: FloatArray) -> tuple[np.ndarray, FloatArray, FloatArray]:
+    """Return which quadrilaterals could be a card, their areas and their shape scores."""
+    top, right, bottom, left = lengths
+    widths, heights = (top + bottom) / 2, (left + right) / 2
+    aspects = np.minimum(widths, heights) / np.maximum(widths, heights)
+    # Perspective, seen as unequal opposite sides, also distorts the proportions.
+    perspective = abs(np.log(top / bottom)) + abs(np.log(right / left))
+    tolerance = 0.025 + 0.8 * np.minimum(perspective, 0.1)
+    shape_scores = (1 - 2 * perspective) * np.exp(
+        -0.5 * (np.log(aspects / CARD_ASPECT) / tolerance) ** 2
+    )
+    is_card_shaped = (
+        (perspective < MAX_PERSPECTIVE)
+        & (lengths.min(axis=0) > MIN_SIDE)
+        & (aspects > MIN_ASPECT)
+        & (aspects < MAX_ASPECT)
+    )
+    return is_card_shaped, widths * heights, shape_scores
 
 
 def _pair_edges(family: EdgeFamily) -> tuple[np.ndarray, np.ndarray]:
