@@ -5,37 +5,40 @@ import math
 import cv2
 import numpy as np
 
-from waxfolio.recognition.geometry import Image, Quad, measure_quad
-from waxfolio.recognition.ocr_engine import OcrEngine
+from waxfolio.recognition.geometry import Image, Quad, measure_quad, resize_image
+from waxfolio.recognition.ocr_engine import DETECTOR_STRIDE, OcrEngine
 from waxfolio.recognition.outline import rectify_card
 from waxfolio.recognition.page import Page
 
-# Detector pixels per page unit, and the cap for a page that is much larger than its card.
-FINE_SCALE = 0.85
+# Detector pixels per page unit.
+FINE_SCALE = 0.8
 COARSE_SCALE = 0.55
-MAX_PIXEL_COUNT = 700_000
+# A larger page, such as a slab's, is detected at a lower scale. A bare card has 714,000.
+MAX_PAGE_AREA = 900_000
 MIN_LINE_THICKNESS = 10
 CONTRAST_LIMIT = 2.5
 
 
 def detect_lines(engine: OcrEngine, page: Page) -> list[Quad]:
-    page_image = rectify_card(page.photo, page.region_corners)
-    return _detect_at_scale(engine, page, _brighten_shadows(page_image), FINE_SCALE)
+    return _detect_in_image(engine, page, _brighten_shadows(_render_page(page, FINE_SCALE)))
 
 
 def detect_soft_lines(engine: OcrEngine, page: Page) -> list[Quad]:
     """Find text in a dark or soft photo, whose noise the contrast of `detect_lines` amplifies."""
-    page_image = rectify_card(page.photo, page.region_corners)
-    return _detect_at_scale(engine, page, page_image, COARSE_SCALE)
+    return _detect_in_image(engine, page, _render_page(page, COARSE_SCALE))
 
 
-def _detect_at_scale(engine: OcrEngine, page: Page, page_image: Image, scale: float) -> list[Quad]:
-    pixel_count = round(min(math.prod(page.size) * scale**2, MAX_PIXEL_COUNT))
+def _render_page(page: Page, scale: float) -> Image:
+    scale *= min(1, math.sqrt(MAX_PAGE_AREA / math.prod(page.size)))
+    width, height = (
+        max(1, round(side * scale / DETECTOR_STRIDE)) * DETECTOR_STRIDE for side in page.size
+    )
+    return resize_image(rectify_card(page.photo, page.region_corners), (width, height))
+
+
+def _detect_in_image(engine: OcrEngine, page: Page, page_image: Image) -> list[Quad]:
     to_page = np.divide(page.size, page_image.shape[1::-1])
-    quads = [
-        np.asarray(quad * to_page, np.float32)
-        for quad in engine.detect_lines(page_image, pixel_count)
-    ]
+    quads = [np.asarray(quad * to_page, np.float32) for quad in engine.detect_lines(page_image)]
     return [quad for quad in quads if min(measure_quad(quad)) >= MIN_LINE_THICKNESS]
 
 

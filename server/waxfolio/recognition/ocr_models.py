@@ -1,47 +1,73 @@
-"""Load-time preparation of the PP-OCR models that ship in the rapidocr wheel."""
+"""Load the PP-OCR models that ship in the rapidocr wheel, and adapt them to cards."""
 
-from pathlib import Path
+from importlib.resources import files
 
 import numpy as np
 import onnx
 from onnx import numpy_helper
 
-DETECTION_MODEL = "PP-OCRv6_det_small.onnx"
-RECOGNITION_MODEL = "PP-OCRv6_rec_small.onnx"
+from waxfolio.recognition.quantization import quantize_pointwise_convolutions
+
+# The recognizer is exported for 48 px. Card text is rarely 32 px high, and time follows height.
+RECOGNIZER_HEIGHT = 32
+RECOGNIZER_VERTICAL_STRIDE = 16
 LAST_LATIN_CHARACTER = "\u017f"
 PUNCTUATION = "\u2018\u2019\u201c\u201d\u2013\u2014\u2022\u2122"
 
 
-def prepare_detection_model(source: Path, destination: Path) -> None:
-    """Zero the subnormal weights, which triple inference time on Intel CPUs for no output."""
-    model = onnx.load(source)
+def load_classification_model() -> onnx.ModelProto:
+    return _load_model("ch_ppocr_mobile_v2.0_cls_mobile.onnx")
+
+
+def load_detection_model() -> onnx.ModelProto:
+    model = _load_model("PP-OCRv6_det_small.onnx")
+    _zero_subnormal_weights(model)
+    return quantize_pointwise_convolutions(model)
+
+
+def load_recognition_model() -> tuple[onnx.ModelProto, list[str]]:
+    """Return the model and the character of each of its output classes."""
+    model = _load_model("PP-OCRv6_rec_small.onnx")
+    del model.graph.value_info[:]  # The inferred shapes change below.
+    _set_input_height(model, RECOGNIZER_HEIGHT)
+    alphabet = _keep_latin_classes(model)
+    return quantize_pointwise_convolutions(model), alphabet
+
+
+def _load_model(file_name: str) -> onnx.ModelProto:
+    return onnx.load_from_string((files("rapidocr") / "models" / file_name).read_bytes())
+
+
+def _zero_subnormal_weights(model: onnx.ModelProto) -> None:
+    """They triple inference time on Intel CPUs and do not affect the output."""
     for tensor in model.graph.initializer:
         if tensor.data_type == onnx.TensorProto.FLOAT:
             weights = numpy_helper.to_array(tensor)
             is_normal = abs(weights) >= np.finfo(np.float32).smallest_normal
             tensor.CopyFrom(numpy_helper.from_array(weights * is_normal, tensor.name))
-    onnx.save(model, destination)
 
 
-def prepare_recognition_model(source: Path, destination: Path) -> None:
-    """Keep the Latin output classes, so that a stylised letter is never read as Chinese."""
-    model = onnx.load(source)
-    alphabet = next(entry for entry in model.metadata_props if entry.key == "character")
-    characters = alphabet.value.splitlines()
-    latin_indexes = [
+def _set_input_height(model: onnx.ModelProto, height: int) -> None:
+    """Only the pooling that averages the last feature rows depends on the height."""
+    model.graph.input[0].type.tensor_type.shape.dim[2].dim_value = height
+    pooling = next(node for node in model.graph.node if node.op_type == "AveragePool")
+    for attribute in pooling.attribute:
+        if attribute.name in ("kernel_shape", "strides"):
+            attribute.ints[0] = height // RECOGNIZER_VERTICAL_STRIDE
+
+
+def _keep_latin_classes(model: onnx.ModelProto) -> list[str]:
+    """Drop the other output classes, so that a stylised letter is never read as Chinese."""
+    characters = next(entry.value for entry in model.metadata_props if entry.key == "character")
+    alphabet = ["", *characters.splitlines(), " "]  # The first class is the CTC blank.
+    kept_classes = [
         index
-        for index, character in enumerate(characters)
+        for index, character in enumerate(alphabet)
         if character <= LAST_LATIN_CHARACTER or character in PUNCTUATION
     ]
-    alphabet.value = "\n".join(characters[index] for index in latin_indexes)
-
-    # The classes are the CTC blank, the alphabet and the space.
-    class_count = len(characters) + 2
-    kept_classes = [0, *(index + 1 for index in latin_indexes), class_count - 1]
     for tensor in model.graph.initializer:
-        if tensor.dims[-1:] == [class_count]:
+        if tensor.dims[-1:] == [len(alphabet)]:
             weights = numpy_helper.to_array(tensor)[..., kept_classes]
             tensor.CopyFrom(numpy_helper.from_array(weights, tensor.name))
     model.graph.output[0].type.tensor_type.shape.dim[-1].dim_value = len(kept_classes)
-    del model.graph.value_info[:]
-    onnx.save(model, destination)
+    return [alphabet[index] for index in kept_classes]
