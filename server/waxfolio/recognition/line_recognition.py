@@ -17,6 +17,8 @@ RELIABLE_NUMBER_CONFIDENCE = 0.97
 MAX_RETRY_WIDTH = 420
 # In page coordinates.
 SMALL_PRINT_HEIGHT = 21
+# The strokes of smaller type merge, so it would be narrowed too much.
+MIN_NARROWED_HEIGHT = 28
 # The recogniser drops characters that are narrower than this, in pixels.
 CROWDED_CHARACTER_WIDTH = 12.8
 # The fixed cost of one call, in pixels of line width.
@@ -47,7 +49,9 @@ class LineRecognizer:
         self.cost = 0
 
     def recognize_quad(self, quad: Quad) -> Line:
-        line_image = narrow_wide_type(crop_line(self.page, quad))
+        line_image = crop_line(self.page, quad)
+        if measure_quad(quad)[1] >= MIN_NARROWED_HEIGHT:
+            line_image = narrow_wide_type(line_image)
         line = self._recognize_image(quad, line_image)
         is_crowded = line_image.shape[1] < CROWDED_CHARACTER_WIDTH * len(line.text)
         if not is_crowded or line.confidence > RELIABLE_NUMBER_CONFIDENCE:

@@ -15,7 +15,7 @@ from waxfolio.recognition.line_recognition import (
     LineRecognizer,
 )
 from waxfolio.recognition.page import Page
-from waxfolio.recognition.small_print import GARBLED_CONFIDENCE, has_copyright_year
+from waxfolio.recognition.small_print import GARBLED_CONFIDENCE, has_release_year
 
 # Budgets are in pixels of line width; 1,000 px take about 65 ms.
 SINGLE_LINE_BUDGET = 6_500
@@ -28,9 +28,9 @@ TABLE_SEASON_ROW_COUNT = 3
 TABLE_HEADER_CELL_COUNT = 7
 # Words of legal notices and guarantees, as opposed to biographies.
 NOTICE_WORDS = re.compile(
-    r"©|topps|panini|upper ?deck|donruss|fleer|bowman|leaf|trademark|licens|rights|congrat|certif"
-    r"|guarant|authentic|autograph|signature|signed ?by|memorab|material|relic|enclosed|swatch"
-    r"|worn|game.?used|you ?have|you.ve|received|this ?card|trading ?card",
+    r"©|topps|panini|upper ?deck|donruss|fleer|bowman|leaf|trademark|licens|likeness|rights|congrat"
+    r"|certif|guarant|authentic|autograph|signature|signed ?by|memorab|material|relic|enclosed"
+    r"|swatch|worn|game.?used|you ?have|you.ve|received|this ?card|trading ?card",
     re.IGNORECASE,
 )
 
@@ -80,7 +80,7 @@ def _recognize_notice(
             # The small print pass reads soft lines better.
             break
         # The line after the copyright ends the product's name, and the last holds Topps's code.
-        is_boilerplate = is_small_print and any(map(has_copyright_year, lines[:-1]))
+        is_boilerplate = is_small_print and any(map(has_release_year, lines[:-1]))
         if not is_boilerplate or index == len(paragraph) - 1:
             lines.append(recognizer.recognize_quad(quad))
     return lines, []

@@ -2,6 +2,7 @@
 
 import re
 
+from waxfolio.recognition.garbled_years import correct_garbled_year
 from waxfolio.recognition.geometry import Quad, contains_point
 from waxfolio.recognition.layout import Layout, analyze_layout
 from waxfolio.recognition.line_detection import detect_soft_lines
@@ -35,6 +36,7 @@ def read_page_text(
     )
     if is_back:
         lines = read_small_print(recognizer, lines, quads)
+        lines = [correct_garbled_year(recognizer, line) for line in lines]
 
     legible = [line for line in lines if line.confidence > RELIABLE_CONFIDENCE]
     lacks_name = sum(len(line.text) for line in legible) < MIN_NAME_CHARACTER_COUNT

@@ -26,9 +26,9 @@ PASS_BUDGET = 5_500
 TOTAL_BUDGET = 11_500
 # A soft 5 or 6 is read as S, and reading it again does not settle which.
 YEAR = r"(19|20)\d[\dS]"
-COPYRIGHT_YEAR = re.compile(
-    rf"©\W*{YEAR}|{YEAR}\W*(-\d\d\W*)?(the|topps|panini|upper|udc|leaf|fleer|donruss|wwe)",
-    re.IGNORECASE,
+COPYRIGHT_YEAR = re.compile(rf"©\W*{YEAR}|{YEAR}\W*(the|udc|wwe|panini ?am)", re.IGNORECASE)
+PRODUCT_YEAR = re.compile(
+    rf"{YEAR}\W*(-\d\d\W*)?(topps|panini|upper|leaf|fleer|donruss)", re.IGNORECASE
 )
 
 
@@ -36,7 +36,7 @@ def read_small_print(
     recognizer: LineRecognizer, lines: list[Line], detected: list[Quad]
 ) -> list[Line]:
     """Return `lines` with the legal notice added or improved. `detected` includes unread lines."""
-    if any(map(has_copyright_year, lines)):
+    if any(map(has_release_year, lines)):
         return lines
     budget = min(recognizer.cost + PASS_BUDGET, TOTAL_BUDGET)
     garbled = [line.quad for line in lines if line.confidence < GARBLED_CONFIDENCE]
@@ -93,7 +93,12 @@ def _find_small_print(page: Page) -> list[Quad]:
 
 
 def has_copyright_year(line: Line) -> bool:
-    return line.confidence > 0.8 and COPYRIGHT_YEAR.search(line.text) is not None
+    return line.confidence > GARBLED_CONFIDENCE and bool(COPYRIGHT_YEAR.search(line.text))
+
+
+def has_release_year(line: Line) -> bool:
+    has_product_year = line.confidence > GARBLED_CONFIDENCE and bool(PRODUCT_YEAR.search(line.text))
+    return has_product_year or has_copyright_year(line)
 
 
 def _measure_coverage(quad: Quad, others: list[Quad]) -> float:
