@@ -8,6 +8,7 @@ from typer.testing import CliRunner
 from dev.card_images.design import CardDesign
 from dev.card_images.front import render_front
 from dev.card_images.photo import Camera, photograph_card
+from waxfolio.designs import service
 from waxfolio.designs.commands import commands
 from waxfolio.designs.models import DesignReference
 
@@ -31,6 +32,14 @@ def test_front_is_indexed_under_the_canonical_set_name(session, import_lines):
 
     assert "1 rows accepted, 0 rejected" in result.output
     assert session.scalars(select(DesignReference.set_name)).all() == ["Panini Prizm"]
+
+
+def test_photo_of_a_well_covered_design_is_not_read(import_lines, monkeypatch):
+    monkeypatch.setattr(service, "MAX_REFERENCES_PER_DESIGN", 1)
+
+    result = import_lines(json.dumps(LABEL), json.dumps(LABEL | {"front": "table.jpg"}))
+
+    assert "2 rows accepted, 0 rejected" in result.output
 
 
 @pytest.mark.parametrize(

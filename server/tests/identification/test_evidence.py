@@ -1,6 +1,6 @@
 import pytest
 
-from tests.identification.written_cards import read_evidence, write_side
+from tests.identification.written_cards import read_evidence, write_side, write_slab
 
 BIOGRAPHY = "He led the league in nearly every category that year."
 FRONT = write_side("JOHN DOE")
@@ -23,6 +23,8 @@ def get_set_name(evidence):
         ("BCP-88", "BCP-88"),
         ("T88-10", "T88-10"),
         ("US175", "US175"),
+        ("023", "023"),
+        ("98A", "98A"),
         ("19 of 20", "19"),
         ("335 JOHNATHAN DOE", "335"),
     ],
@@ -86,6 +88,44 @@ def test_statistics_end_the_season_before_the_card():
 )
 def test_reads_the_set_from_the_legal_notice(notice, expected):
     assert get_set_name(read_back("12", notice)) == expected
+
+
+@pytest.mark.parametrize(
+    "notice",
+    ["© 2025 THE TOPPS COMPANY, INC. ALL RIGHTS RESERVED.", "© 2025 Topps. All wrestling moves"],
+)
+def test_an_ordinary_word_of_the_notice_is_no_product(notice):
+    assert get_set_name(read_back("12", notice)) == "Topps"
+
+
+def test_reads_the_set_and_season_from_an_introduction():
+    evidence = read_back("A-JD", BIOGRAPHY, "from Topps Finest", "UEFA Club Competitions 2024/25.")
+    assert evidence.years.get_best_values(1) == [2024]
+    assert get_set_name(evidence).startswith("Topps Finest")
+
+
+def test_a_convention_card_has_the_year_of_its_copyright():
+    notice = "© 2026 Panini America, Inc. NBA Properties"
+    evidence = read_back("46", "Sports Collectors Convention", "POINT GUARD", notice)
+    assert evidence.years.get_best_values(1) == [2026]
+    assert get_set_name(evidence) == "Panini The National"
+
+
+def test_a_decade_is_no_year():
+    evidence = read_back("No. 1", "He was the best player of the 1990's by far.")
+    assert evidence.years.probabilities == {}
+
+
+def test_a_psa_label_gives_its_number_without_the_sign():
+    slab = write_slab("2020 DONRUSS | 161", "JOHN DOE | GEM MT", "54321678 | 10")
+    assert read_evidence(slab).numbers.get_best_values(3) == ["161"]
+
+
+def test_the_back_completes_the_number_that_a_label_shortens():
+    slab = write_slab("2024 TOPPS | #JD", "JOHN DOE | GEM MT", "54321678 | 10")
+    assert read_evidence(slab, write_side("AV-JD", BIOGRAPHY)).numbers.get_best_values(3) == [
+        "avjd"
+    ]
 
 
 def test_a_family_logo_is_no_evidence_against_the_trademark():

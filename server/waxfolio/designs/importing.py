@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from waxfolio.catalog.schemas import Name, Year
 from waxfolio.catalog.vocabulary.products import get_product
-from waxfolio.designs.service import Design, add_reference
+from waxfolio.designs.service import Design, add_reference, is_design_covered
 from waxfolio.errors import ApiError
 from waxfolio.media.images import convert_to_bgr_array, decode_photo
 from waxfolio.recognition.reader import CardReader
@@ -56,11 +56,13 @@ def import_reference_labels(
 def _import_label(
     session: Session, reader: CardReader, label: ReferenceLabel, directory: Path
 ) -> None:
+    design = Design(label.year, get_product(label.product, label.year).name, label.insert or "")
+    if is_design_covered(session, design=design):
+        return
     with (directory / label.front).open("rb") as file:
         photo = convert_to_bgr_array(decode_photo(file))
     # Reading the text turns the card upright, as it does for the scans that are looked up.
     reading = reader.read_side(photo)
     if reading.verdict is not Verdict.READABLE or reading.card_image is None:
         raise ValueError(f"{label.front} shows no readable card ({reading.verdict})")
-    design = Design(label.year, get_product(label.product, label.year).name, label.insert or "")
     add_reference(session, card_image=reading.card_image, design=design, user_id=None)

@@ -35,12 +35,16 @@ class DesignMatch(NamedTuple):
     strength: float
 
 
+def is_design_covered(session: Session, *, design: Design) -> bool:
+    same_design = select(func.count()).select_from(DesignReference).filter_by(**design._asdict())
+    return session.execute(same_design).scalar_one() >= MAX_REFERENCES_PER_DESIGN
+
+
 def add_reference(
     session: Session, *, card_image: Image, design: Design, user_id: UUID | None
 ) -> None:
     """Index an upright, rectified front, unless it is featureless or its design is well covered."""
-    same_design = select(func.count()).select_from(DesignReference).filter_by(**design._asdict())
-    if session.execute(same_design).scalar_one() >= MAX_REFERENCES_PER_DESIGN:
+    if is_design_covered(session, design=design):
         return
     features = extract_features(card_image)
     if len(features.records) >= MIN_FEATURE_COUNT:

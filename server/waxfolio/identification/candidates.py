@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from waxfolio.catalog.listed_card import ListedCard, ListedParallel, build_card_ref
@@ -33,20 +34,29 @@ def create_candidates(
 ) -> list[Candidate]:
     """Return a candidate for each hypothesis, and store those that the catalog lacks."""
     parallels = get_parallels(session, card_ids=[item.card.id for item in hypotheses if item.card])
-    candidates = [
-        _build_candidate(evidence, item, parallels[item.card.id] if item.card else [])
-        for item in hypotheses
-    ]
+    candidates = []
+    for hypothesis in hypotheses:
+        listed = hypothesis.card
+        try:
+            details = (
+                _describe_listed(listed) if listed else _describe_unlisted(hypothesis, evidence)
+            )
+        except ValidationError:  # The text is too long to be a card's set, subset or number.
+            continue
+        card_parallels = parallels[listed.id] if listed else []
+        candidates.append(_build_candidate(evidence, hypothesis, details, card_parallels))
     unlisted_cards = [candidate.card for candidate in candidates if not candidate.card.is_listed]
     add_unlisted_cards(session, cards=unlisted_cards, owner_key=owner_key)
     return candidates
 
 
 def _build_candidate(
-    evidence: Evidence, hypothesis: Hypothesis, parallels: list[ListedParallel]
+    evidence: Evidence,
+    hypothesis: Hypothesis,
+    details: CardDetails,
+    parallels: list[ListedParallel],
 ) -> Candidate:
     listed = hypothesis.card
-    details = _describe_listed(listed) if listed else _describe_unlisted(hypothesis, evidence)
     flags = decide_flags(evidence, hypothesis, details.subset)
     parallel = choose_parallel(evidence, details, listed, parallels)
     flag_fields = {flag.value: flag in flags for flag in FIELD_FLAGS}

@@ -1,14 +1,14 @@
 """Find the card number among the jersey numbers, statistics and codes that a card prints."""
 
+import math
 import re
 from collections import Counter
 from collections.abc import Iterator, Sequence
 
-from waxfolio.identification.clues import Clue
+from waxfolio.identification.clues import Clue, split_clue
+from waxfolio.identification.label_numbers import find_label_number_clues
 from waxfolio.identification.lines import Line, Role, measure_gap
 from waxfolio.identification.sides import CardText
-from waxfolio.identification.slab_labels import SlabLabel
-from waxfolio.schemas import Grader
 
 NUMBER = r"[A-Z0-9]{1,7}(?: ?- ?[A-Z0-9]{1,6}){0,2}"
 PREFIXED_PATTERN = re.compile(
@@ -20,9 +20,6 @@ RUN_IN_PATTERN = re.compile(
     r"|([1-9]\d{0,2}) [A-Z][A-Z .'-]{8,}|[A-Z][A-Z .'-]{8,} ([1-9]\d{0,2})"
 )
 PREFIX_PATTERN = re.compile(r"(?:CARD ?)?N[O0º°]\.?")
-# The name may follow without a space.
-LABEL_PATTERN = re.compile(r"# ?(\d+(?=[A-Z]{5}[A-Z .]*$)|[A-Z0-9]+(?:-[A-Z0-9]+)*)")
-SGC_LABEL_PATTERN = re.compile(r"([A-Z]{1,4}-[A-Z0-9]{1,4}) [A-Z]{2}")
 HYPHENATED_PATTERN = re.compile(r"(?=.*[A-Z])[A-Z0-9]{1,6} ?- ?[A-Z0-9]{1,4}")
 LETTERED_PATTERN = re.compile(r"[A-Z]{1,4} ?\d{1,3}|\d{2,3}[A-E]|[A-Z]{2}II")
 INSERT_COUNT_PATTERN = re.compile(r"(\d{1,3}) ?OF ?\d{1,3}(?: ?[A-Z]{1,3})?")
@@ -35,7 +32,23 @@ NON_NUMBER_PATTERN = re.compile(
 # The back of a slab may show the autograph's grade.
 SLAB_GRADE_PATTERN = re.compile(r"10|9")
 UPSIDE_DOWN_DIGITS = str.maketrans("69", "96")
-MIN_CLEAR_NUMBER_PROBABILITY = 0.9
+
+# The probability that text of each form is the card number, at full prominence and confidence.
+PREFIXED_PROBABILITY = 0.996
+STANDALONE_PROBABILITY = 0.95
+INSERT_COUNT_PROBABILITY = 0.9
+FRONT_PROBABILITY = 0.6
+RUN_IN_PROBABILITY = 0.6
+# From no prominence to full prominence.
+HYPHENATED_PROBABILITIES = (0.8, 0.98)
+UPSIDE_DOWN_SHARE = 0.2
+# Pairs of a depth within the back's text, from 0 to 1, and the prominence down to that depth.
+PROMINENCE_BY_DEPTH = ((0.12, 1.0), (0.22, 0.6), (0.85, 0.25), (math.inf, 0.6))
+MIN_TEXT_EXTENT = 0.3
+TOP_ROW_DEPTH = 0.05
+TOP_ROW_CELL_FACTOR = 0.5
+TABLE_CELL_FACTOR = 0.02
+SINGLE_DIGIT_FACTOR = 0.8
 
 
 def find_number_clues(text: CardText) -> list[Clue[str]]:
@@ -46,7 +59,7 @@ def find_number_clues(text: CardText) -> list[Clue[str]]:
         if not (text.label and SLAB_GRADE_PATTERN.fullmatch(line.text) and line.is_outside_card)
     ]
     back_clues = list(_find_back_clues(back, text.front))
-    label_clues = _find_label_clues(text.label, back_clues) if text.label else []
+    label_clues = find_label_number_clues(text.label, back_clues) if text.label else []
     return [*label_clues, *_find_front_clues(text.front), *back_clues]
 
 
@@ -58,42 +71,10 @@ def get_number_prior(number: str) -> float:
     return max(0.14 / (int(number) + 10), 0.002) if number.isdecimal() else 0.0005
 
 
-def _find_label_clues(label: SlabLabel, back_clues: Sequence[Clue[str]]) -> Iterator[Clue[str]]:
-    """Graders often replace a lettered number with its ending or its checklist position."""
-    lettered_numbers = [
-        number
-        for clue in back_clues
-        for number, probability in clue.items()
-        if "-" in number and probability > MIN_CLEAR_NUMBER_PROBABILITY
-    ]
-    for clue in _read_label_numbers(label):
-        number = next(iter(clue))
-        if not any(number.isdecimal() or item.endswith(f"-{number}") for item in lettered_numbers):
-            yield clue
-
-
-def _read_label_numbers(label: SlabLabel) -> Iterator[Clue[str]]:
-    for line in label.lines:
-        text = line.text.upper()
-        match = LABEL_PATTERN.search(text)
-        if match := match or (
-            SGC_LABEL_PATTERN.match(text) if label.grader is Grader.SGC else None
-        ):
-            yield {match[1]: 0.97}
-        elif label.grader is Grader.PSA and text.isdecimal() and _is_in_row(line, label.title):
-            # PSA prints the number beside the title. OCR dropped its "#", or read it as a digit.
-            may_start_with_sign = len(text) > 1 and text[0] in "48"
-            yield {text: 0.45, text[1:]: 0.52} if may_start_with_sign else {text: 0.97}
-
-
-def _is_in_row(line: Line, other: Line) -> bool:
-    return other.box.top < line.center_y < other.box.bottom
-
-
 def _find_front_clues(lines: Sequence[Line]) -> Iterator[Clue[str]]:
     for line in lines:
         if match := PREFIXED_PATTERN.fullmatch(line.text.upper()):
-            yield _build_clue(match[1], 0.6)
+            yield _build_clue(match[1], FRONT_PROBABILITY)
 
 
 def _find_back_clues(lines: Sequence[Line], front: Sequence[Line]) -> Iterator[Clue[str]]:
@@ -107,19 +88,22 @@ def _find_back_clues(lines: Sequence[Line], front: Sequence[Line]) -> Iterator[C
         if any(measure_gap(line, prefix) < 1 for prefix in prefixes):
             prominence = 1.0
         if match := PREFIXED_PATTERN.fullmatch(text):
-            yield _build_clue(match[1], 0.996 * line.confidence**0.5)
+            yield _build_clue(match[1], PREFIXED_PROBABILITY * line.confidence**0.5)
         elif match := RUN_IN_PATTERN.fullmatch(text):
-            yield _build_clue(match[1] or match[2] or match[3], 0.6 * prominence**2)
+            yield _build_clue(match[1] or match[2] or match[3], RUN_IN_PROBABILITY * prominence**2)
         elif match := INSERT_COUNT_PATTERN.fullmatch(text):
-            yield {match[1]: 0.9}
+            yield {match[1]: INSERT_COUNT_PROBABILITY}
         elif HYPHENATED_PATTERN.fullmatch(text):
-            yield _build_clue(text, (0.8 + 0.18 * prominence) * line.confidence**3)
+            low, high = HYPHENATED_PROBABILITIES
+            yield _build_clue(text, (low + (high - low) * prominence) * line.confidence**3)
         elif LETTERED_PATTERN.fullmatch(text):
-            yield _build_clue(text, 0.95 * prominence)
+            yield _build_clue(text, STANDALONE_PROBABILITY * prominence)
         elif match := DIGITS_PATTERN.fullmatch(text):
             # A number that occurs again is usually the one on the player's jersey.
             repeat_count = max(key_counts[line.key], 1)
-            yield _build_digits_clue(match[1], 0.95 * prominence / repeat_count**1.5)
+            yield _build_digits_clue(
+                match[1], STANDALONE_PROBABILITY * prominence / repeat_count**1.5
+            )
 
 
 def _measure_prominence(line: Line, lines: Sequence[Line]) -> float:
@@ -127,12 +111,12 @@ def _measure_prominence(line: Line, lines: Sequence[Line]) -> float:
     card_lines = [other for other in lines if not other.is_outside_card or other is line]
     top = min(other.box.top for other in card_lines)
     bottom = max(other.box.bottom for other in card_lines)
-    depth = (line.box.top - top) / max(bottom - top, 0.3)
-    prominence = 1.0 if depth < 0.12 else 0.6 if depth < 0.22 else 0.6 if depth > 0.85 else 0.25
+    depth = (line.box.top - top) / max(bottom - top, MIN_TEXT_EXTENT)
+    prominence = next(value for max_depth, value in PROMINENCE_BY_DEPTH if depth < max_depth)
     if line.is_table_cell:
-        prominence *= 0.5 if depth < 0.05 else 0.02
+        prominence *= TOP_ROW_CELL_FACTOR if depth < TOP_ROW_DEPTH else TABLE_CELL_FACTOR
     if len(line.key) == 1:
-        prominence *= 0.8
+        prominence *= SINGLE_DIGIT_FACTOR
     return prominence * line.confidence**2
 
 
@@ -148,5 +132,5 @@ def _build_digits_clue(digits: str, probability: float) -> Clue[str]:
     """OCR cannot tell which way up a lone number of the digits 0, 6, 8 and 9 stands."""
     rotated = digits[::-1].translate(UPSIDE_DOWN_DIGITS)
     if set(digits) <= set("0689") and rotated != digits and not rotated.startswith("0"):
-        return {digits: 0.8 * probability, rotated: 0.2 * probability}
+        return split_clue(digits, rotated, probability, UPSIDE_DOWN_SHARE)
     return {digits: probability}

@@ -10,6 +10,7 @@ Value = TypeVar("Value")
 # A clue gives each value a probability. The remainder to 1 is the probability that the clue is
 # misread or unrelated, and then says nothing.
 Clue = Mapping[Value, float]
+MIN_REMAINDER = 0.001
 
 
 @dataclass(frozen=True)
@@ -32,11 +33,16 @@ class Estimate(Generic[Value]):
         return list(self.probabilities)[:count]
 
 
+def split_clue(value: Value, other: Value, probability: float, other_share: float) -> Clue[Value]:
+    """Return a clue for `value`, which is a misreading of `other` in `other_share` of cases."""
+    return {value: (1 - other_share) * probability, other: other_share * probability}
+
+
 def combine_clues(
     clues: Iterable[Clue[Value]], get_prior: Callable[[Value], float]
 ) -> Estimate[Value]:
     """Apply Bayes' rule to independent clues: agreeing clues reinforce, conflicting ones share."""
-    weighted_clues = [(clue, max(1 - sum(clue.values()), 0.001)) for clue in clues if clue]
+    weighted_clues = [(clue, max(1 - sum(clue.values()), MIN_REMAINDER)) for clue in clues if clue]
     unknown_weight = math.prod(remainder for _, remainder in weighted_clues)
     weights = {}
     for value in dict.fromkeys(value for clue, _ in weighted_clues for value in clue):

@@ -11,8 +11,8 @@ from waxfolio.identification.card_numbers import find_number_clues, get_number_p
 from waxfolio.identification.clues import Clue, Estimate, combine_clues
 from waxfolio.identification.manufacturers import find_manufacturer
 from waxfolio.identification.players import PlayerMention, find_players
+from waxfolio.identification.product_mention import ProductMention
 from waxfolio.identification.products import find_product_mentions
-from waxfolio.identification.release_lines import ProductMention
 from waxfolio.identification.schemas import CardFlag, FlagSource
 from waxfolio.identification.serials import Serial, read_serial
 from waxfolio.identification.sides import CardText
@@ -24,6 +24,7 @@ from waxfolio.recognition.reading import BorderColor, SideReading
 from waxfolio.schemas import Sport
 
 SET_PRIOR = 0.03
+NAMED_RELEASE_PROBABILITY = 0.99
 
 
 @dataclass(frozen=True)
@@ -65,12 +66,14 @@ def gather_evidence(
     if release:
         product = Product(release.set_name, release.manufacturer)
         mentions = [mention for mention in mentions if mention.season]
-        mentions.append(ProductMention(product, 0.99, (release.year, release.season)))
+        mentions.append(
+            ProductMention(product, NAMED_RELEASE_PROBABILITY, (release.year, release.season))
+        )
         sport = Sport(release.sport)
     set_clues = [{get_set_key(mention.product.name): mention.probability} for mention in mentions]
     seasons = [mention.season for mention in mentions if mention.season]
     year_clues: list[Clue[int]] = [
-        {mention.season[0]: max(mention.probability, 0.99)}
+        {mention.season[0]: max(mention.probability, NAMED_RELEASE_PROBABILITY)}
         for mention in mentions
         if mention.season
     ]

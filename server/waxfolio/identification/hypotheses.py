@@ -13,7 +13,7 @@ MISSING_FIELD_FACTOR = 0.15
 # A bare name gives the user nothing to choose by, so it follows that player's listed cards.
 PLAYER_ONLY_FACTOR = 0.001
 # Inserts repeat the numbers of the base set, so a number alone never identifies a card.
-UNREAD_PLAYER_FACTOR = 0.55
+NUMBER_ONLY_FACTOR = 0.55
 
 
 @dataclass(frozen=True)
@@ -37,7 +37,7 @@ class Hypothesis:
     def confidence(self) -> float:
         """The probability that the card is exactly right, which an unread field rarely is."""
         if not self.players:
-            return self.probability * UNREAD_PLAYER_FACTOR
+            return self.probability * NUMBER_ONLY_FACTOR
         if self.year is None and self.set_key is None:
             return self.probability * PLAYER_ONLY_FACTOR
         return self.probability * MISSING_FIELD_FACTOR ** self.identity[1:].count(None)

@@ -5,8 +5,8 @@ from collections.abc import Iterator
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import parse_season
+from waxfolio.identification.product_mention import ProductMention
 from waxfolio.identification.product_names import is_known_product, parse_product
-from waxfolio.identification.release_lines import ProductMention
 from waxfolio.identification.sides import CardText
 
 # The name is the run of capitalised words on the line of its brand. A season may follow it.

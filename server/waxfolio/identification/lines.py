@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
-from itertools import permutations
+from itertools import combinations
 
 from waxfolio.catalog.normalization import split_words
 from waxfolio.recognition.reading import Box, TextLine
@@ -27,6 +27,13 @@ CELL_PATTERN = re.compile(
 PLAIN_PUNCTUATION = str.maketrans("\N{EN DASH}\N{EM DASH}\N{RIGHT SINGLE QUOTATION MARK}", "--'")
 MIN_PROSE_WORD_COUNT = 7
 MIN_TABLE_NEIGHBOR_COUNT = 3
+MAX_SHORT_LINE_WORD_COUNT = 3
+MIN_TEXT_HEIGHT = 0.001
+# In text heights.
+MAX_NEIGHBOR_GAP = 1.2
+MAX_PARAGRAPH_GAP = 0.4
+MAX_PARAGRAPH_HEIGHT_RATIO = 1.25
+MAX_CELL_HEIGHT_RATIO = 1.7
 
 
 class Role(Enum):
@@ -98,13 +105,16 @@ def measure_gap(first: Line, second: Line) -> float:
     """Return the distance between two lines' boxes, in text heights of the taller line."""
     gap_x = max(first.box.left - second.box.right, second.box.left - first.box.right, 0)
     gap_y = max(first.box.top - second.box.bottom, second.box.top - first.box.bottom, 0)
-    return max(gap_x, gap_y) / max(first.height, second.height, 0.001)
+    return max(gap_x, gap_y) / max(first.height, second.height, MIN_TEXT_HEIGHT)
 
 
 def list_neighbors(lines: Sequence[Line]) -> list[tuple[Line, Line]]:
     """Return, in both orders, the pairs of short lines that may be one name on two lines."""
-    short_lines = [line for line in lines if len(line.words) <= 3 and len(line.key) > 1]
-    return [pair for pair in permutations(short_lines, 2) if measure_gap(*pair) < 1.2]
+    short_lines = [
+        line for line in lines if len(line.words) <= MAX_SHORT_LINE_WORD_COUNT and len(line.key) > 1
+    ]
+    pairs = [pair for pair in combinations(short_lines, 2) if measure_gap(*pair) < MAX_NEIGHBOR_GAP]
+    return pairs + [(second, first) for first, second in pairs]
 
 
 def join_keys(lines: Sequence[Line]) -> str:
@@ -125,14 +135,15 @@ def _extend_paragraphs(lines: Sequence[Line]) -> list[Line]:
 
 def _is_next_line(line: Line, previous: Line) -> bool:
     """Return whether `line` continues the paragraph of `previous`, in the same type."""
+    heights = line.height, previous.height
     return (
         previous.role is Role.PROSE
         and len(line.words) > 1
         and not line.is_table_cell
         and line.text.isupper() == previous.text.isupper()
-        and 0.8 < line.height / max(previous.height, 0.001) < 1.25
+        and max(heights) < MAX_PARAGRAPH_HEIGHT_RATIO * min(heights)
         and previous.box.left < line.center_x < previous.box.right
-        and measure_gap(line, previous) < 0.4
+        and measure_gap(line, previous) < MAX_PARAGRAPH_GAP
     )
 
 
@@ -150,7 +161,9 @@ def _is_table_cell(line: TextLine, cells: Sequence[TextLine]) -> bool:
     """Return whether `line` shares its row, and perhaps its column, with a table's cells."""
     x, y = (line.box.left + line.box.right) / 2, (line.box.top + line.box.bottom) / 2
     others = [
-        cell for cell in cells if cell is not line and line.text_height < 1.7 * cell.text_height
+        cell
+        for cell in cells
+        if cell is not line and line.text_height < MAX_CELL_HEIGHT_RATIO * cell.text_height
     ]
     row = [cell for cell in others if cell.box.top < y < cell.box.bottom]
     column = [cell for cell in others if cell.box.left < x < cell.box.right]

@@ -10,10 +10,14 @@ from waxfolio.catalog.vocabulary.products import PRODUCTS_BY_KEY, Product
 from waxfolio.identification.card_words import AMBIGUOUS_PRODUCT_KEYS
 from waxfolio.identification.lines import Line, Role, list_neighbors
 from waxfolio.identification.manufacturers import is_other_manufacturer
-from waxfolio.identification.product_names import find_nearest_product
-from waxfolio.identification.release_lines import ProductMention
+from waxfolio.identification.product_mention import ProductMention
+from waxfolio.identification.product_names import MIN_FUZZY_KEY_LENGTH, find_nearest_product
 
 PRODUCT_LINE_END_PATTERN = re.compile(r"(?:base|basket|foot)ball$|hockey$|soccer$")
+MIN_LOGO_LENGTH = 3
+MAX_SHORT_LOGO_LENGTH = 9
+MIN_SHORT_LOGO_SIMILARITY = 83
+MIN_SIMILARITY = 86
 LOGO_PROBABILITY = 0.85
 AMBIGUOUS_LOGO_PROBABILITY = 0.3
 # The catalog also has small sets that are named like another set's inserts.
@@ -50,13 +54,14 @@ def find_logos(
 
 
 def _match_logo(key: str, brand_key: str) -> Product | None:
-    if len(key) < 3:
+    if len(key) < MIN_LOGO_LENGTH:
         return None
     if exact := PRODUCTS_BY_KEY.get(brand_key + key) or PRODUCTS_BY_KEY.get(key):
         return exact
-    nearest = find_nearest_product(key, 83 if len(key) < 10 else 86)
-    if nearest is None and brand_key and len(key) > 5:
-        return find_nearest_product(brand_key + key, 86)
+    is_short = len(key) <= MAX_SHORT_LOGO_LENGTH
+    nearest = find_nearest_product(key, MIN_SHORT_LOGO_SIMILARITY if is_short else MIN_SIMILARITY)
+    if nearest is None and brand_key and len(key) >= MIN_FUZZY_KEY_LENGTH:
+        return find_nearest_product(brand_key + key, MIN_SIMILARITY)
     return nearest
 
 

@@ -6,12 +6,38 @@ from collections.abc import Iterator, Sequence
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import get_player_key
+from waxfolio.catalog.players import KnownPlayer
+from waxfolio.catalog.vocabulary.phrases import Match
 from waxfolio.identification.lines import Line, Role, list_neighbors
 from waxfolio.identification.names import format_name, has_first_name, is_full_name, parse_name
 
 LABEL_SCORE = 6.0
+HEADING_SCORE = 4.0
+PARTIAL_HEADING_SCORE = 2.5
+BIOGRAPHY_SCORE = -1.0
+# For a name that the catalog lacks, with and without a common first name.
+FAMILIAR_NAME_SCORE = 2.4
+UNFAMILIAR_NAME_SCORE = 0.6
+LAST_NAME_SCORE = 1.5
+
+LABEL_EDIT_PENALTY = 0.4
+HEADING_EDIT_PENALTY = 0.8
+# Divided by the card count: a name with very few cards is as often a typo or a chance match.
+RARE_NAME_PENALTY = 1.5
+UNLISTED_LABEL_PENALTY = 1
+SEVERAL_PLAYERS_PENALTY = 6
+FAMOUS_ONE_WORD_PENALTY = 2
+ONE_WORD_PENALTY = 4
+TWO_LINES_PENALTY = 0.2
+REVERSED_LINES_PENALTY = 1.0
+
+MIN_FAMOUS_CARD_COUNT = 20
+MIN_LAST_NAME_LENGTH = 4
+MAX_NAMESAKE_COUNT = 4
+# The cards of the players with a last name that the catalog lacks.
+UNLISTED_NAMESAKE_CARD_COUNT = 50
+MAX_NAME_WORD_COUNT = 4
 MAX_NAME_PHRASE_LENGTH = 32
-MAX_RECOVERY_PHRASE_COUNT = 8
 
 
 def score_label_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:
@@ -20,10 +46,11 @@ def score_label_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tu
     for line in lines:
         for match in index.players.find(line.text):
             if line in name_lines or is_full_name(match.value.name):
-                yield match.value.name, LABEL_SCORE - 0.4 * match.edit_count
+                yield match.value.name, LABEL_SCORE - LABEL_EDIT_PENALTY * match.edit_count
         if line in name_lines and (name := parse_name(line.text, index)):
             is_one_player = not re.search(r"/[A-Z]", line.text)
-            yield format_name(name), LABEL_SCORE - (1 if is_one_player else 6)
+            penalty = UNLISTED_LABEL_PENALTY if is_one_player else SEVERAL_PLAYERS_PENALTY
+            yield format_name(name), LABEL_SCORE - penalty
 
 
 def score_side_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:
@@ -31,7 +58,7 @@ def score_side_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tup
         if line.role is Role.PROSE:
             for match in index.players.find(line.text, allow_typos=False):
                 if is_full_name(match.value.name) and match.is_whole_words:
-                    yield match.value.name, -1.0
+                    yield match.value.name, BIOGRAPHY_SCORE
     for phrase, penalty in _list_phrases(lines):
         for name, score in _score_phrase(phrase, index):
             yield name, score - penalty
@@ -44,25 +71,32 @@ def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float
     matches = index.players.find(phrase, allow_typos=allow_typos)
     length = len(get_player_key(name or phrase))
     for match in matches:
-        score = (4.0 if match.end - match.start >= length - 2 else 2.5) - 0.8 * match.edit_count
-        # A name with very few cards is as often a checklist's typo or a chance match.
-        score -= 1.5 / match.value.card_count if match.edit_count else 0
-        if not is_full_name(match.value.name):
-            score -= (
-                2 if match.value.card_count >= 20 and not has_first_name(match.value.name) else 4
-            )
-        yield match.value.name, score
+        yield match.value.name, _score_match(match, length)
     if name and not is_full_name(name):
         yield from _score_last_name(name, index)
     elif name and not index.players.get(name):
-        yield format_name(name), 2.4 if has_first_name(name) else 0.6
+        yield (
+            format_name(name),
+            FAMILIAR_NAME_SCORE if has_first_name(name) else UNFAMILIAR_NAME_SCORE,
+        )
+
+
+def _score_match(match: Match[KnownPlayer], name_length: int) -> float:
+    player = match.value
+    score = HEADING_SCORE if match.end - match.start >= name_length - 2 else PARTIAL_HEADING_SCORE
+    if match.edit_count:
+        score -= HEADING_EDIT_PENALTY * match.edit_count + RARE_NAME_PENALTY / player.card_count
+    if not is_full_name(player.name):
+        is_famous = player.card_count >= MIN_FAMOUS_CARD_COUNT and not has_first_name(player.name)
+        score -= FAMOUS_ONE_WORD_PENALTY if is_famous else ONE_WORD_PENALTY
+    return score
 
 
 def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
-    players = index.players.find_by_last_name(word) if len(word) > 3 else []
-    total_count = sum(player.card_count for player in players) + 50
-    for player in players[:4]:
-        yield player.name, 1.5 + math.log(player.card_count / total_count)
+    players = index.players.find_by_last_name(word) if len(word) >= MIN_LAST_NAME_LENGTH else []
+    total_count = sum(player.card_count for player in players) + UNLISTED_NAMESAKE_CARD_COUNT
+    for player in players[:MAX_NAMESAKE_COUNT]:
+        yield player.name, LAST_NAME_SCORE + math.log(player.card_count / total_count)
 
 
 def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
@@ -75,7 +109,8 @@ def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
     for line in display_lines:
         yield line.text, 1 - line.confidence
     for first, second in list_neighbors(display_lines):
-        if len(first.words) + len(second.words) <= 4:
+        if len(first.words) + len(second.words) <= MAX_NAME_WORD_COUNT:
             advance = second.center_x - first.center_x + 3 * (second.center_y - first.center_y)
-            penalty = 2 - first.confidence - second.confidence + (0.2 if advance > 0 else 1.0)
+            penalty = TWO_LINES_PENALTY if advance > 0 else REVERSED_LINES_PENALTY
+            penalty += (1 - first.confidence) + (1 - second.confidence)
             yield f"{first.text} {second.text}", penalty

@@ -16,7 +16,15 @@ from waxfolio.identification.wording import expand_label_words, has_back_code
 
 # A lone mark on the back says that the card is some parallel, most often the plainest.
 PLAINEST_PARALLELS_BY_MARK = {"refractor": "Refractor", "prizm": "Silver"}
+MIN_MARK_SIMILARITY = 80
 UNSEEN_COLOR_SHARE = 0.05
+BACK_CODE_CONFIDENCE = 0.95
+LABEL_CONFIDENCE = 0.9
+OWN_PRINT_RUN_CONFIDENCE = 0.9
+UNMARKED_CONFIDENCE = 0.85
+MAX_PRINT_RUN_CONFIDENCE = 0.75
+MARK_CONFIDENCE = 0.5
+UNLISTED_PRINT_RUN_CONFIDENCE = 0.3
 
 
 @dataclass(frozen=True)
@@ -36,20 +44,21 @@ def choose_parallel(
 ) -> ParallelChoice:
     for parallel in parallels:
         if has_back_code(evidence.text, parallel.back_code):
-            return ParallelChoice(parallel.name, 0.95, FlagSource.BACK_CODE)
+            return ParallelChoice(parallel.name, BACK_CODE_CONFIDENCE, FlagSource.BACK_CODE)
     if evidence.text.label:
-        return ParallelChoice(_read_label_parallel(evidence, details), 0.9, FlagSource.SLAB_LABEL)
+        name = _read_label_parallel(evidence, details)
+        return ParallelChoice(name, LABEL_CONFIDENCE, FlagSource.SLAB_LABEL)
     if evidence.serial:
         print_run = evidence.serial.total
         if listed and listed.print_run == print_run:
-            return ParallelChoice(None, 0.9)
+            return ParallelChoice(None, OWN_PRINT_RUN_CONFIDENCE)
         numbered = [parallel for parallel in parallels if parallel.print_run == print_run]
         return _choose_by_color(evidence, numbered)
     if name := _find_marked_parallel(evidence):
         # Some inserts have the finish, and so the mark, on every copy.
         is_insert = listed.insert if listed else not details.card_number.isdecimal()
-        return ParallelChoice(None if is_insert else name, 0.5, FlagSource.CARD_WORDING)
-    return ParallelChoice(None, 0.85)
+        return ParallelChoice(None if is_insert else name, MARK_CONFIDENCE, FlagSource.CARD_WORDING)
+    return ParallelChoice(None, UNMARKED_CONFIDENCE)
 
 
 def _read_label_parallel(evidence: Evidence, details: CardDetails) -> str | None:
@@ -68,7 +77,7 @@ def _read_label_parallel(evidence: Evidence, details: CardDetails) -> str | None
 def _find_marked_parallel(evidence: Evidence) -> str | None:
     for line in evidence.text.back:
         for mark, name in PLAINEST_PARALLELS_BY_MARK.items():
-            if fuzz.ratio(line.key, mark) >= 80:
+            if fuzz.ratio(line.key, mark) >= MIN_MARK_SIMILARITY:
                 return name
     return None
 
@@ -76,7 +85,7 @@ def _find_marked_parallel(evidence: Evidence) -> str | None:
 def _choose_by_color(evidence: Evidence, parallels: Sequence[ListedParallel]) -> ParallelChoice:
     """Choose among the parallels of one print run; a plainer name is the more common card."""
     if not parallels:
-        return ParallelChoice(None, 0.3)
+        return ParallelChoice(None, UNLISTED_PRINT_RUN_CONFIDENCE)
     shares = {color.name: color.share for color in evidence.border_colors}
     weights = {}
     for parallel in parallels:
@@ -86,4 +95,5 @@ def _choose_by_color(evidence: Evidence, parallels: Sequence[ListedParallel]) ->
     best = max(weights, key=lambda parallel: weights[parallel])
     has_color = len(parallels) > 1 and weights[best] > UNSEEN_COLOR_SHARE
     source = FlagSource.BORDER_COLOR if has_color else FlagSource.PRINT_RUN
-    return ParallelChoice(best.name, 0.75 * weights[best] / sum(weights.values()), source)
+    confidence = MAX_PRINT_RUN_CONFIDENCE * weights[best] / sum(weights.values())
+    return ParallelChoice(best.name, confidence, source)

@@ -18,6 +18,15 @@ from waxfolio.identification.sides import CardText
 
 MIN_COMPANION_SCORE = 3.5
 RECOVERED_SCORE = 2.8
+# Shares of the best score, when the best name is known and when it is not.
+MIN_COMPANION_SHARE = 0.55
+MIN_UNKNOWN_COMPANION_SHARE = 0.8
+MIN_CONFIRMING_SCORE = 2
+CONFIRMED_NAME_SCORE = 3
+BIOGRAPHY_WORD_SCORE = 1.2
+BIOGRAPHY_NAME_SCORE = 1.5
+BOTH_SIDES_SCORE = 0.8
+MIN_FRAGMENT_SIMILARITY = 80
 MAX_PLAYER_COUNT = 4
 MAX_MENTION_COUNT = 6
 
@@ -70,7 +79,8 @@ def select_featured_players(mentions: Sequence[PlayerMention]) -> list[PlayerMen
     if not mentions:
         return []
     best = mentions[0]
-    minimum = max(MIN_COMPANION_SCORE, 0.55 * best.score if best.known else 0.8 * best.score)
+    share = MIN_COMPANION_SHARE if best.known else MIN_UNKNOWN_COMPANION_SHARE
+    minimum = max(MIN_COMPANION_SCORE, share * best.score)
     companions = [
         mention
         for mention in mentions[1:]
@@ -85,9 +95,12 @@ def _build_mention(
     name: str, scores: Sequence[float], text: CardText, index: CatalogIndex
 ) -> PlayerMention:
     known = index.players.get(name)
+    score = sum(scores) + _score_support(name, text)
     # OCR rarely misreads a name the same way twice, so this is no typo of a similar known name.
-    is_confirmed = known is None and has_first_name(name) and sum(score > 2 for score in scores) > 1
-    return PlayerMention(name, known, sum(scores) + _score_support(name, text) + 3 * is_confirmed)
+    is_repeated = sum(side_score > MIN_CONFIRMING_SCORE for side_score in scores) > 1
+    if known is None and is_repeated and has_first_name(name):
+        score += CONFIRMED_NAME_SCORE
+    return PlayerMention(name, known, score)
 
 
 def _score_support(name: str, text: CardText) -> float:
@@ -98,9 +111,9 @@ def _score_support(name: str, text: CardText) -> float:
         words[-1] in join_keys(side) for side in (text.front, text.back)
     )
     return (
-        1.2 * is_in_prose
-        + 0.8 * is_on_both_sides
-        + 1.5 * (get_player_key(name) in compact_text(text.biography))
+        BIOGRAPHY_WORD_SCORE * is_in_prose
+        + BOTH_SIDES_SCORE * is_on_both_sides
+        + BIOGRAPHY_NAME_SCORE * (get_player_key(name) in compact_text(text.biography))
     )
 
 
@@ -109,7 +122,7 @@ def _drop_fragments(ranked_mentions: Sequence[PlayerMention]) -> list[PlayerMent
     kept: list[PlayerMention] = []
     for mention in ranked_mentions:
         if not any(
-            fuzz.partial_ratio(mention.key, other.key) >= 80
+            fuzz.partial_ratio(mention.key, other.key) >= MIN_FRAGMENT_SIMILARITY
             or (
                 not mention.known
                 and set(split_words(mention.name)) & set(split_words(other.name)) - NAME_SUFFIXES

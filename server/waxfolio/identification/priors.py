@@ -53,7 +53,9 @@ def weigh_players(
 
 
 @lru_cache(maxsize=16384)
-def get_print_weight(set_key: str, is_base: bool, print_run: int | None) -> float:
+def get_print_weight(
+    set_key: str, is_base: bool, is_short_print: bool, print_run: int | None
+) -> float:
     """Base cards are printed, and so scanned, far more often than inserts and numbered cards."""
     weight = math.sqrt(min(print_run / COMMON_PRINT_RUN, 1)) if print_run else 1
     if is_special_edition(set_key):
@@ -62,7 +64,7 @@ def get_print_weight(set_key: str, is_base: bool, print_run: int | None) -> floa
         weight *= MASS_MARKET_PRINT_WEIGHT
     else:
         weight *= OTHER_SET_PRINT_WEIGHT
-    return weight * (1.0 if is_base else INSERT_PRINT_WEIGHT)
+    return weight * (1.0 if is_base and not is_short_print else INSERT_PRINT_WEIGHT)
 
 
 @lru_cache(maxsize=256)

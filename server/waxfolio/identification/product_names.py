@@ -16,16 +16,18 @@ from waxfolio.catalog.vocabulary.wording import (
     find_sport,
     is_hobby_term,
 )
+from waxfolio.identification.set_keys import LEAGUE_NAMES
 
 MIN_FUZZY_KEY_LENGTH = 6
+MIN_NAME_SIMILARITY = 82
+UNBRANDED_SIMILARITY_MARGIN = 4
+MIN_ABBREVIATED_LENGTH = 4
 MAX_ABBREVIATED_LENGTH = 36
 FUZZY_KEYS = [key for key in PRODUCTS_BY_KEY if len(key) >= MIN_FUZZY_KEY_LENGTH]
 PRODUCT_WORDS = frozenset(
     word for product in PRODUCTS_BY_KEY.values() for word in split_words(product.name)
 ) | {"womens"}
-LEAGUE_SUFFIX_PATTERN = re.compile(
-    r"(uefa|uefachampionsleague|bundesliga|premierleague|laliga|seriea|mls|fifa|wnba|wwe|ufc|formula1)$"
-)
+LEAGUE_SUFFIX_PATTERN = re.compile(f"({'|'.join(map(compact_text, LEAGUE_NAMES))})+$")
 VARIETY_TERMS = (
     PARALLEL_WORDS
     | AUTOGRAPH_WORDS
@@ -67,7 +69,7 @@ def find_nearest_product(key: str, min_score: int) -> Product | None:
     ):
         brand = BRAND_PATTERN.match(nearest)
         start = brand.end() if brand else 0
-        if fuzz.ratio(key[start:], nearest[start:]) >= min_score - 4:
+        if fuzz.ratio(key[start:], nearest[start:]) >= min_score - UNBRANDED_SIMILARITY_MARGIN:
             return PRODUCTS_BY_KEY[nearest]
     return None
 
@@ -95,7 +97,7 @@ def parse_product(name: str, year: int | None, index: CatalogIndex) -> Product:
         word in PRODUCT_WORDS or is_hobby_term(split_terms(word)[0]) for word in split_words(name)
     ):
         return index.products.values_by_key.get(key, product)
-    nearest = find_nearest_product(key, 82)
+    nearest = find_nearest_product(key, MIN_NAME_SIMILARITY)
     return (
         index.products.values_by_key.get(key)
         or (nearest if nearest and _is_misreading(key, nearest) else None)
@@ -140,7 +142,7 @@ def _is_misreading(key: str, product: Product) -> bool:
 def _expand_abbreviations(name: str, index: CatalogIndex) -> Product | None:
     """Labels drop letters to fit: "Pan. Natl. Treas." is "Panini National Treasures"."""
     words = split_words(name.replace(".", ". "))
-    if not 4 <= len("".join(words)) <= MAX_ABBREVIATED_LENGTH:
+    if not MIN_ABBREVIATED_LENGTH <= len("".join(words)) <= MAX_ABBREVIATED_LENGTH:
         return None
     pattern = re.compile(" ".join("".join(f"{letter}[^ ]*?" for letter in word) for word in words))
     for product in (*PRODUCTS_BY_KEY.values(), *index.products.values_by_key.values()):

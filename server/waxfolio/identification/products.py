@@ -8,13 +8,14 @@ from waxfolio.catalog.normalization import compact_text, split_words
 from waxfolio.catalog.vocabulary.products import get_product
 from waxfolio.identification.introductions import find_introductions
 from waxfolio.identification.logos import find_logos
+from waxfolio.identification.product_mention import ProductMention
 from waxfolio.identification.product_names import is_known_product
-from waxfolio.identification.release_lines import ProductMention, find_release_mentions
+from waxfolio.identification.release_lines import find_release_mentions
+from waxfolio.identification.set_keys import HEADING_LEAGUE_NAMES
 from waxfolio.identification.sides import CardText
 from waxfolio.identification.trademarks import find_trademarks
 from waxfolio.identification.years import find_copyright_year
 
-LEAGUE_NAMES = ("UEFA", "Bundesliga", "Premier League", "Formula 1")
 # Before this year a maker had little but its flagship set.
 FIRST_PREMIUM_YEAR = 1991
 MANUFACTURERS_WITHOUT_FLAGSHIP = ("Panini", "Leaf")
@@ -77,7 +78,7 @@ def _infer_product(text: CardText, manufacturer: str) -> ProductMention:
 
 def _add_league(mention: ProductMention, text: CardText, index: CatalogIndex) -> ProductMention:
     """A soccer or Formula 1 card names its league apart from its product."""
-    for league in LEAGUE_NAMES:
+    for league in HEADING_LEAGUE_NAMES:
         product = get_product(f"{mention.product.name} {league}")
         if (
             compact_text(league) in text.non_prose_key

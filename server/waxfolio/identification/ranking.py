@@ -45,7 +45,7 @@ def rank_hypotheses(
     weighed_cards = []
     for card in cards:
         players, odds = priors[card.player]
-        odds *= get_print_weight(card.set_key, card.is_base, card.print_run)
+        odds *= get_print_weight(card.set_key, card.is_base, card.short_print, card.print_run)
         if players:
             release_odds[players[0].key, card.year, remove_league(card.set_key)] += odds
         odds *= get_age_weight(current_year - card.year) * likelihood.weigh_card(card)

@@ -2,14 +2,15 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
 
 from waxfolio.catalog.index import CatalogIndex
 from waxfolio.catalog.normalization import compact_text, parse_season
 from waxfolio.catalog.schemas import is_valid_year
 from waxfolio.catalog.vocabulary.products import Product, get_product
 from waxfolio.identification.lines import Line, Role, measure_gap
+from waxfolio.identification.product_mention import ProductMention
 from waxfolio.identification.product_names import is_known_product, parse_product, strip_variety
+from waxfolio.identification.set_keys import HEADING_LEAGUE_NAMES
 from waxfolio.identification.sides import CardText
 from waxfolio.identification.slab_labels import SlabLabel
 from waxfolio.identification.years import find_copyright_year, repair_years
@@ -29,23 +30,22 @@ NAME_END_PATTERN = re.compile(r"[®™©]| (?:of|featuring):?$", re.IGNORECASE)
 ZEROS_IN_WORD_PATTERN = re.compile(r"(?<=[A-Z])0+(?=[A-Z])|(?<= )0(?=[A-Z]{3})")
 EDITION_NAMES = (
     *("Update", "Traded", "High Number", "Draft Picks", "Sapphire", "Tiffany", "1st Edition"),
-    *("UEFA", "Champions League", "Bundesliga", "Premier League", "La Liga", "Formula 1"),
+    *HEADING_LEAGUE_NAMES,
 )
 MAX_NAME_LENGTH = 70
 MIN_CLEAR_CONFIDENCE = 0.96
-
-
-@dataclass(frozen=True)
-class ProductMention:
-    """`season` is the first year and the label, when the text names the whole release."""
-
-    product: Product
-    probability: float
-    season: tuple[int, str] | None = None
-
-    @property
-    def is_reliable_release(self) -> bool:
-        return self.season is not None and self.probability >= 0.9
+MAX_LEAD_LENGTH = 6
+# An anniversary insert names the old release whose design it repeats, this many years before.
+ANNIVERSARY_AGES = range(3, 101)
+CERTAIN_LINE_PROBABILITY = 0.997
+LABEL_TITLE_PROBABILITY = 0.99
+KNOWN_NAME_PROBABILITY = 0.98
+# An unfamiliar name is a new product if it was read clearly, and else a misreading.
+CLEAR_NEW_NAME_PROBABILITY = 0.92
+UNCLEAR_NEW_NAME_PROBABILITY = 0.55
+BRAND_ONLY_PROBABILITY = 0.3
+# In text heights.
+MAX_WRAP_GAP = 0.8
 
 
 def find_release_mentions(
@@ -57,9 +57,8 @@ def find_release_mentions(
         for side in (text.front, text.back)
         for line in side
         if (mention := _read_product_line(line, side, index, manufacturer))
-        # An anniversary insert names the old release whose design it repeats.
         and mention.season
-        and not 3 <= copyright_year - mention.season[0] <= 100
+        and copyright_year - mention.season[0] not in ANNIVERSARY_AGES
         # On a front, "1993 Topps All-Stars" is a subset's title.
         and (side is text.back or is_known_product(mention.product, index))
     ]
@@ -81,7 +80,9 @@ def _read_label_title(label: SlabLabel, index: CatalogIndex) -> Iterator[Product
     name = SPORT_PATTERN.sub("", match["name"]) or match["name"]
     product = strip_variety(parse_product(name, label.year, index), label.year, index)
     product = _continue_title(product, label, index)
-    yield ProductMention(product, 0.99 if is_known_product(product, index) else 0.55, season)
+    is_known = is_known_product(product, index)
+    probability = LABEL_TITLE_PROBABILITY if is_known else UNCLEAR_NEW_NAME_PROBABILITY
+    yield ProductMention(product, probability, season)
 
 
 def _continue_title(product: Product, label: SlabLabel, index: CatalogIndex) -> Product:
@@ -104,7 +105,7 @@ def _read_product_line(
     previous_lines = side[: side.index(line)]
     lead = match["lead"] or (previous_lines[-1].text if previous_lines else "")
     is_introduced = INTRODUCTION_PATTERN.search(lead) is not None
-    if "©" in match["lead"] or (len(match["lead"]) > 6 and not is_introduced):
+    if "©" in match["lead"] or (len(match["lead"]) > MAX_LEAD_LENGTH and not is_introduced):
         return None
     name = ZEROS_IN_WORD_PATTERN.sub(lambda zeros: "O" * len(zeros[0]), match["name"])
     name = NAME_END_PATTERN.split(name)[0].removeprefix("NHL ")
@@ -126,18 +127,20 @@ def _read_product_line(
         return None
     if product.name == product.manufacturer and not (has_sport or is_introduced):
         # The rest of the line is unread, but its year holds.
-        return ProductMention(product, 0.3, season) if is_certain else None
+        return ProductMention(product, BRAND_ONLY_PROBABILITY, season) if is_certain else None
     if is_known_product(product, index):
-        return ProductMention(product, 0.997 if is_certain else 0.98, season)
-    # An unfamiliar name is a new product if it was read clearly, and else a misreading.
-    is_clear = is_certain and line.confidence > MIN_CLEAR_CONFIDENCE
-    return ProductMention(product, 0.92 if is_clear else 0.55, season)
+        probability = CERTAIN_LINE_PROBABILITY if is_certain else KNOWN_NAME_PROBABILITY
+    elif is_certain and line.confidence > MIN_CLEAR_CONFIDENCE:
+        probability = CLEAR_NEW_NAME_PROBABILITY
+    else:
+        probability = UNCLEAR_NEW_NAME_PROBABILITY
+    return ProductMention(product, probability, season)
 
 
 def _append_wrapped_line(name: str, line: Line, side: Sequence[Line], index: CatalogIndex) -> str:
     for other in side:
         is_next = other.center_y > line.center_y + line.height / 2 or other.box.left > line.center_x
-        if other is not line and is_next and measure_gap(line, other) < 0.8:
+        if other is not line and is_next and measure_gap(line, other) < MAX_WRAP_GAP:
             joined = f"{name} {other.text}"
             is_sport_end = other.role is Role.DISPLAY and SPORT_PATTERN.search(other.text)
             if is_sport_end or is_known_product(get_product(joined), index):

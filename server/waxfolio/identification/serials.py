@@ -15,6 +15,10 @@ COMMON_PRINT_RUNS = frozenset(
     | {299, 349, 350, 399, 499, 500, 599, 699, 799, 899, 999}
 )
 MAX_STAMP_LETTER_COUNT = 2
+LABEL_VOTES = 4
+COMMON_RUN_VOTES = 3
+OTHER_RUN_VOTES = 2
+MISREAD_VOTES = 1
 
 
 class Serial(NamedTuple):
@@ -26,16 +30,18 @@ def read_serial(card_lines: Iterable[Line], label_lines: Iterable[Line]) -> Seri
     votes: Counter[Serial] = Counter()
     for line in card_lines:
         if line.key in ("oneofone", "1of1"):
-            votes[Serial(1, 1)] += 3
+            votes[Serial(1, 1)] += COMMON_RUN_VOTES
         elif sum(map(str.isalpha, line.text)) > MAX_STAMP_LETTER_COUNT or line.is_table_cell:
             continue
         elif serial := _parse_serial(line.text):
-            votes[serial] += 3 if serial.total in COMMON_PRINT_RUNS else 2
+            votes[serial] += (
+                COMMON_RUN_VOTES if serial.total in COMMON_PRINT_RUNS else OTHER_RUN_VOTES
+            )
         elif serial := _parse_misread_serial(line.text):
-            votes[serial] += 1
+            votes[serial] += MISREAD_VOTES
     for line in label_lines:
         if serial := _parse_serial(line.text):
-            votes[serial] += 4
+            votes[serial] += LABEL_VOTES
     return votes.most_common(1)[0][0] if votes else None
 
 

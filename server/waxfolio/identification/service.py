@@ -9,6 +9,7 @@ from waxfolio.catalog.index import get_catalog_index
 from waxfolio.identification.candidates import create_candidates
 from waxfolio.identification.evidence import gather_evidence
 from waxfolio.identification.hypotheses import select_distinct
+from waxfolio.identification.lines import Role
 from waxfolio.identification.schemas import (
     MIN_CONFIDENCE,
     Identification,
@@ -49,7 +50,11 @@ def identify_readings(
     if all(reading.verdict is not Verdict.READABLE for reading in readings):
         return ScanOutcome(_build_failure(readings), readings, 0)
     text = sort_sides(readings)
-    front = readings[text.front_index] = _add_material_window(readings[text.front_index])
+    # A front may print its number too, but a lone side with sentences is surely the back.
+    has_front = len(readings) > 1 or all(line.role is Role.DISPLAY for line in text.back)
+    if has_front:
+        readings[text.front_index] = _add_material_window(readings[text.front_index])
+    front = readings[text.front_index] if has_front else SideReading()
     index = get_catalog_index(session)
     evidence = gather_evidence(text, front, index, index.releases.get(release_id or ""))
     hypotheses = find_hypotheses(
@@ -63,13 +68,14 @@ def identify_readings(
         return ScanOutcome(_build_failure(readings), readings, text.front_index)
     best = candidates[0]
     is_identified = best.confidence >= MIN_CONFIDENCE
+    is_confirmed = text.has_back_or_label and best.confidence >= MIN_VERIFIED_CONFIDENCE
     identification = Identification(
         status=IdentificationStatus.IDENTIFIED if is_identified else IdentificationStatus.AMBIGUOUS,
         error_code=None,
         confidence=best.confidence,
         candidates=candidates,
         slab=text.label.slab if text.label else None,
-        is_verified=text.has_back_or_label and best.confidence >= MIN_VERIFIED_CONFIDENCE,
+        is_verified=has_front and is_confirmed,
         is_back_helpful=len(readings) == 1 and not (text.label and is_identified),
     )
     return ScanOutcome(identification, readings, text.front_index)

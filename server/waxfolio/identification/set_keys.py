@@ -4,13 +4,22 @@ from functools import lru_cache
 
 from waxfolio.catalog.normalization import split_terms
 
-# Cards print "Topps Chrome" whichever league or competition the catalog adds to the set's name.
-LEAGUE_TERMS = frozenset(
-    split_terms(
-        "uefa club competitions champions league premier bundesliga mls la liga serie a fifa"
-        " formula 1 f1 wwe ufc mma aew wnba tennis boxing wrestling golf"
-    )
+# The leagues whose names are distinctive enough to be found in text without spaces.
+HEADING_LEAGUE_NAMES = (
+    "UEFA",
+    "Champions League",
+    "Bundesliga",
+    "Premier League",
+    "La Liga",
+    "Formula 1",
 )
+# Cards print "Topps Chrome" whichever league or competition the catalog adds to the set's name.
+LEAGUE_NAMES = (
+    *HEADING_LEAGUE_NAMES,
+    *("Club Competitions", "Serie A", "MLS", "FIFA", "F1", "WWE", "UFC", "MMA", "AEW", "WNBA"),
+    *("Tennis", "Boxing", "Wrestling", "Golf"),
+)
+LEAGUE_TERMS = frozenset(split_terms(" ".join(LEAGUE_NAMES)))
 # Small print runs that repeat the checklist of their parent set.
 SPECIAL_EDITION_TERMS = frozenset(
     split_terms("sapphire logofractor tiffany mini mega box factory complete lite sonic 1st")

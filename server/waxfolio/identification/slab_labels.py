@@ -49,6 +49,8 @@ FORM_WORDS_PATTERN = re.compile(
 )
 LABEL_HEIGHT_IN_LINES = 6.5
 MAX_TITLE_TOP = 0.4
+REVERSE_LABEL_LINE_COUNT = 4
+MIN_DESCRIPTION_CONFIDENCE = 0.7
 
 
 @dataclass(frozen=True)
@@ -65,6 +67,7 @@ class SlabLabel:
 
 def read_slab_label(lines: Sequence[Line], reverse_lines: Sequence[Line]) -> SlabLabel | None:
     """Return the label on the side with `lines`. The reverse may show the grader or certificate."""
+    reverse_label = reverse_lines[:REVERSE_LABEL_LINE_COUNT]
     for title in lines:
         match = TITLE_PATTERN.match(title.text)
         if not match or title.box.top > MAX_TITLE_TOP or title.rotation:
@@ -83,11 +86,9 @@ def read_slab_label(lines: Sequence[Line], reverse_lines: Sequence[Line]) -> Sla
             continue
         if cert_line:
             label_lines = [line for line in label_lines if line.box.top < cert_line.box.bottom]
-        cert_line = cert_line or _find_cert_line(reverse_lines[:4])
+        cert_line = cert_line or _find_cert_line(reverse_label)
         cert_number = cert_line.text if cert_line else None
-        grader = _find_named_grader([*label_lines, *reverse_lines[:4]]) or _infer_grader(
-            cert_number
-        )
+        grader = _find_named_grader([*label_lines, *reverse_label]) or _infer_grader(cert_number)
         grade = _read_grade(label_lines, grade_name, grader)
         return SlabLabel(
             slab=Slab(grader=grader, grade=grade, cert_number=cert_number) if grade else None,
@@ -147,5 +148,5 @@ def _is_description(line: Line, title: Line) -> bool:
         and abs(line.box.left - title.box.left) < 2 * title.height
         and not FORM_WORDS_PATTERN.fullmatch(line.key)
         and not CERT_PATTERN.fullmatch(line.text)
-        and line.confidence > 0.7
+        and line.confidence > MIN_DESCRIPTION_CONFIDENCE
     )

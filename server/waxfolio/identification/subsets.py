@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from itertools import pairwise
 
 from rapidfuzz import fuzz
 
@@ -17,6 +18,8 @@ from waxfolio.identification.wording import expand_label_words
 # Topps introduces a subset as "Future Stars Autograph Card", above the line "from 2024 Topps".
 INTRODUCTION_PATTERN = re.compile(r"from(19|20)\d\d")
 MIN_TITLE_LENGTH = 6
+MIN_TITLE_CONFIDENCE = 0.9
+MIN_KNOWN_NAME_SIMILARITY = 80
 
 
 def read_subset(text: CardText, known_names: Sequence[str]) -> str | None:
@@ -26,7 +29,7 @@ def read_subset(text: CardText, known_names: Sequence[str]) -> str | None:
         *(expand_label_words([line]) for line in text.label_lines if "#" not in line.text),
         *(
             previous.text
-            for previous, line in zip(text.back, text.back[1:], strict=False)
+            for previous, line in pairwise(text.back)
             if INTRODUCTION_PATTERN.match(line.key) and previous.text.isupper()
         ),
         *(line.text for line in text.back if _is_repeated_title(line, text)),
@@ -35,7 +38,9 @@ def read_subset(text: CardText, known_names: Sequence[str]) -> str | None:
         words = [word for word in title.split() if not PARALLEL_WORDS.issuperset(split_terms(word))]
         name = re.sub(r" card$", "", " ".join(words), flags=re.IGNORECASE)
         key = compact_text(name)
-        is_known = any(fuzz.partial_ratio(key, known) >= 80 for known in known_keys)
+        is_known = any(
+            fuzz.partial_ratio(key, known) >= MIN_KNOWN_NAME_SIMILARITY for known in known_keys
+        )
         if key.isalpha() and not (is_known or key in CITY_KEYS or find_teams(name)):
             return format_name(name)
     return None
@@ -44,5 +49,5 @@ def read_subset(text: CardText, known_names: Sequence[str]) -> str | None:
 def _is_repeated_title(line: Line, text: CardText) -> bool:
     """An insert's title stands on both sides, as a section's name stands on the back."""
     is_repeated = line.key in join_keys(text.front) and len(line.words) > 1
-    is_legible = len(line.key) >= MIN_TITLE_LENGTH and line.confidence > 0.9
+    is_legible = len(line.key) >= MIN_TITLE_LENGTH and line.confidence > MIN_TITLE_CONFIDENCE
     return is_legible and not line.is_table_cell and (is_repeated or is_base_section(line.text))

@@ -21,21 +21,29 @@ SPORT_PATTERNS = {
     Sport.OTHER: re.compile(r"wrestl|olympic|octagon|smackdown"),
 }
 MIN_VOTING_PLAYER_SCORE = 0.5
+PRODUCT_LINE_VOTES = 20
+SPORT_TERM_VOTES = 2
+MAX_TEAM_SPORT_VOTES = 3
+PLAYER_SPORT_VOTES = 3
+FULL_TEAM_NAME_VOTES = 3
+MIN_FULL_TEAM_NAME_LENGTH = 12
 
 
 def read_sport(text: CardText, players: Sequence[PlayerMention]) -> Sport:
     votes: Counter[Sport] = Counter()
     for sport, pattern in SPORT_PATTERNS.items():
-        votes[sport] += 2 * len({match[0] for match in pattern.finditer(text.key)})
+        votes[sport] += SPORT_TERM_VOTES * len({match[0] for match in pattern.finditer(text.key)})
     for line in text.lines:
         if named_sport := find_sport(line.text):
             is_product_line = line.role is Role.DISPLAY and line.key[:4].isdigit()
-            votes[named_sport] += 20 if is_product_line else 1
+            votes[named_sport] += PRODUCT_LINE_VOTES if is_product_line else 1
     for team, team_votes in _count_teams(text).items():
-        votes[team.sport] += min(team_votes + 1, 3)
+        votes[team.sport] += min(team_votes + 1, MAX_TEAM_SPORT_VOTES)
     if players and players[0].known and players[0].score >= MIN_VOTING_PLAYER_SCORE:
         # Two players of different sports may share a name.
-        votes.update(3 * players[0].known.sports[:2] + players[0].known.sports[:1])
+        sports = players[0].known.sports
+        votes.update(dict.fromkeys(sports[:2], PLAYER_SPORT_VOTES))
+        votes[sports[0]] += 1
     sport, count = votes.most_common(1)[0]
     return sport if count else Sport.OTHER
 
@@ -51,6 +59,7 @@ def _count_teams(text: CardText) -> Counter[Team]:
     for line in text.display_lines:
         if not line.is_table_cell:
             for match in find_teams(line.text):
+                is_full_name = match.end - match.start >= MIN_FULL_TEAM_NAME_LENGTH
                 for team in match.value:
-                    votes[team] += 3 if match.end - match.start >= 12 else 1
+                    votes[team] += FULL_TEAM_NAME_VOTES if is_full_name else 1
     return votes

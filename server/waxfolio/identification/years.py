@@ -10,7 +10,7 @@ from waxfolio.identification.sides import CardText
 from waxfolio.schemas import Sport
 
 SEASON_SPORTS = frozenset({Sport.BASKETBALL, Sport.HOCKEY, Sport.SOCCER})
-YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|[2Zz][0OoQa])[\dOoSsIlBZz]{2}(?![\d/])")
+YEAR_PATTERN = re.compile(r"(?<![\d/.-])(?:19|[2Zz][0OoQa])[\dOoSsIlBZz]{2}(?![\d/]|'?[sS]\b)")
 DIGIT_REPAIRS = str.maketrans("OoQaSsIlBZz", "00005511822")
 FRONT_YEAR_PATTERN = re.compile(
     r"(\d{4})(?:-\d\d)?|(?:'|(?:fleer|donruss|topps|score|leaf) ?'?)(\d\d)", re.IGNORECASE
@@ -30,10 +30,25 @@ CALENDAR_PREVIOUS_YEAR_SHARE = 0.25
 # Sets used to be printed earlier in their season.
 LATE_PRINTING_FIRST_YEAR = 2005
 FIRST_COPYRIGHT_YEAR = 1933
+FIRST_RECENT_YEAR = 2018
+RECENT_YEAR_PRIOR = 0.08
+OLD_YEAR_PRIOR = 0.02
+COPYRIGHT_PROBABILITY = 0.97
+FRONT_YEAR_PROBABILITY = 0.8
+# The probabilities of the card's year, by its offset from the last year that the text names.
+STATISTICS_OFFSETS = {1: 0.72, 0: 0.06, 2: 0.04}
+BIOGRAPHY_OFFSETS = {0: 0.22, 1: 0.28}
+# The probability that a card's year is one more than its copyright year. In small print a 6 is
+# often read as a 5, and Topps's rivals printed a first baseball series in the autumn before.
+NEXT_YEAR_SHARE = 0.015
+MISREAD_SIX_SHARE = 0.12
+EARLY_PRINTING_SHARE = 0.2
+DONRUSS_EARLY_PRINTING_SHARE = 0.6
+MAX_COLUMN_OFFSET = 0.06
 
 
 def get_year_prior(year: int) -> float:
-    return 0.08 if year >= 2018 else 0.02
+    return RECENT_YEAR_PRIOR if year >= FIRST_RECENT_YEAR else OLD_YEAR_PRIOR
 
 
 def repair_years(text: str) -> str:
@@ -67,13 +82,13 @@ def find_year_clues(text: CardText, sport: Sport, manufacturer: str | None) -> I
     # The table and the biography of a retired player end long before the card was made.
     earliest_year = (copyright_year or MIN_YEAR) - 2
     if statistics_year and statistics_year >= max(earliest_year, prose_year - 1):
-        yield {statistics_year + 1: 0.72, statistics_year: 0.06, statistics_year + 2: 0.04}
+        yield {statistics_year + offset: share for offset, share in STATISTICS_OFFSETS.items()}
     elif prose_year >= earliest_year:
-        yield {prose_year: 0.22, prose_year + 1: 0.28}
+        yield {prose_year + offset: share for offset, share in BIOGRAPHY_OFFSETS.items()}
     for line in text.front:
         if match := FRONT_YEAR_PATTERN.fullmatch(line.text):
             year = _expand_year(int(match[1] or match[2]))
-            yield {year: 0.8} if is_valid_year(year) else {}
+            yield {year: FRONT_YEAR_PROBABILITY} if is_valid_year(year) else {}
 
 
 def _build_copyright_clue(
@@ -82,15 +97,14 @@ def _build_copyright_clue(
     previous_share = PREVIOUS_YEAR_SHARES.get(sport, DEFAULT_PREVIOUS_YEAR_SHARE)
     if is_calendar_year:
         previous_share = min(previous_share, CALENDAR_PREVIOUS_YEAR_SHARE)
-    # In small print a 6 is often read as a 5.
-    next_share = 0.12 if year % 10 == 5 else 0.015
+    next_share = MISREAD_SIX_SHARE if year % 10 == 5 else NEXT_YEAR_SHARE
     if year < LATE_PRINTING_FIRST_YEAR:
         previous_share /= 2
         if sport is Sport.BASEBALL and manufacturer != "Topps":
-            # These makers printed a first series in the autumn before its season.
-            next_share = 0.6 if manufacturer == "Donruss" else 0.2
+            is_donruss = manufacturer == "Donruss"
+            next_share = DONRUSS_EARLY_PRINTING_SHARE if is_donruss else EARLY_PRINTING_SHARE
     shares = {year: 1 - previous_share - next_share, year - 1: previous_share, year + 1: next_share}
-    return {year: 0.97 * share for year, share in shares.items()}
+    return {year: COPYRIGHT_PROBABILITY * share for year, share in shares.items()}
 
 
 def _expand_year(year: int) -> int:
@@ -113,7 +127,8 @@ def _find_last_statistics_year(lines: Sequence[Line]) -> int | None:
         if not match or line.role is not Role.DISPLAY:
             continue
         is_below_header = any(
-            abs(line.box.left - header.box.left) < 0.06 and line.center_y > header.center_y
+            abs(line.box.left - header.box.left) < MAX_COLUMN_OFFSET
+            and line.center_y > header.center_y
             for header in headers
         )
         if is_below_header or (line.is_table_cell and (match[3] or match[4])):
