@@ -16,16 +16,21 @@ const locateSample = (start: number, end: number, index: number): number =>
   Math.round(start + ((end - start) * (index + 1)) / (SAMPLES_PER_SIDE + 1));
 
 export const getAppearance = (grid: LumaGrid, outline: Outline): Appearance => {
+  const { pixels, width } = grid;
   const cells = new Array<number>(CELLS_PER_SIDE ** 2).fill(0);
   const columns = Array.from({ length: SAMPLES_PER_SIDE }, (_, column) =>
     locateSample(outline.left, outline.right, column),
   );
   for (let row = 0; row < SAMPLES_PER_SIDE; row++) {
-    const y = locateSample(outline.top, outline.bottom, row);
+    const rowStart = locateSample(outline.top, outline.bottom, row) * width;
     const firstCell = Math.floor(row / SAMPLES_PER_CELL_SIDE) * CELLS_PER_SIDE;
-    for (let column = 0; column < SAMPLES_PER_SIDE; column++) {
-      cells[firstCell + Math.floor(column / SAMPLES_PER_CELL_SIDE)] +=
-        grid.pixels[y * grid.width + columns[column]] ?? 0;
+    let column = 0;
+    for (let cell = firstCell; cell < firstCell + CELLS_PER_SIDE; cell++) {
+      let sum = 0;
+      for (let sample = 0; sample < SAMPLES_PER_CELL_SIDE; sample++) {
+        sum += pixels[rowStart + columns[column++]] ?? 0;
+      }
+      cells[cell] += sum;
     }
   }
   const mean = sumValues(cells) / cells.length;

@@ -1,19 +1,24 @@
 import type { OutlineState } from '../services/platform';
-import { getAppearance, getSimilarity } from './appearance';
-import { describeCard, findCard, type CardView } from './cardView';
+import {
+  compareCard,
+  describeCard,
+  findCard,
+  hasShifted,
+  type CardView,
+} from './cardView';
 import type { FrameAnalysis, Outline } from './outlineDetector';
 
 export const STABLE_DURATION_MS = 800;
 /** How long a captured card must be out of view before the next capture. */
 const REARM_DURATION_MS = 500;
 /** Glare or a focus sweep can hide the outline of a still card for a few frames. */
-const MAX_DROPOUT_MS = 250;
+const MAX_DROPOUT_MS = 300;
 /** A longer gap between frames means that the camera was stopped. */
 const MAX_FRAME_GAP_MS = 400;
 /** After a restart, exposure and focus must settle, and the user must aim again. */
 const RESTART_DURATION_MS = 2000;
-/** In grid cells: about 2% of the frame, which allows for a hand's tremor. */
-const MAX_DRIFT = 2.5;
+/** In grid pixels: about 2% of the frame, which allows for a hand's tremor. */
+const MAX_DRIFT = 1.2;
 const MIN_STILL_SIMILARITY = 0.8;
 
 export type AutoCaptureState =
@@ -80,10 +85,7 @@ const isStill = (
   analysis.outlines.some(outline =>
     anchorOutlines.some(anchor => getDrift(outline, anchor) <= MAX_DRIFT),
   ) &&
-  getSimilarity(
-    getAppearance(analysis.grid, anchorView.outline),
-    anchorView.appearance,
-  ) >= MIN_STILL_SIMILARITY;
+  compareCard(analysis, anchorView, anchorView.outline) >= MIN_STILL_SIMILARITY;
 
 const advanceSteadying = (
   state: StateOf<'steadying'>,
@@ -91,15 +93,19 @@ const advanceSteadying = (
   elapsedMs: number,
 ): AutoCaptureState => {
   const stableMs = state.stableMs + elapsedMs;
-  if (isStill(state, analysis)) {
-    return stableMs >= STABLE_DURATION_MS
-      ? createCapturedState(analysis)
-      : { ...state, stableMs, missingMs: 0 };
+  if (!isStill(state, analysis)) {
+    const missingMs = state.missingMs + elapsedMs;
+    return missingMs > MAX_DROPOUT_MS
+      ? SEARCHING
+      : { ...state, stableMs, missingMs };
   }
-  const missingMs = state.missingMs + elapsedMs;
-  return missingMs > MAX_DROPOUT_MS
+  if (stableMs < STABLE_DURATION_MS) {
+    return { ...state, stableMs, missingMs: 0 };
+  }
+  // A card with a smooth picture passes `isStill` while it slides. This costlier check runs once.
+  return hasShifted(analysis, state.anchorView)
     ? SEARCHING
-    : { ...state, stableMs, missingMs };
+    : createCapturedState(analysis);
 };
 
 const advanceCaptured = (

@@ -5,7 +5,7 @@ import {
   createFrameRenderer,
   type CardPose,
 } from '../../tests/support/cameraFrames';
-import { describeCard, findCard } from './cardView';
+import { describeCard, findCard, hasShifted } from './cardView';
 import { analyzeFrame } from './outlineDetector';
 
 const render = createFrameRenderer('darkMat', createRandom(1));
@@ -26,4 +26,12 @@ test('finds a moved card of which only the upper half has an outline', () => {
 test('does not take another card for it', () => {
   const analysis = analyzePose({ image: createCardImage(2) });
   expect(findCard(analysis, card)).toBeNull();
+});
+
+test.each([
+  [{ y: 0.2 }, true],
+  [{ y: 0.12, x: -0.08 }, true],
+  [{ y: 0.13 }, false],
+])('a card that moves to %j has shifted: %s', (pose, expected) => {
+  expect(hasShifted(analyzePose(pose), card)).toBe(expected);
 });

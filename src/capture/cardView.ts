@@ -7,6 +7,14 @@ export interface CardView {
 }
 
 const MAX_COMPARED_OUTLINES = 3;
+/** In grid pixels. A shift of half of this is detected. */
+const PROBE_DISTANCE = 4;
+const PROBE_OFFSETS = [
+  [PROBE_DISTANCE, 0],
+  [-PROBE_DISTANCE, 0],
+  [0, PROBE_DISTANCE],
+  [0, -PROBE_DISTANCE],
+];
 const MIN_SAME_CARD_SIMILARITY = 0.6;
 
 export const describeCard = (
@@ -20,6 +28,26 @@ const shiftOutline = (outline: Outline, x: number, y: number): Outline => ({
   top: outline.top + y,
   bottom: outline.bottom + y,
 });
+
+/** How well the frame's content at `outline` matches `card`. */
+export const compareCard = (
+  { grid }: FrameAnalysis,
+  card: CardView,
+  outline: Outline,
+): number => getSimilarity(getAppearance(grid, outline), card.appearance);
+
+/** Whether the appearance of `card` matches better beside its outline than inside it. */
+export const hasShifted = (
+  analysis: FrameAnalysis,
+  card: CardView,
+): boolean => {
+  const similarity = compareCard(analysis, card, card.outline);
+  return PROBE_OFFSETS.some(
+    ([x, y]) =>
+      compareCard(analysis, card, shiftOutline(card.outline, x, y)) >
+      similarity,
+  );
+};
 
 /** `outline` moved onto the top left, and onto the bottom right corner of `target`. */
 const alignCorners = (outline: Outline, target: Outline): Outline[] => [
@@ -40,8 +68,7 @@ export const findCard = (
   card: CardView,
 ): CardView | null => {
   const isSameCard = (outline: Outline) =>
-    getSimilarity(getAppearance(analysis.grid, outline), card.appearance) >=
-    MIN_SAME_CARD_SIMILARITY;
+    compareCard(analysis, card, outline) >= MIN_SAME_CARD_SIMILARITY;
   const outlines = analysis.outlines.slice(0, MAX_COMPARED_OUTLINES);
   const detectedOutline = outlines.find(isSameCard);
   if (detectedOutline) {

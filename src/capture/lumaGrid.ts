@@ -13,24 +13,20 @@ export interface LumaGrid {
   height: number;
 }
 
-const GRID_LONG_EDGE = 112;
-
-/** Averages two pixels per cell, which dampens sensor noise, at a cost independent of frame size. */
-export const sampleGrid = (frame: LumaFrame): LumaGrid => {
+/** Shrinks a frame by `step`. Averaging two pixels of each square dampens noise and aliasing. */
+export const sampleGrid = (frame: LumaFrame, step: number): LumaGrid => {
   'worklet';
   const { pixels: source, bytesPerRow } = frame;
-  const step = Math.max(frame.width, frame.height) / GRID_LONG_EDGE;
   const width = Math.floor(frame.width / step);
   const height = Math.floor(frame.height / step);
   const diagonalOffset = Math.floor(step / 2) * (bytesPerRow + 1);
-  const columns = Int32Array.from({ length: width }, (_, x) => x * step);
   const pixels = new Uint8Array(width * height);
 
   let target = 0;
   for (let y = 0; y < height; y++) {
-    const rowStart = Math.floor(y * step) * bytesPerRow;
-    for (let x = 0; x < width; x++) {
-      const index = rowStart + columns[x];
+    const start = y * step * bytesPerRow;
+    const end = start + width * step;
+    for (let index = start; index < end; index += step) {
       // eslint-disable-next-line no-bitwise -- a division leaves integer arithmetic, which is slower
       pixels[target++] = (source[index] + source[index + diagonalOffset]) >> 1;
     }

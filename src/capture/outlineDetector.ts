@@ -1,8 +1,10 @@
 // Worklet functions are not hoisted, so each helper is defined before its caller.
-import { findLines, getMean, type Line } from './lines';
+import type { Axes } from './edges';
+import { findLines } from './lines';
 import { sampleGrid, type LumaFrame, type LumaGrid } from './lumaGrid';
+import { rateSides, type LinePair } from './sides';
 
-/** The midpoints of a card's four sides, in grid cells. */
+/** The midpoints of a card's four sides, in pixels of the analysis's grid. */
 export interface Outline {
   left: number;
   right: number;
@@ -16,53 +18,37 @@ export interface FrameAnalysis {
   outlines: Outline[];
 }
 
-interface LinePair {
-  first: Line;
-  second: Line;
-  gap: number;
-  center: number;
-  slope: number;
-}
-
-interface Side {
-  line: Line;
-  start: number;
-  end: number;
-}
-
+/** About this many cells span the frame's long edge, so the cost does not depend on its size. */
+const LONG_EDGE_CELL_COUNT = 107;
+const CELLS_PER_GRID_PIXEL = 2;
 /** A card is 0.71 and a slab 0.6; a tilted phone widens the range. */
 const MIN_ASPECT_RATIO = 0.53;
 const MAX_ASPECT_RATIO = 0.87;
 const MIN_SIDE_FRACTION = 0.3;
-const MAX_SLOPE_DIFFERENCE = 0.11;
-const MIN_SIDE_COVERAGE = 0.5;
-const MIN_MEAN_COVERAGE = 0.75;
-const MAX_OVERRUN_RATIO = 0.3;
+const MAX_SLOPE_DIFFERENCE = 0.125;
 const MAX_OUTLINE_COUNT = 12;
-const OVERRUN_LENGTH = 8;
-const MIN_OVERRUN_LENGTH = 5;
-const MIN_VISIBLE_END_COUNT = 4;
 
-const pairLines = (
-  { before, after }: ReturnType<typeof findLines>,
-  minGap: number,
-): LinePair[] => {
+/** The nearly parallel lines that have the frame's centre between them. */
+const findLinePairs = (pixels: Uint8Array, axes: Axes): LinePair[] => {
   'worklet';
-  return before
-    .flatMap(first =>
-      after.map(second => ({
-        first,
-        second,
-        gap: second.offset - first.offset,
-        center: (first.offset + second.offset) / 2,
-        slope: (first.slope + second.slope) / 2,
-      })),
-    )
-    .filter(
-      ({ first, second, gap }) =>
+  const { alongLength, acrossLength } = axes;
+  const minGap = MIN_SIDE_FRACTION * Math.min(alongLength, acrossLength);
+  const { before, after } = findLines(pixels, axes);
+  const pairs = [];
+  for (const first of before) {
+    for (const second of after) {
+      const gap = second.offset - first.offset;
+      if (
         gap >= minGap &&
-        Math.abs(first.slope - second.slope) <= MAX_SLOPE_DIFFERENCE,
-    );
+        Math.abs(first.slope - second.slope) <= MAX_SLOPE_DIFFERENCE
+      ) {
+        const distance = (first.offset + second.offset - acrossLength) / 2;
+        const slope = (first.slope + second.slope) / 2;
+        pairs.push({ first, second, gap, distance, slope, acrossLength });
+      }
+    }
+  }
+  return pairs;
 };
 
 const hasCardShape = (vertical: LinePair, horizontal: LinePair): boolean => {
@@ -78,126 +64,69 @@ const hasCardShape = (vertical: LinePair, horizontal: LinePair): boolean => {
   );
 };
 
-/** The part of `line` between the two lines of `ends`. */
-const getSide = (line: Line, ends: LinePair, acrossLength: number): Side => {
+const createOutline = (vertical: LinePair, horizontal: LinePair): Outline => {
   'worklet';
-  const distance = line.offset - acrossLength / 2;
+  const shiftX = vertical.slope * horizontal.distance;
+  const shiftY = horizontal.slope * vertical.distance;
   return {
-    line,
-    start: ends.first.offset + ends.first.slope * distance,
-    end: ends.second.offset + ends.second.slope * distance,
+    left: (vertical.first.offset + shiftX) / CELLS_PER_GRID_PIXEL,
+    right: (vertical.second.offset + shiftX) / CELLS_PER_GRID_PIXEL,
+    top: (horizontal.first.offset + shiftY) / CELLS_PER_GRID_PIXEL,
+    bottom: (horizontal.second.offset + shiftY) / CELLS_PER_GRID_PIXEL,
   };
 };
 
-const getSides = (
-  vertical: LinePair,
-  horizontal: LinePair,
-  grid: LumaGrid,
-): Side[] => {
+/** Tries the pairs with the most votes first, and returns the most distinct outline first. */
+const findOutlines = (
+  verticalPairs: LinePair[],
+  horizontalPairs: LinePair[],
+): Outline[] => {
   'worklet';
-  return [
-    getSide(vertical.first, horizontal, grid.width),
-    getSide(vertical.second, horizontal, grid.width),
-    getSide(horizontal.first, vertical, grid.height),
-    getSide(horizontal.second, vertical, grid.height),
-  ];
-};
-
-const isCovered = (sides: Side[]): boolean => {
-  'worklet';
-  let coverageSum = 0;
-  for (const { line, start, end } of sides) {
-    const coverage = getMean(line.hitSums, start + 1, end);
-    if (coverage < MIN_SIDE_COVERAGE) {
-      return false;
-    }
-    coverageSum += coverage;
-  }
-  return coverageSum / sides.length >= MIN_MEAN_COVERAGE;
-};
-
-/**
- * A card's edges end at its corners, unlike those of planks, tiles or a checked cloth. An edge that
- * leaves the frame at its corner shows neither, so it is not counted.
- */
-const endsAtCorners = (sides: Side[]): boolean => {
-  'worklet';
-  let insideStrength = 0;
-  let overrunStrength = 0;
-  let endCount = 0;
-  for (const { line, start, end } of sides) {
-    const { strengthSums, length } = line;
-    const strength = getMean(strengthSums, start + 1, end);
-    if (start >= MIN_OVERRUN_LENGTH) {
-      overrunStrength += getMean(
-        strengthSums,
-        start - OVERRUN_LENGTH,
-        start - 1,
-      );
-      insideStrength += strength;
-      endCount++;
-    }
-    if (end <= length - 1 - MIN_OVERRUN_LENGTH) {
-      overrunStrength += getMean(strengthSums, end + 2, end + OVERRUN_LENGTH);
-      insideStrength += strength;
-      endCount++;
+  const matches = [];
+  for (const vertical of verticalPairs) {
+    for (const horizontal of horizontalPairs) {
+      if (matches.length === MAX_OUTLINE_COUNT) {
+        break;
+      }
+      const strength = hasCardShape(vertical, horizontal)
+        ? rateSides(vertical, horizontal)
+        : 0;
+      if (strength > 0) {
+        matches.push({ vertical, horizontal, strength });
+      }
     }
   }
-  return (
-    endCount >= MIN_VISIBLE_END_COUNT &&
-    overrunStrength <= MAX_OVERRUN_RATIO * insideStrength
-  );
-};
-
-const getWeakestStrength = (sides: Side[]): number => {
-  'worklet';
-  return Math.min(
-    ...sides.map(({ line, start, end }) =>
-      getMean(line.strengthSums, start + 1, end),
-    ),
-  );
+  return matches
+    .sort((first, second) => second.strength - first.strength)
+    .map(({ vertical, horizontal }) => createOutline(vertical, horizontal));
 };
 
 /** Finds card-shaped outlines around the frame's centre. Stateless, so it can run as a worklet. */
 export const analyzeFrame = (frame: LumaFrame): FrameAnalysis => {
   'worklet';
-  const grid = sampleGrid(frame);
-  const { pixels, width, height } = grid;
-  const minGap = MIN_SIDE_FRACTION * Math.min(width, height);
-  const verticalLines = findLines(pixels, {
-    alongLength: height,
-    acrossLength: width,
-    alongStride: width,
-    acrossStride: 1,
+  const { pixels, bytesPerRow } = frame;
+  const cellSize = Math.round(
+    Math.max(frame.width, frame.height) / LONG_EDGE_CELL_COUNT,
+  );
+  const columnCount = Math.floor(frame.width / cellSize);
+  const rowCount = Math.floor(frame.height / cellSize);
+  const pairOffset = Math.floor(cellSize / 2) * (bytesPerRow + 1);
+  const verticalPairs = findLinePairs(pixels, {
+    alongLength: rowCount,
+    acrossLength: columnCount,
+    alongStride: cellSize * bytesPerRow,
+    acrossStride: cellSize,
+    pairOffset,
   });
-  const horizontalLines = findLines(pixels, {
-    alongLength: width,
-    acrossLength: height,
-    alongStride: 1,
-    acrossStride: width,
+  const horizontalPairs = findLinePairs(pixels, {
+    alongLength: columnCount,
+    acrossLength: rowCount,
+    alongStride: cellSize,
+    acrossStride: cellSize * bytesPerRow,
+    pairOffset,
   });
-  const horizontalPairs = pairLines(horizontalLines, minGap);
-
-  const outlines: (Outline & { strength: number })[] = [];
-  for (const vertical of pairLines(verticalLines, minGap)) {
-    for (const horizontal of horizontalPairs) {
-      if (!hasCardShape(vertical, horizontal)) {
-        continue;
-      }
-      const sides = getSides(vertical, horizontal, grid);
-      if (isCovered(sides) && endsAtCorners(sides)) {
-        const shiftX = vertical.slope * (horizontal.center - height / 2);
-        const shiftY = horizontal.slope * (vertical.center - width / 2);
-        outlines.push({
-          left: vertical.first.offset + shiftX,
-          right: vertical.second.offset + shiftX,
-          top: horizontal.first.offset + shiftY,
-          bottom: horizontal.second.offset + shiftY,
-          strength: getWeakestStrength(sides),
-        });
-      }
-    }
-  }
-  outlines.sort((first, second) => second.strength - first.strength);
-  return { grid, outlines: outlines.slice(0, MAX_OUTLINE_COUNT) };
+  return {
+    grid: sampleGrid(frame, cellSize * CELLS_PER_GRID_PIXEL),
+    outlines: findOutlines(verticalPairs, horizontalPairs),
+  };
 };
