@@ -1,5 +1,7 @@
 import { expect, test } from './support/fixtures';
 import {
+  enterCode,
+  expireToken,
   findText,
   scanSample,
   signIn,
@@ -107,6 +109,34 @@ test('the back settles an ambiguous card for one scan of the quota', async ({
   await expect(findText(page, '2018 Topps Chrome #150')).toBeVisible();
   await tapButton(page, 'Back');
   await expect(findText(page, '2 scans left')).toBeVisible();
+});
+
+test.describe('after the token has expired', () => {
+  let email: string;
+
+  test.beforeEach(async ({ page }) => {
+    email = await signIn(page);
+    await scanSample(page, 'ambiguous');
+    await expect(findText(page, 'Which one is it?')).toBeVisible();
+    await expireToken(page);
+  });
+
+  test('a pick continues after sign-in', async ({ page }) => {
+    await page.getByTestId('candidate').last().click();
+    await enterCode(page, email);
+    await expect(findText(page, 'Save to Vault')).toBeVisible();
+  });
+
+  test('a back is uploaded after sign-in, without another photo', async ({
+    page,
+  }) => {
+    await tapButton(page, /Scan the back/);
+    await showSample(page, 'ambiguous', 'back');
+    await tapButton(page, 'Capture');
+    await tapButton(page, /Sign in to finish this scan/);
+    await enterCode(page, email);
+    await expect(findText(page, 'Save to Vault')).toBeVisible();
+  });
 });
 
 test("a slab's headline is its own grade, for a free user too", async ({

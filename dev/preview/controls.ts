@@ -1,6 +1,6 @@
 import type { PurchaseSettings } from '../standIns/fakeBilling';
 import { deviceState, type DeviceState } from './deviceState';
-import { billing } from './previewPlatform';
+import { billing, keychain } from './previewPlatform';
 import { requestUninstall } from './uninstall';
 
 /** `window.preview`: what a user does outside the app, for the console and end-to-end tests. */
@@ -10,6 +10,7 @@ export const previewControls = {
   },
   configurePurchases: (settings: PurchaseSettings) =>
     billing.configurePurchases(settings),
+  getToken: keychain.getToken,
   /** Reload afterwards. The device id and the store account remain, as on a phone. */
   uninstall: requestUninstall,
 };

@@ -17,6 +17,9 @@ export const {
   createUpdate,
 }: typeof import('../../src/services/sync/changes') = require('../../src/services/sync/changes');
 export const {
+  MAX_WAITING_SCANS,
+}: typeof import('../../src/stores/scans/scanEntry') = require('../../src/stores/scans/scanEntry');
+export const {
   createSessionStore,
 }: typeof import('../../src/stores/sessionStore') = require('../../src/stores/sessionStore');
 export const {

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { PermissionStatus } from '../../src/services/platform';
+import { createHeadlessDevice } from './headlessDevice';
 import { createEmail, receiveSignInCode } from './mail';
 import { launchApp, setDeviceState, showSample } from './phone';
 import { runServerCommand } from './server';
@@ -28,17 +29,22 @@ export const startApp = async (
   ).toBeVisible();
 };
 
-/** Completes the sign-in screen, which must be open. */
-export const enterCredentials = async (page: Page, email = createEmail()) => {
-  await page
-    .getByRole('textbox', { name: translate('account.email.label') })
-    .fill(email);
+/** Completes the sign-in screen, which must already show `email`. */
+export const enterCode = async (page: Page, email: string) => {
   await tapButton(page, translate('account.email.submit'));
   const codeField = page.getByRole('textbox', {
     name: translate('account.code.label'),
   });
   await codeField.fill(await receiveSignInCode(email));
   await expect(codeField).toBeHidden();
+};
+
+/** Completes the sign-in screen, which must be open. */
+export const enterCredentials = async (page: Page, email = createEmail()) => {
+  await page
+    .getByRole('textbox', { name: translate('account.email.label') })
+    .fill(email);
+  await enterCode(page, email);
   return email;
 };
 
@@ -47,6 +53,13 @@ export const signIn = async (page: Page, email?: string) => {
   await openTab(page, translate('common.tabs.settings'));
   await tapButton(page, translate('account.signIn'));
   return enterCredentials(page, email);
+};
+
+/** Revokes the app's token without its knowledge, which it cannot tell from an expiry. */
+export const expireToken = async (page: Page) => {
+  const { api } = await createHeadlessDevice(null);
+  const token = await page.evaluate(() => window.preview.getToken());
+  await api.post('/auth/signout', { token });
 };
 
 /** Signs in to a new Pro account, whose Vault and quota no other test shares. Ends on the Scan tab. */

@@ -6,6 +6,8 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CardRef, GradedCondition } from '../services/api/types';
 
+export type SignInReason = 'save' | 'watch' | 'purchase' | 'scan';
+
 export type TabParamList = {
   Scan: undefined;
   Search: undefined;
@@ -32,7 +34,7 @@ export type RootStackParamList = {
   Watchlist: undefined;
   Import: undefined;
   About: undefined;
-  SignIn: { reason?: 'save' | 'watch' | 'purchase' } | undefined;
+  SignIn: { reason?: SignInReason } | undefined;
   Paywall: { reason?: 'quota' | 'feature' } | undefined;
 };
 

@@ -9,6 +9,7 @@ import {
   flushTasks,
   launchStores,
   listItems,
+  stopDevices,
 } from '../../tests/support/signedInDevice';
 import { CARD, createItem } from '../../tests/support/vaultFixtures';
 import { createAddition } from './sync/changes';
@@ -98,6 +99,50 @@ describe('signOut', () => {
       ),
     ).toEqual([]);
     expect(await platform.photoFiles.listFileNames()).toEqual([]);
+  });
+});
+
+describe('after signing out offline', () => {
+  const signOutOffline = async () => {
+    const device = await createSignedInDevice();
+    device.controls.setOnline(false);
+    device.server.droppedRoutes.add('POST /auth/signout');
+    await device.stores.accountService.signOut();
+    device.server.droppedRoutes.clear();
+    return device;
+  };
+
+  it('revokes the token when the connection returns', async () => {
+    const { server, controls, platform } = await signOutOffline();
+    controls.setOnline(true);
+    await flushTasks();
+    expect([
+      server.usersByToken.size,
+      await platform.keychain.getToken(),
+    ]).toEqual([0, null]);
+  });
+
+  it('revokes the token after a restart', async () => {
+    const { server, controls, platform } = await signOutOffline();
+    stopDevices();
+    controls.setOnline(true);
+    await launchStores(platform);
+    await flushTasks();
+    expect(server.usersByToken.size).toBe(0);
+  });
+
+  it('stays signed out after a restart', async () => {
+    const { platform } = await signOutOffline();
+    const { session } = await launchStores(platform);
+    expect(session.getState()).toMatchObject({ token: null, account: null });
+  });
+
+  it('leaves only the new token valid after the next sign-in', async () => {
+    const { server, stores, platform } = await signOutOffline();
+    await stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
+    expect([...server.usersByToken.keys()]).toEqual([
+      await platform.keychain.getToken(),
+    ]);
   });
 });
 

@@ -83,15 +83,39 @@ export const createAccountService = ({
     );
   };
 
+  const sendRevocation = async () => {
+    const { retiredToken: token, discardRetiredToken } = session.getState();
+    if (token === null) {
+      return;
+    }
+    try {
+      await api.post('/auth/signout', { token });
+    } catch (error) {
+      if (getErrorCode(error) !== 'unauthorized') {
+        return ignoreApiError(error);
+      }
+    }
+    await discardRetiredToken(token);
+  };
+
+  let revocation: Promise<void> | null = null;
+  /** The token stays stored until the server has revoked or rejected it. Concurrent calls share a request. */
+  const revokeRetiredToken = () =>
+    (revocation ??= sendRevocation().finally(() => {
+      revocation = null;
+    }));
+
   const clearAccountData = async () => {
     const { outbox, removeFromOutbox, openVault } = vault.getState();
     await removeFromOutbox(outbox);
     await Promise.all([session.getState().endSession(), openVault(null)]);
+    await revokeRetiredToken();
   };
 
   return {
     refreshAccount,
     submitReceipt,
+    revokeRetiredToken,
 
     requestCode: (email: string) =>
       api.post('/auth/request-code', {
@@ -100,6 +124,8 @@ export const createAccountService = ({
 
     signIn: (email: string, code: string) =>
       runWithOwnerLock(async () => {
+        // The last chance, since the new token replaces it in the keychain.
+        await revokeRetiredToken();
         const { token, account } = await api.post('/auth/verify', {
           body: { email, code, ...getPreferences() },
         });
@@ -108,12 +134,8 @@ export const createAccountService = ({
         await vault.getState().openVault(account.id);
       }),
 
-    /** Discards unsent changes. Offline, the token is only deleted here and expires on the server. */
-    signOut: async () => {
-      const revocation = api.post('/auth/signout').catch(ignoreApiError);
-      await clearAccountData();
-      await revocation;
-    },
+    /** Discards unsent changes. Offline, the token is revoked once the connection returns. */
+    signOut: clearAccountData,
 
     deleteAccount: async () => {
       await api.delete('/account');

@@ -114,6 +114,23 @@ it('rejects and changes nothing when the write fails', async () => {
   expect(vault.getState().itemsById.size).toBe(0);
 });
 
+it('keeps the acknowledged edit after a kill during the write of the next', async () => {
+  const { storage, vault, items } = await createFilledVault(1);
+  const { commitChanges } = vault.getState();
+  await commitChanges([createUpdate(items[0].id, { quantity: 2 })]);
+  const workingStorage = { ...storage };
+  await new Promise<void>(killApp => {
+    storage.setMany = () => new Promise(() => killApp());
+    commitChanges([createUpdate(items[0].id, { quantity: 3 })]);
+  });
+  const restarted = await openVault(workingStorage);
+  expect(
+    [vault, restarted].map(
+      store => store.getState().itemsById.get(items[0].id)?.quantity,
+    ),
+  ).toEqual([2, 2]);
+});
+
 it('pulls again from the start, keeping the outbox, when a chunk is damaged', async () => {
   const { values, storage, vault } = await createFilledVault(1);
   await vault.getState().commitChanges([createAddition({ card: CARD })]);

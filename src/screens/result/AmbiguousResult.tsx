@@ -10,18 +10,15 @@ import {
   PhotoHeader,
   QuoteLabel,
   Screen,
-  showToast,
   Surface,
   Text,
 } from '../../components';
-import { useReportQuotaSpent } from '../../hooks/useReportQuotaSpent';
-import { usePickCandidate } from '../../queries/scans';
-import { getErrorCode } from '../../services/api/apiError';
 import type { Scan } from '../../services/api/types';
 import { useScanImage } from '../../stores/scans/hooks';
 import type { ScanEntry } from '../../stores/scans/scanEntry';
 import { ConfidenceChip } from './ConfidenceChip';
 import { ScanBackBanner } from './ScanBackBanner';
+import { useCandidatePick } from './useCandidatePick';
 
 interface AmbiguousResultProps {
   entry: ScanEntry;
@@ -31,27 +28,13 @@ interface AmbiguousResultProps {
 export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reportQuotaSpent = useReportQuotaSpent();
-  const {
-    mutate: pickCandidate,
-    isPending,
-    variables: pickedId,
-  } = usePickCandidate(scan.id);
+  const { pickCandidate, pendingCardId } = useCandidatePick(scan.id);
 
   const likeliestCard = scan.candidates.at(0)?.card;
   const player = likeliestCard?.player;
   const isPlayerCertain = scan.candidates.every(
     ({ card }) => card.player === player,
   );
-
-  const reportFailure = (error: unknown) => {
-    const code = getErrorCode(error);
-    if (code === 'quota_exhausted') {
-      reportQuotaSpent();
-    } else {
-      showToast(t(`errors.${code}`), 'error');
-    }
-  };
 
   return (
     <Screen header={<Header title={t('result.title')} />}>
@@ -75,15 +58,15 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
             testID="candidate"
             card={card}
             hasChevron
-            disabled={isPending}
+            disabled={pendingCardId !== null}
             trailing={
-              isPending && pickedId === card.id ? (
+              pendingCardId === card.id ? (
                 <ActivityIndicator />
               ) : (
                 !isParallelUnsure && <QuoteLabel cardId={card.id} />
               )
             }
-            onPress={() => pickCandidate(card.id, { onError: reportFailure })}
+            onPress={() => pickCandidate(card.id)}
           />
         </Surface>
       ))}

@@ -11,6 +11,16 @@ export const ScanBackBanner = ({ entry }: { entry: ScanEntry }) => {
   if (entry.scan?.backImageUrl) {
     return null;
   }
+  if (errorCode === 'unauthorized') {
+    return (
+      <Banner
+        icon="account-alert-outline"
+        title={t('account.reasons.scan.title')}
+        message={t('account.reasons.scan.message')}
+        onPress={() => navigation.navigate('SignIn', { reason: 'scan' })}
+      />
+    );
+  }
   return (
     <Banner
       tone={errorCode ? 'highlight' : 'accent'}

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, FormTextField, Text } from '../../components';
+import type { SignInReason } from '../../navigation/types';
 import { getErrorCode } from '../../services/api/apiError';
 import { useStores } from '../../stores/hooks';
 import { StepHeading } from './StepHeading';
@@ -10,7 +11,7 @@ import { StepHeading } from './StepHeading';
 interface EmailStepProps {
   initialEmail: string;
   isEmailFixed: boolean;
-  reason: 'general' | 'save' | 'watch' | 'purchase';
+  reason: 'general' | SignInReason;
   onCodeSent(email: string): void;
 }
 

@@ -38,14 +38,11 @@ export const createApiClient = ({
     transitional: { clarifyTimeoutError: true },
   });
 
-  const getHeaders = (): Record<string, string> => {
-    const { deviceId, token } = getCredentials();
-    return {
-      'X-Device-Id': deviceId,
-      'X-Time-Zone': platform.device.getTimeZone(),
-      ...(token && { Authorization: `Bearer ${token}` }),
-    };
-  };
+  const getHeaders = (token: string | null): Record<string, string> => ({
+    'X-Device-Id': getCredentials().deviceId,
+    'X-Time-Zone': platform.device.getTimeZone(),
+    ...(token && { Authorization: `Bearer ${token}` }),
+  });
 
   // A response to a request older than the last failure says nothing about the connection now.
   let failureCount = 0;
@@ -66,10 +63,10 @@ export const createApiClient = ({
       query,
       body,
       timeoutMs = DEFAULT_TIMEOUT_MS,
+      token = getCredentials().token,
       ...config
     }: RequestOptions = {},
   ) => {
-    const { token } = getCredentials();
     const initialFailureCount = failureCount;
     try {
       const response = await http.request({
@@ -78,7 +75,7 @@ export const createApiClient = ({
         url: fillPathTemplate(template, path),
         params: query,
         data: body,
-        headers: getHeaders(),
+        headers: getHeaders(token),
         timeout: timeoutMs,
       });
       reportOutcome(true, initialFailureCount);
@@ -109,7 +106,7 @@ export const createApiClient = ({
     /** `imageUrl` is a path from a response, such as `/media/<id>`. */
     getImageSource: (imageUrl: string) => ({
       uri: platform.apiUrl + imageUrl,
-      headers: getHeaders(),
+      headers: getHeaders(getCredentials().token),
     }),
   };
 };

@@ -32,6 +32,8 @@ type ResponseBody<Operation> = Operation extends {
 
 export interface TransportOptions extends Pick<AxiosRequestConfig, 'signal'> {
   timeoutMs?: number;
+  /** Replaces the session's token. */
+  token?: string | null;
 }
 
 type Options<Operation> = TransportOptions &

@@ -15,7 +15,7 @@ export interface ScanEntry {
   scan: Scan | null;
   /** The server's crop of the card, once it has been downloaded. */
   thumbnailFileName: string | null;
-  /** Why the latest upload was given up. */
+  /** Why the latest upload was given up. After `unauthorized`, signing in queues it again. */
   errorCode: ApiErrorCode | null;
   /** The user's correction, which replaces the server's candidates. */
   chosenCard: CardRef | null;

@@ -173,6 +173,36 @@ test('signing in waits for the upload in progress, so that the account gets its 
   expect(await scanCountAtSignIn).toBe(1);
 });
 
+describe('a back that meets an expired token', () => {
+  const addBackWhileExpired = async () => {
+    const device = await createDevice();
+    const { server, stores, addScans } = device;
+    await stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
+    const [scanId] = await addScans(1);
+    server.usersByToken.clear();
+    server.faults.push({ status: 401, code: 'unauthorized' });
+    await stores.scanQueue.getState().addBack(scanId, PHOTO);
+    await advanceSeconds(0);
+    return device;
+  };
+
+  test('does not block new scans', async () => {
+    const { stores, addScans } = await addBackWhileExpired();
+    await addScans(1);
+    expect(listStages(stores)).toEqual(['identified', 'identified']);
+  });
+
+  test('survives a restart and is uploaded after sign-in', async () => {
+    const { restart } = await addBackWhileExpired();
+    const { accountService, scanQueue } = await restart();
+    await accountService.signIn(EMAIL, SIGN_IN_CODE);
+    await advanceSeconds(0);
+    expect(scanQueue.getState().entries).toMatchObject([
+      { errorCode: null, scan: { backImageUrl: '/media/back' } },
+    ]);
+  });
+});
+
 describe('storage', () => {
   test('a failed write rejects and adds no scan', async () => {
     const { platform, stores, addScans } = await createDevice();

@@ -5,6 +5,7 @@ import { selectRemainingScans } from '../quotaStore';
 import type { ScanEntry } from '../scans/scanEntry';
 import type { ScanQueueState } from '../scans/scanQueueStore';
 import { downloadThumbnail, uploadScan } from '../scans/uploadScan';
+import { isSignInRequired } from '../sessionStore';
 
 const BUSY_PAUSE_SECONDS = 5;
 const QUOTA_PAUSE_SECONDS = 15 * 60;
@@ -21,12 +22,13 @@ const isPostponed = (error: unknown): error is ApiError =>
 export const watchScanQueue = ({
   platform,
   api,
+  session,
   connectivity,
   quota,
   scanQueue,
   runWithOwnerLock,
 }: Stores) => {
-  const { updateEntry } = scanQueue.getState();
+  const { updateEntry, queueScan } = scanQueue.getState();
   let isUploading = false;
   let isStopped = false;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -78,7 +80,12 @@ export const watchScanQueue = ({
         );
       }
     } catch (error) {
-      if (isPostponed(error)) {
+      if (entry.scan !== null && isSignInRequired(session.getState(), error)) {
+        await updateEntry(entry.id, {
+          uploadState: 'settled',
+          errorCode: 'unauthorized',
+        });
+      } else if (isPostponed(error)) {
         await postponeUploads(error);
       } else {
         await updateEntry(entry.id, {
@@ -117,7 +124,17 @@ export const watchScanQueue = ({
     isUploading = false;
   };
 
+  const requeueUnauthorizedEntries = () => {
+    if (session.getState().token !== null) {
+      scanQueue
+        .getState()
+        .entries.filter(entry => entry.errorCode === 'unauthorized')
+        .forEach(entry => queueScan(entry.id));
+    }
+  };
+
   const unsubscribeFunctions = [
+    session.subscribe(requeueUnauthorizedEntries),
     scanQueue.subscribe(drainQueue),
     connectivity.subscribe(drainQueue),
     quota.subscribe(state => {
@@ -129,6 +146,7 @@ export const watchScanQueue = ({
       }
     }),
   ];
+  requeueUnauthorizedEntries();
   drainQueue();
 
   return () => {

@@ -34,6 +34,9 @@ export const watchServer = (stores: Stores) => {
     if (!isInForeground || !connectivity.getState().isOnline) {
       return;
     }
+    accountService
+      .revokeRetiredToken()
+      .catch(error => console.warn('Could not discard the token.', error));
     refreshQuota();
     refreshRates();
     queryClient.refetchQueries({
