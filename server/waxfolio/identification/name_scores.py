@@ -59,7 +59,7 @@ def score_side_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tup
             for match in index.players.find(line.text, allow_typos=False):
                 if is_full_name(match.value.name) and match.is_whole_words:
                     yield match.value.name, BIOGRAPHY_SCORE
-    for phrase, penalty in _list_phrases(lines):
+    for phrase, penalty in _list_phrases(lines, index):
         for name, score in _score_phrase(phrase, index):
             yield name, score - penalty
 
@@ -99,7 +99,11 @@ def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, floa
         yield player.name, LAST_NAME_SCORE + math.log(player.card_count / total_count)
 
 
-def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
+def _is_known_full_name(text: str, index: CatalogIndex) -> bool:
+    return index.players.get(text) is not None and is_full_name(text)
+
+
+def _list_phrases(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:
     """Yield each display line, then neighbouring short lines joined, each with a penalty."""
     display_lines = [
         line
@@ -108,7 +112,8 @@ def _list_phrases(lines: Sequence[Line]) -> Iterator[tuple[str, float]]:
     ]
     for line in display_lines:
         yield line.text, 1 - line.confidence
-    for first, second in list_neighbors(display_lines):
+    partial_lines = [line for line in display_lines if not _is_known_full_name(line.text, index)]
+    for first, second in list_neighbors(partial_lines):
         if len(first.words) + len(second.words) <= MAX_NAME_WORD_COUNT:
             advance = second.center_x - first.center_x + 3 * (second.center_y - first.center_y)
             penalty = TWO_LINES_PENALTY if advance > 0 else REVERSED_LINES_PENALTY

@@ -13,6 +13,7 @@ from waxfolio.identification.design_clues import add_design_clues
 from waxfolio.identification.evidence import Evidence
 from waxfolio.identification.hypotheses import Hypothesis
 from waxfolio.identification.ranking import rank_hypotheses
+from waxfolio.identification.set_keys import is_related_set
 from waxfolio.recognition.geometry import Image
 
 MAX_LOADED_PLAYER_COUNT = 4
@@ -31,7 +32,8 @@ def find_hypotheses(
     session: Session, *, evidence: Evidence, index: CatalogIndex, card_image: Image | None
 ) -> list[Hypothesis]:
     """Return the identities that the card may have, the best first. `card_image` is its front."""
-    cards = _load_player_cards(session, evidence) + _load_numbered_cards(session, evidence, index)
+    cards = _load_player_cards(session, evidence, index)
+    cards += _load_numbered_cards(session, evidence, index)
     cards = list({card.id: card for card in cards}.values())
     ranked = rank_hypotheses(evidence, cards, index)
     if card_image is not None and _can_design_help(evidence, ranked):
@@ -48,7 +50,9 @@ def _can_design_help(evidence: Evidence, ranked: list[Hypothesis]) -> bool:
     return not (evidence.is_release_named and ranked[0].number_key in evidence.printed_numbers)
 
 
-def _load_player_cards(session: Session, evidence: Evidence) -> list[ListedCard]:
+def _load_player_cards(
+    session: Session, evidence: Evidence, index: CatalogIndex
+) -> list[ListedCard]:
     player_keys = [
         mention.key
         for mention in evidence.players[:MAX_LOADED_PLAYER_COUNT]
@@ -58,7 +62,22 @@ def _load_player_cards(session: Session, evidence: Evidence) -> list[ListedCard]
         return []
     is_year_read = evidence.years.unknown_probability < MAX_UNKNOWN_YEAR_PROBABILITY
     years = evidence.years.get_best_values(MAX_LOADED_YEAR_COUNT) if is_year_read else None
-    return get_player_cards(session, player_keys=player_keys, years=years)
+    release_ids = (
+        _list_related_releases(evidence, years, index)
+        if years and evidence.is_release_named
+        else None
+    )
+    return get_player_cards(session, player_keys=player_keys, years=years, release_ids=release_ids)
+
+
+def _list_related_releases(evidence: Evidence, years: list[int], index: CatalogIndex) -> list[str]:
+    """A product line rules out every set but those that extend or shorten its name."""
+    return [
+        release.id
+        for release in index.releases.values()
+        if release.year in years
+        and any(is_related_set(release.set_key, key) for key in evidence.sets.probabilities)
+    ]
 
 
 def _load_numbered_cards(

@@ -31,5 +31,11 @@ def remove_league(set_key: str) -> str:
     return " ".join(term for term in set_key.split() if term not in LEAGUE_TERMS)
 
 
+def is_related_set(first_key: str, second_key: str) -> bool:
+    """Return whether one name extends the other, as "Topps Chrome Update" does "Topps Chrome"."""
+    first, second = (set(remove_league(key).split()) for key in (first_key, second_key))
+    return first <= second or second <= first
+
+
 def is_special_edition(set_key: str) -> bool:
     return not SPECIAL_EDITION_TERMS.isdisjoint(set_key.split())
