@@ -87,6 +87,27 @@ test('a front and its back are one scan', async ({ page }) => {
   await expect(findText(page, '2018 Topps Chrome #150')).toBeVisible();
 });
 
+test('nothing covers the card frame on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await setAirplaneMode(page, true);
+  await captureSamples(page, ['base']);
+  const getGaps = async () => {
+    const frame = (await page.getByTestId('card-frame').boundingBox())!;
+    const above = (await findText(page, '3 scans left').boundingBox())!;
+    const below = (await findText(
+      page,
+      'Fit the card in the frame',
+    ).boundingBox())!;
+    return [
+      frame.y - (above.y + above.height),
+      below.y - (frame.y + frame.height),
+    ];
+  };
+  await expect
+    .poll(async () => Math.min(...(await getGaps())))
+    .toBeGreaterThan(0);
+});
+
 test('a release filter settles a front that is ambiguous without it', async ({
   page,
 }) => {

@@ -38,8 +38,9 @@ const SamplePicker = ({ value }: { value: string }) =>
 
 /** Shows an image from dev/samples, and feeds it to the same auto capture as on the phone. */
 export const SampleCamera = (props: CameraProps) => {
-  const { ref, style, isActive } = props;
+  const { ref, style, isActive, onError } = props;
   const fileName = useStore(deviceState, state => state.cameraImage);
+  const isBusy = useStore(deviceState, state => state.isCameraBusy);
   const { handleAnalysis, markCaptured } = useAutoCapture(
     captureHistory,
     props,
@@ -55,6 +56,12 @@ export const SampleCamera = (props: CameraProps) => {
     );
     return () => clearInterval(interval);
   }, [isActive, handleAnalysis]);
+
+  useEffect(() => {
+    if (isActive && isBusy) {
+      onError(new Error('The camera is in use by another app.'));
+    }
+  }, [isActive, isBusy, onError]);
 
   useImperativeHandle(ref, () => ({
     capturePhoto: async () => {

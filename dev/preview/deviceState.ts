@@ -12,6 +12,8 @@ export interface DeviceState {
   cameraImage: string;
   cameraPermission: PermissionStatus;
   cameraPromptAnswer: 'granted' | 'denied';
+  /** The camera's session fails, as when another app holds it. */
+  isCameraBusy: boolean;
   isAirplaneMode: boolean;
 }
 
@@ -22,6 +24,7 @@ export const deviceState = createStore<DeviceState>()(
       cameraImage: EMPTY_TABLE_IMAGE,
       cameraPermission: 'undetermined',
       cameraPromptAnswer: 'granted',
+      isCameraBusy: false,
       isAirplaneMode: false,
     }),
     { name: 'device' },

@@ -22,6 +22,8 @@ interface Transaction {
 
 export interface PurchaseSettings {
   outcome: 'purchased' | 'cancelled' | 'refused';
+  /** Replaces the plans on offer. */
+  plans?: Plan[];
   /** Replaces the plan's duration, so that a test can watch a subscription expire. */
   durationSeconds?: number;
 }
@@ -55,7 +57,7 @@ export const createFakeBilling = (
     configurePurchases: nextSettings => {
       settings = nextSettings;
     },
-    getPlans: async () => PLANS,
+    getPlans: async () => settings.plans ?? PLANS,
     purchase: async planId => {
       if (settings.outcome !== 'purchased') {
         return { outcome: settings.outcome };

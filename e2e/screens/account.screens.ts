@@ -34,6 +34,15 @@ test('signing in', async ({ page, user, capture, captureAllPages }) => {
   await captureAllPages('settings-free');
 });
 
+test('a paywall without plans', async ({ page, user, captureAllPages }) => {
+  await startApp(page);
+  await configurePurchases(page, { outcome: 'refused', plans: [] });
+  await user.openTab('settings');
+  await user.tapRow('settings.upgrade');
+  await user.waitFor('paywall.outcomes.unavailable');
+  await captureAllPages('paywall-no-plans');
+});
+
 test('settings and paywall', async ({
   page,
   user,

@@ -1,5 +1,11 @@
 import type { Scan } from '../../src/services/api/types';
-import { scanSample, signInAsPro, startApp } from '../support/flows';
+import {
+  expireToken,
+  scanSample,
+  signIn,
+  signInAsPro,
+  startApp,
+} from '../support/flows';
 import {
   launchApp,
   setAirplaneMode,
@@ -18,6 +24,13 @@ test('camera permission', async ({ page, user, capture }) => {
     await user.waitFor(`scan.camera.${cameraPermission}.title`);
     await capture(`scan-camera-${cameraPermission}`);
   }
+});
+
+test('a failed camera', async ({ page, user, capture }) => {
+  await startApp(page);
+  await setDeviceState(page, { isCameraBusy: true });
+  await user.waitFor('scan.camera.failed.title');
+  await capture('scan-camera-failed');
 });
 
 test('a free day', async ({ page, user, capture, captureAllPages }) => {
@@ -84,6 +97,34 @@ test('a card that needs a choice', async ({ page, user, capture }) => {
   await scanSample(page, 'base');
   await user.waitFor('result.parallel.unlisted');
   await capture('result-parallel-unsure');
+});
+
+test('a possible short print', async ({ page, user, captureAllPages }) => {
+  await startApp(page);
+  await editResponses<Scan>(page, '/scans', ({ candidates: [candidate] }) => {
+    candidate.shortPrintVariation = {
+      ...candidate.card,
+      subset: 'Image Variation',
+      shortPrint: true,
+    };
+  });
+  await scanSample(page, 'base');
+  await user.waitFor('result.shortPrint.title');
+  await captureAllPages('result-short-print');
+});
+
+test('an expired token', async ({ page, user, capture }) => {
+  await startApp(page);
+  await signIn(page);
+  await scanSample(page, 'ambiguous');
+  await user.waitFor('result.ambiguous.search');
+  await expireToken(page);
+  await user.tapRow('result.back.title');
+  await user.tap('scan.capture');
+  await user.waitFor('account.reasons.scan.title');
+  await capture('result-expired-token');
+  await user.tapRow('account.reasons.scan.title');
+  await capture('sign-in-to-finish-scan');
 });
 
 test('a refused upload', async ({ page, user, capture }) => {

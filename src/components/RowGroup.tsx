@@ -4,7 +4,7 @@ import { createStyles, radius, spacing } from '../theme';
 import { Surface } from './Surface';
 import { Text } from './Text';
 
-export const Divider = () => <View style={useStyles().divider} />;
+const Divider = () => <View style={useStyles().divider} />;
 
 export const SectionTitle = ({ children }: { children: string }) => (
   <Text

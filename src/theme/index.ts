@@ -4,3 +4,4 @@ export * from './metrics';
 export * from './ThemeProvider';
 export * from './typography';
 export * from './useHasLargeText';
+export * from './useIsShortScreen';

@@ -1,24 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, GlowScreen, Header, Icon, Text } from '../../components';
 import { useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { usePlatform, type Plan, type PlanId } from '../../services/platform';
 import { useIsPro, useQuota } from '../../stores/hooks';
-import { spacing } from '../../theme';
+import { spacing, useIsShortScreen } from '../../theme';
 import { BenefitList } from './BenefitList';
 import { PlanPicker } from './PlanPicker';
 import { usePurchase } from './usePurchase';
-
-/** On a shorter screen the plans come before the benefits, so that both prices show without scrolling. */
-const MIN_FULL_LAYOUT_HEIGHT = 760;
 
 const sortByPrice = (plans: Plan[]) =>
   [...plans].sort((first, second) => second.price - first.price);
@@ -30,8 +22,8 @@ export const PaywallScreen = ({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { billing } = usePlatform();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
+  // The plans then come before the benefits, so that both prices show without scrolling.
+  const isCompact = useIsShortScreen();
   const isPro = useIsPro();
   const scanLimit = useQuota(({ quota }) => quota?.limit);
   const [planId, setPlanId] = useState<PlanId>();

@@ -22,6 +22,7 @@ export const CameraUnavailable = ({
         icon={
           problem === 'undetermined' ? 'camera-outline' : 'camera-off-outline'
         }
+        tone={problem === 'failed' ? 'negative' : 'accent'}
         title={t(`scan.camera.${problem}.title`)}
         message={t(`scan.camera.${problem}.message`)}
       >

@@ -95,15 +95,16 @@ export const CaptureView = ({
           />
         )}
       </View>
-      <View style={styles.banner}>{banner}</View>
+      {banner}
+      {hasCamera && <CardFrame isSteady={isSteadying} />}
       {hasCamera && (
-        <CardFrame isSteady={isSteadying}>
+        <View pointerEvents="none" style={styles.hint}>
           <Pill
             label={
               (isSteadying ? undefined : hint) ?? t(`scan.hints.${outline}`)
             }
           />
-        </CardFrame>
+        </View>
       )}
       {cameraState !== null && !hasCamera && (
         <CameraUnavailable
@@ -142,7 +143,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  banner: { gap: spacing.xs, zIndex: 1 },
+  hint: { flexDirection: 'row', justifyContent: 'center' },
   shutterRow: {
     flexDirection: 'row',
     alignItems: 'center',

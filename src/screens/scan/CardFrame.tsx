@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CARD_ASPECT_RATIO, spacing, useTheme } from '../../theme';
@@ -7,10 +7,6 @@ const STROKE_WIDTH = 4;
 const OUTLINE_WIDTH = STROKE_WIDTH + 2;
 const CORNER_RADIUS = 18;
 const ARM_LENGTH = 26;
-// A smaller frame would have the user hold the card too far away to be read, so on a short screen
-// the frame extends behind the hint and the banner.
-const MIN_WIDTH_SHARE = 0.72;
-const HINT_HEIGHT = 44;
 
 const buildCornersPath = (width: number, height: number): string => {
   const inset = OUTLINE_WIDTH / 2;
@@ -29,26 +25,15 @@ const buildCornersPath = (width: number, height: number): string => {
     .join('');
 };
 
-interface CardFrameProps {
-  isSteady: boolean;
-  /** The hint, which goes under the frame, or inside it where there is no room. */
-  children: ReactNode;
-}
-
 /** The largest card-shaped guide that fits the free space. It turns green on a steady card. */
-export const CardFrame = ({ isSteady, children }: CardFrameProps) => {
+export const CardFrame = ({ isSteady }: { isSteady: boolean }) => {
   const { colors } = useTheme();
   const [space, setSpace] = useState({ width: 0, height: 0 });
-  const maxWidth = space.width - 2 * spacing.xl;
-  const fittingWidth = (space.height - HINT_HEIGHT) * CARD_ASPECT_RATIO;
-  const minWidth = maxWidth * MIN_WIDTH_SHARE;
-  const width = Math.min(maxWidth, Math.max(fittingWidth, minWidth));
+  const width = Math.min(
+    space.width - 2 * spacing.xl,
+    space.height * CARD_ASPECT_RATIO,
+  );
   const height = width / CARD_ASPECT_RATIO;
-  const isHintInside = fittingWidth < minWidth;
-  const frameOffset = isHintInside
-    ? 0
-    : (space.height + HINT_HEIGHT - height) / 2;
-  const hintOffset = isHintInside ? spacing.md : frameOffset - HINT_HEIGHT;
   const corners = {
     d: buildCornersPath(width, height),
     fill: 'none',
@@ -62,11 +47,7 @@ export const CardFrame = ({ isSteady, children }: CardFrameProps) => {
       onLayout={event => setSpace(event.nativeEvent.layout)}
     >
       {width > 0 && (
-        <View
-          aria-hidden
-          testID="card-frame"
-          style={[styles.layer, { bottom: frameOffset }]}
-        >
+        <View aria-hidden testID="card-frame" style={styles.frame}>
           <Svg width={width} height={height}>
             {/* The dark outline keeps the frame visible on a white table. */}
             <Path
@@ -83,18 +64,12 @@ export const CardFrame = ({ isSteady, children }: CardFrameProps) => {
           </Svg>
         </View>
       )}
-      <View style={[styles.layer, { bottom: hintOffset }]}>{children}</View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  space: { flex: 1 },
-  layer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    justifyContent: 'center',
-  },
+  space: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // Out of the flow, so that the frame's last size does not keep its space from shrinking.
+  frame: { position: 'absolute' },
 });

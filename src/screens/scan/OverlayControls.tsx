@@ -46,6 +46,7 @@ export const Pill = ({
         variant="captionStrong"
         color={color}
         align="center"
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
         style={styles.label}
       >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedControl } from '../../components';
+import { describeRelease, SegmentedControl } from '../../components';
 import { useScanQueue, useScanSettings } from '../../stores/hooks';
 import { selectHeldEntry } from '../../stores/scans/scanEntry';
 import { sizes, spacing } from '../../theme';
@@ -27,26 +27,41 @@ export const ScanModeRow = ({ onOpenOptions }: { onOpenOptions(): void }) => {
       </View>
     );
   }
+  const modeControl = (
+    <SegmentedControl
+      variant="overlay"
+      label={t('scan.scanMode.label')}
+      options={SCAN_MODES.map(value => ({
+        value,
+        label: t(`scan.scanMode.${value}`),
+      }))}
+      value={scanMode}
+      onChange={value => updateScanSettings({ scanMode: value })}
+      style={styles.modes}
+    />
+  );
+  if (scanMode === 'batch' && batchRelease) {
+    return (
+      <View style={styles.row}>
+        {modeControl}
+        <Pill
+          icon="filter-variant"
+          label={describeRelease(batchRelease)}
+          onPress={onOpenOptions}
+        />
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       <View style={styles.side} />
-      <SegmentedControl
-        variant="overlay"
-        label={t('scan.scanMode.label')}
-        options={SCAN_MODES.map(value => ({
-          value,
-          label: t(`scan.scanMode.${value}`),
-        }))}
-        value={scanMode}
-        onChange={value => updateScanSettings({ scanMode: value })}
-        style={styles.modes}
-      />
+      {modeControl}
       <View style={styles.side}>
         {scanMode === 'batch' && (
           <OverlayButton
             icon="tune-variant"
             label={t('batch.options.title')}
-            isOn={batchRelease !== null || batchSides === 'both'}
+            isOn={batchSides === 'both'}
             onPress={onOpenOptions}
           />
         )}

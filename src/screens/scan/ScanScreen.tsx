@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  describeRelease,
-  QueueBanner,
-  SegmentedControl,
-} from '../../components';
+import { QueueBanner, SegmentedControl } from '../../components';
 import { useScanQueue, useScanSettings } from '../../stores/hooks';
+import { useBatchEntries } from '../../stores/scans/hooks';
+import { useIsShortScreen } from '../../theme';
 import { BatchOptionsSheet } from '../batch/BatchOptionsSheet';
 import { BatchStrip } from '../batch/BatchStrip';
 import { BatchTotalPill } from '../batch/BatchTotalPill';
 import { CaptureView } from './CaptureView';
-import { MAX_OVERLAY_FONT_SCALE, OverlayButton, Pill } from './OverlayControls';
+import { MAX_OVERLAY_FONT_SCALE, OverlayButton } from './OverlayControls';
 import { QuotaBadge } from './QuotaBadge';
 import { ScanModeRow } from './ScanModeRow';
 import { useScanHandlers } from './useScanHandlers';
@@ -22,30 +20,24 @@ const CAPTURE_MODES = ['auto', 'manual'] as const;
 export const ScanScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { captureMode, scanMode, batchRelease, updateScanSettings } =
-    useScanSettings(settings => settings);
+  const { captureMode, scanMode, updateScanSettings } = useScanSettings(
+    settings => settings,
+  );
   const hasScans = useScanQueue(({ entries }) => entries.length > 0);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const isBatch = scanMode === 'batch';
-  const openOptions = () => setAreOptionsOpen(true);
+  const hasStrip = useBatchEntries().length > 0 && isBatch;
+  // On a short screen the strip replaces the banner; its tiles also say what a scan waits for.
+  const hasRoomForBanner = !useIsShortScreen() || !hasStrip;
 
   return (
     <CaptureView
       {...useScanHandlers()}
       isAutoCapture={captureMode === 'auto' && !areOptionsOpen}
       banner={
-        <>
+        hasRoomForBanner && (
           <QueueBanner maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} />
-          {isBatch && batchRelease && (
-            <View style={styles.release}>
-              <Pill
-                icon="filter-variant"
-                label={describeRelease(batchRelease)}
-                onPress={openOptions}
-              />
-            </View>
-          )}
-        </>
+        )
       }
       topControls={
         <>
@@ -76,7 +68,7 @@ export const ScanScreen = () => {
       }
     >
       {isBatch && <BatchStrip />}
-      <ScanModeRow onOpenOptions={openOptions} />
+      <ScanModeRow onOpenOptions={() => setAreOptionsOpen(true)} />
       <BatchOptionsSheet
         isVisible={areOptionsOpen}
         onClose={() => setAreOptionsOpen(false)}
@@ -87,5 +79,4 @@ export const ScanScreen = () => {
 
 const styles = StyleSheet.create({
   quota: { flex: 1, flexDirection: 'row' },
-  release: { flexDirection: 'row', justifyContent: 'center' },
 });
