@@ -17,7 +17,7 @@ from waxfolio.recognition.line_recognition import (
 from waxfolio.recognition.page import Page
 from waxfolio.recognition.small_print import GARBLED_CONFIDENCE, has_release_year
 
-# Budgets are in pixels of line width; 1,000 px take about 65 ms.
+# Budgets are in pixels of line width; 1,000 px take about 40 ms.
 SINGLE_LINE_BUDGET = 6_500
 RETRY_BUDGET = 900
 NOTICE_BUDGET = 9_000
