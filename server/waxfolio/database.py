@@ -38,8 +38,10 @@ def get_session_factory(database_url: str) -> SessionFactory:
     """Return the process's session factory for `database_url`."""
     # pool_pre_ping replaces the connections that a PostgreSQL restart closed.
     # hide_parameters keeps email addresses and code hashes out of logged exceptions.
+    # A prepared statement's generic plan compares each row with every item of an array parameter.
     engine = create_engine(
         database_url,
+        connect_args={"prepare_threshold": None},
         pool_size=MAX_REQUEST_SESSION_COUNT,
         max_overflow=SHORT_SESSION_CONNECTION_COUNT,
         pool_pre_ping=True,

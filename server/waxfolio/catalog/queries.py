@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import Integer, Select, Text, any_, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -27,6 +27,14 @@ CARD_COLUMNS: list[Any] = [
     Subset.is_insert,
     *(getattr(Card, field) for field in ListedCard._fields[12:]),
 ]
+
+
+class LookupKey(NamedTuple):
+    player_key: str
+    year: int
+    release_id: str
+    # None matches every card number.
+    number_key: str | None = None
 
 
 def select_cards() -> Select[Any]:
@@ -85,32 +93,37 @@ def get_release_cards(
     return load_cards(session, statement)
 
 
-def get_cards_by_player_and_release(
-    session: Session, *, keys: Collection[tuple[str, int, str]]
-) -> dict[tuple[str, int, str], list[ListedCard]]:
-    """Return the cards of each (player key, year, release id) in `keys`."""
-    cards_by_key: dict[tuple[str, int, str], list[ListedCard]] = defaultdict(list)
+def look_up_cards(
+    session: Session, *, keys: Collection[LookupKey]
+) -> dict[LookupKey, list[ListedCard]]:
+    """Return the cards of each of `keys`."""
+    cards_by_key: dict[LookupKey, list[ListedCard]] = defaultdict(list)
     if not keys:
         return cards_by_key
-    player_keys, years, release_ids = map(list, zip(*keys, strict=True))
+    ordered_keys = list(keys)
+    player_keys, years, release_ids, number_keys = map(list, zip(*ordered_keys, strict=True))
     requested = (
         func.unnest(
             literal(player_keys, ARRAY(Text)),
             literal(years, ARRAY(Integer)),
             literal(release_ids, ARRAY(Text)),
+            literal(number_keys, ARRAY(Text)),
         )
-        .table_valued("player_key", "year", "release_id")
+        .table_valued(*LookupKey._fields, with_ordinality="position")
         .render_derived()
     )
     key_columns = CardPlayer.player_key, CardPlayer.year, CardPlayer.release_id
-    statement = select(CardPlayer.card_id, *key_columns).join(
-        requested, tuple_(*key_columns) == tuple_(*requested.c)
+    number_key = select(Card.number_key).where(Card.id == CardPlayer.card_id).scalar_subquery()
+    statement = (
+        select(CardPlayer.card_id, requested.c.position)
+        .join(requested, tuple_(*key_columns) == tuple_(*requested.c[:3]))
+        .where(requested.c.number_key.is_(None) | (requested.c.number_key == number_key))
     )
     rows = session.connection().execute(statement).all()
     # In one joined query PostgreSQL expects a single row, and scans all releases for each card.
-    cards = get_cards(session, card_ids={row.card_id for row in rows})
-    for card_id, player_key, year, release_id in rows:
-        cards_by_key[player_key, year, release_id].append(cards[card_id])
+    cards = get_cards(session, card_ids={card_id for card_id, _ in rows})
+    for card_id, position in rows:
+        cards_by_key[ordered_keys[position - 1]].append(cards[card_id])
     return cards_by_key
 
 

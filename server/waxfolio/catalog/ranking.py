@@ -1,7 +1,6 @@
 """Ranks listed cards against a ParsedCard. A card that contradicts the text is never a match."""
 
 from collections.abc import Sequence
-from itertools import product
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -50,8 +49,9 @@ def is_same_subset(parsed: ParsedCard, card: ListedCard) -> bool:
         return True
     # People shorten a subset's name, and the number then confirms the card.
     is_shortened = bool(stated and listed) and (stated <= listed or listed <= stated)
-    adds_autograph = wording.is_autograph_name(parsed.subset) and not card.autograph
-    return is_shortened and bool(parsed.card_number) and not adds_autograph
+    if not (is_shortened and parsed.card_number):
+        return False
+    return card.autograph or not wording.is_autograph_name(parsed.subset)
 
 
 def is_contradicted(parsed: ParsedCard, card: ListedCard) -> bool:
@@ -112,18 +112,19 @@ def choose_card(parsed: ParsedCard, candidates: list[RankedCard]) -> ListedCard 
     return card if has_stated_flag or get_terms(card.subset) <= stated else None
 
 
-def get_lookup_keys(index: CatalogIndex, parsed: ParsedCard) -> list[tuple[str, int, str]]:
+def get_lookup_keys(index: CatalogIndex, parsed: ParsedCard) -> list[queries.LookupKey]:
     if not (parsed.players and parsed.year and parsed.product):
         return []
     releases = index.get_releases(
         year=parsed.year, set_key=get_set_key(parsed.product, parsed.year)
     )
-    release_ids = [
-        release.id
+    player_key = get_player_key(parsed.players[0])
+    number_key = get_number_key(parsed.card_number) if parsed.card_number else None
+    return [
+        queries.LookupKey(player_key, parsed.year, release.id, number_key)
         for release in releases
         if parsed.sport in (None, Sport.OTHER, release.sport) or release.sport == Sport.OTHER
     ]
-    return list(product([get_player_key(parsed.players[0])], [parsed.year], release_ids))
 
 
 def match_cards(session: Session, *, parsed_cards: Sequence[ParsedCard]) -> list[CardMatch]:
@@ -131,7 +132,7 @@ def match_cards(session: Session, *, parsed_cards: Sequence[ParsedCard]) -> list
     index = get_catalog_index(session)
     keys_by_card = [get_lookup_keys(index, parsed) for parsed in parsed_cards]
     all_keys = {key for keys in keys_by_card for key in keys}
-    cards_by_key = queries.get_cards_by_player_and_release(session, keys=all_keys)
+    cards_by_key = queries.look_up_cards(session, keys=all_keys)
     matches = []
     for parsed, keys in zip(parsed_cards, keys_by_card, strict=True):
         candidates = rank_candidates(parsed, [card for key in keys for card in cards_by_key[key]])

@@ -77,8 +77,11 @@ def load_player_cards(
     best_pairs = heapq.nlargest(MAX_PLAYER_RELEASE_COUNT, pairs, key=get_rank)
     if not best_pairs:
         return []
-    keys = [(key, index.releases[release_id].year, release_id) for key, release_id in best_pairs]
-    cards_by_key = queries.get_cards_by_player_and_release(session, keys=keys)
+    keys = [
+        queries.LookupKey(key, index.releases[release_id].year, release_id)
+        for key, release_id in best_pairs
+    ]
+    cards_by_key = queries.look_up_cards(session, keys=keys)
     cards = [card for key in keys for card in cards_by_key[key]]
 
     best_key, best_release_id = best_pairs[0]
