@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func
+from sqlalchemy import delete, func, insert
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.users import get_user
@@ -27,8 +27,8 @@ def store_batches(
     get_user(session, user_id=user_id, lock=True)
     session.execute(delete(ImportBatch).filter_by(user_id=user_id))
     batches = [items[start : start + BATCH_SIZE] for start in range(0, len(items), BATCH_SIZE)]
-    session.add_all(
-        ImportBatch(
+    for batch_index, batch in enumerate(batches):
+        statement = insert(ImportBatch).values(
             user_id=user_id,
             import_id=import_id,
             batch_index=batch_index,
@@ -38,8 +38,7 @@ def store_batches(
                 for item in batch
             },
         )
-        for batch_index, batch in enumerate(batches)
-    )
+        session.execute(statement)
     return len(batches)
 
 

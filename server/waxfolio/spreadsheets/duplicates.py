@@ -1,8 +1,9 @@
 """Finds the copies that the Vault already holds, and merges the repeated rows of a file."""
 
 from collections import Counter
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -13,8 +14,15 @@ from waxfolio.spreadsheets.entries import Entry
 from waxfolio.vault.cards import get_item_cards
 from waxfolio.vault.fields import MAX_NOTES_LENGTH, MAX_QUANTITY, ItemFields
 from waxfolio.vault.models import ItemRecord, Tombstone
+from waxfolio.vault.schemas import MAX_PAGE_SIZE
 
 CopyKey = tuple[str, int | None, str | None, float | None, str | None]
+
+
+class HeldItem(NamedTuple):
+    id: UUID
+    quantity: int
+    copy_key: CopyKey
 
 
 def get_copy_key(item: ItemFields | ItemRecord, card: CardRef) -> CopyKey:
@@ -23,9 +31,15 @@ def get_copy_key(item: ItemFields | ItemRecord, card: CardRef) -> CopyKey:
     return card.id, serial_number, item.grader, item.grade, item.cert_number
 
 
-def count_new_copies(
-    entries: Sequence[Entry], items: Sequence[ItemRecord], cards: Mapping[str, CardRef]
-) -> list[int]:
+def load_held_items(session: Session, *, user_id: UUID) -> Iterator[HeldItem]:
+    query = select(ItemRecord).filter_by(user_id=user_id).execution_options(yield_per=MAX_PAGE_SIZE)
+    for items in session.scalars(query).partitions():
+        cards = get_item_cards(session, user_id=user_id, items=items)
+        for item in items:
+            yield HeldItem(item.id, item.quantity, get_copy_key(item, cards[item.card_ref_id]))
+
+
+def count_new_copies(entries: Sequence[Entry], items: Sequence[HeldItem]) -> list[int]:
     """Return, per entry, its quantity less the copies among `items`. Each copy counts once.
 
     An entry first claims the item with its id, then any other copy of its card in its grade.
@@ -38,7 +52,7 @@ def count_new_copies(
         counts.append(entry.fields.quantity - claimed_count)
     unclaimed_by_key: Counter[CopyKey] = Counter()
     for item in items:
-        unclaimed_by_key[get_copy_key(item, cards[item.card_ref_id])] += unclaimed_by_id[item.id]
+        unclaimed_by_key[item.copy_key] += unclaimed_by_id[item.id]
     for index, entry in enumerate(entries):
         key = get_copy_key(entry.fields, entry.card)
         claimed_count = min(counts[index], unclaimed_by_key[key])
@@ -84,11 +98,9 @@ def plan_items(
     session: Session, *, user_id: UUID, entries: Sequence[Entry], include_duplicates: bool
 ) -> tuple[list[Entry], list[int]]:
     """Return the items to create, and the number of copies that each of `entries` adds."""
-    items = session.scalars(select(ItemRecord).filter_by(user_id=user_id)).all()
+    items = list(load_held_items(session, user_id=user_id))
     deleted_ids = session.scalars(select(Tombstone.item_id).filter_by(user_id=user_id))
-    held_items = [] if include_duplicates else items
-    cards = get_item_cards(session, user_id=user_id, items=held_items)
-    counts = count_new_copies(entries, held_items, cards)
+    counts = count_new_copies(entries, [] if include_duplicates else items)
     new_entries = [
         set_quantity(entry, count) for entry, count in zip(entries, counts, strict=True) if count
     ]

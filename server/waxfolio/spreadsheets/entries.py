@@ -22,6 +22,8 @@ from waxfolio.tabular.reader import Row, RowError
 from waxfolio.vault.fields import CopyAttributes, ItemFields
 
 ITEM_ID_NAMESPACE = UUID("5b0c6d0e-8f0a-4f43-9a57-2f6f1f1d7c21")
+# A row's readings, candidates and parallels take far more memory than its entry.
+ROW_BATCH_SIZE = 1000
 ATTRIBUTE_NAMES = tuple(CopyAttributes.model_fields)
 # Rows that differ only in these describe further copies of one item.
 MERGED_FIELDS: dict[str, Any] = {
@@ -90,16 +92,9 @@ def build_entry(row: ParsedRow, resolved_card: CardRef, *, is_exported: bool) ->
     )
 
 
-def build_entries(
-    session: Session, *, rows: list[Row], layout: Layout, owner_key: str
-) -> tuple[list[Entry], list[tuple[Row, Rejection]]]:
-    index = get_catalog_index(session)
-    parsed_rows, rejections = [], []
-    for row in rows:
-        try:
-            parsed_rows.append(parse_row(row, layout, index))
-        except RejectedRowError as error:
-            rejections.append((row, error.rejection))
+def resolve_rows(
+    session: Session, parsed_rows: list[ParsedRow], *, index: CatalogIndex, owner_key: str
+) -> list[Entry]:
     card_ids = {row.card_id for row in parsed_rows if row.card_id}
     cards_by_id = get_card_refs(session, card_ref_ids=card_ids, owner_key=owner_key)
     matched_cards = match_row_cards(session, [row.card for row in parsed_rows])
@@ -114,4 +109,20 @@ def build_entries(
         if not (card.is_listed or is_sport_stated) and card.sport == Sport.OTHER:
             card.sport = infer_sport(index, player=card.player, team=card.team)
         entries.append(build_entry(parsed_row, card, is_exported=exported_card is not None))
+    return entries
+
+
+def build_entries(
+    session: Session, *, rows: list[Row], layout: Layout, owner_key: str
+) -> tuple[list[Entry], list[tuple[Row, Rejection]]]:
+    index = get_catalog_index(session)
+    entries, rejections = [], []
+    for start in range(0, len(rows), ROW_BATCH_SIZE):
+        parsed_rows = []
+        for row in rows[start : start + ROW_BATCH_SIZE]:
+            try:
+                parsed_rows.append(parse_row(row, layout, index))
+            except RejectedRowError as error:
+                rejections.append((row, error.rejection))
+        entries += resolve_rows(session, parsed_rows, index=index, owner_key=owner_key)
     return entries, rejections

@@ -1,6 +1,6 @@
 """Resolves the rows' cards against the catalog, in bulk and without storing anything."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -15,8 +15,6 @@ from waxfolio.spreadsheets.card_details import RowCard
 
 NON_NAME_WORDS = frozenset({"rc", "base", "raw"})
 MAX_SUBSET_WORD_COUNT = 8
-# A row's readings, candidates and parallels take far more memory than its result.
-BATCH_SIZE = 1000
 
 
 class Reading(NamedTuple):
@@ -79,7 +77,7 @@ def check_probes(session: Session, probes: Sequence[CardDetails]) -> list[bool]:
     ]
 
 
-def match_batch(session: Session, row_cards: Sequence[RowCard]) -> list[CardRef]:
+def match_row_cards(session: Session, row_cards: Sequence[RowCard]) -> list[CardRef]:
     readings_by_row = [list_readings(card) for card in row_cards]
     probes = [reading.probe for readings, _ in readings_by_row for reading in readings]
     is_listed = iter(check_probes(session, probes))
@@ -88,8 +86,3 @@ def match_batch(session: Session, row_cards: Sequence[RowCard]) -> list[CardRef]
         results = [reading.result for reading in readings if next(is_listed)]
         details_list.append(results[0] if results else default_details)
     return preview_card_details(session, details_list=details_list)
-
-
-def match_row_cards(session: Session, row_cards: Sequence[RowCard]) -> Iterator[CardRef]:
-    for start in range(0, len(row_cards), BATCH_SIZE):
-        yield from match_batch(session, row_cards[start : start + BATCH_SIZE])
