@@ -19,7 +19,7 @@ MIN_STRENGTH = 0.25
 # These three limits bound a lookup's work, whatever the size of the index.
 MAX_REFERENCES_PER_DESIGN = 20
 MAX_REFERENCES_PER_WORD = 25
-VERIFIED_REFERENCE_COUNT = 8
+VERIFIED_REFERENCE_COUNT = 10
 
 
 class Design(NamedTuple):
