@@ -124,7 +124,7 @@ export const createAccountService = ({
 
     signIn: (email: string, code: string) =>
       runWithOwnerLock(async () => {
-        // The last chance, since the new token replaces it in the keychain.
+        // Revoke before `startSession` overwrites the keychain entry.
         await revokeRetiredToken();
         const { token, account } = await api.post('/auth/verify', {
           body: { email, code, ...getPreferences() },

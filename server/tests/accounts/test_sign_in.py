@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import select, update
 
-from tests.support import run_concurrently
+from tests.support import post_scan, run_concurrently
 from waxfolio.accounts.models import SignInCode
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.schemas import Language
@@ -144,6 +144,16 @@ def test_sign_out_revokes_the_token(sign_in):
     client.post("/auth/signout")
 
     assert client.get("/account").json()["code"] == "unauthorized"
+
+
+def test_late_sign_out_leaves_the_scans_that_the_device_made_since(sign_in):
+    client = sign_in()
+    authorization = client.headers.pop("Authorization")
+    scan_id = post_scan(client).json()["id"]
+
+    client.post("/auth/signout", headers={"Authorization": authorization}).raise_for_status()
+
+    assert client.get(f"/scans/{scan_id}").status_code == 200
 
 
 def test_sign_out_keeps_other_devices_signed_in(sign_in):

@@ -46,25 +46,38 @@ class Viewer:
 @dataclass(frozen=True)
 class SignedInViewer(Viewer):
     user_id: UUID
-    token_id: UUID
 
 
-def get_viewer(
-    session_factory: AppSessionFactory,
+async def read_token_id(
     settings: AppSettings,
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
+) -> UUID | None:
+    if credentials is None:
+        return None
+    signing_secret = settings.signing_secret.get_secret_value()
+    return decode_token_id(credentials.credentials, signing_secret=signing_secret)
+
+
+OptionalTokenId = Annotated[UUID | None, Depends(read_token_id)]
+
+
+def build_missing_token_error() -> ApiError:
+    return ApiError(ErrorCode.UNAUTHORIZED, "This route requires a bearer token.")
+
+
+def get_viewer(
+    session_factory: AppSessionFactory,
+    token_id: OptionalTokenId,
     x_device_id: Annotated[str, Header(min_length=8, max_length=200)],
     x_time_zone: Annotated[str, Header()],
 ) -> Viewer:
     device_key = f"device:{hashlib.sha256(x_device_id.encode()).hexdigest()}"
     # A phone can report a zone that is newer than the server's time zone database.
     time_zone = ZoneInfo(x_time_zone if x_time_zone in TIME_ZONE_NAMES else "UTC")
-    if credentials is None:
+    if token_id is None:
         return Viewer(device_key, time_zone, user_id=None, is_pro=False)
-    signing_secret = settings.signing_secret.get_secret_value()
-    token_id = decode_token_id(credentials.credentials, signing_secret=signing_secret)
     # A session of its own returns the connection before a scan waits for a worker.
     with session_factory.begin() as session:
         user = get_token_user(session, token_id=token_id)
@@ -74,7 +87,7 @@ def get_viewer(
             transfer_device_data(
                 session, device_key=device_key, user_id=user.id, user_key=format_user_key(user.id)
             )
-    return SignedInViewer(device_key, time_zone, user.id, user.is_pro, token_id)
+    return SignedInViewer(device_key, time_zone, user.id, user.is_pro)
 
 
 CurrentViewer = Annotated[Viewer, Depends(get_viewer)]
@@ -82,7 +95,7 @@ CurrentViewer = Annotated[Viewer, Depends(get_viewer)]
 
 async def require_sign_in(viewer: CurrentViewer) -> SignedInViewer:
     if not isinstance(viewer, SignedInViewer):
-        raise ApiError(ErrorCode.UNAUTHORIZED, "This route requires a bearer token.")
+        raise build_missing_token_error()
     return viewer
 
 
