@@ -102,6 +102,20 @@ def test_rest_of_a_malformed_multiline_cell_is_not_a_row():
     assert [get_error(row) for row in rows[1:]] == ["the row may continue a cell of line 2", None]
 
 
+def test_rest_of_a_malformed_multiline_cell_with_a_comma_is_not_a_row():
+    rows = read_rows('card_number,notes\n1,"From Dad\nbought at a show, 3" case"\n')
+
+    assert get_error(rows[1]) == "the row may continue a cell of line 2"
+
+
+def test_multiline_note_with_as_many_commas_as_a_row_is_one_cell():
+    note = "From Dad\nsharp corners, clean edges, centered, no creases"
+
+    [row] = read_rows(f'{WIDE_HEADER}\nTrout,1,Angels,"{note}"\n')
+
+    assert row.get("notes") == note
+
+
 def test_stray_quote_in_the_header_is_ignored():
     [row] = read_rows('player,"card_number\nTrout,1\n')
 

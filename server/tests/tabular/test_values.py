@@ -38,7 +38,9 @@ def test_column_settles_an_ambiguous_amount():
     assert parse_amount("1.234", column="price", decimal_mark=decimal_mark) == 1234
 
 
-@pytest.mark.parametrize(("text", "expected"), [("114.0", "114"), ("007", "007"), ("1E5", "1E5")])
+@pytest.mark.parametrize(
+    ("text", "expected"), [("114.0", "114"), ("007", "007"), ("1E5", "1E5"), ("1,000", "1,000")]
+)
 def test_identifier_loses_only_a_zero_fraction(text, expected):
     assert parse_identifier(text, column="card_number") == expected
 

@@ -112,6 +112,11 @@ def read_table(
     raise TableError(f"no header row{expected} in the first {MAX_HEADER_LINE} lines")
 
 
+def is_cell_fragment(cells: list[str], column_count: int) -> bool:
+    """A further line of a multi-line cell has few delimiters, or the cell's closing quote."""
+    return 2 * len(cells) <= column_count or any(cell.endswith('"') for cell in cells)
+
+
 def build_rows(records: Iterator[Record], header: list[str], columns: list[str]) -> Iterator[Row]:
     column_indexes = {column: columns.index(column) for column in columns}
     malformed_line_number = None
@@ -121,7 +126,7 @@ def build_rows(records: Iterator[Record], header: list[str], columns: list[str])
         row = Row(line_number, cells, column_indexes, len(columns), quote_error)
         if quote_error:
             malformed_line_number = line_number
-        elif malformed_line_number and 2 * len(cells) <= len(columns):
+        elif malformed_line_number and is_cell_fragment(cells, len(columns)):
             row.continued_line_number = malformed_line_number
         else:
             malformed_line_number = None

@@ -28,7 +28,10 @@ def collect_lines(lines: Iterable[str], collected_lines: list[str]) -> Iterator[
 
 def check_merged_rows(lines: list[str], delimiter: str, column_count: int) -> None:
     """Two stray quotes are valid CSV, and would turn the rows between them into one cell."""
-    cell_counts = (line.count(delimiter) + 1 for line in lines if line.strip())
+    # In a note's prose, a space follows each comma.
+    cell_counts = (
+        line.count(delimiter) - line.count(f"{delimiter} ") + 1 for line in lines if line.strip()
+    )
     if min(cell_counts) >= column_count >= MIN_MERGE_CHECK_COLUMN_COUNT:
         raise csv.Error("a quoted cell spans whole rows")
 

@@ -20,7 +20,8 @@ AMOUNT_PATTERNS = {
 }
 AMOUNT_DECORATION = re.compile(r"US\s?\$|USD|EUR|GBP|[$€£'\u2019\s]", re.IGNORECASE)
 EXPONENT_NUMBER = re.compile(r"\d(?:[.,]\d{1,20})?E[+-]\d\d", re.IGNORECASE | re.ASCII)
-WHOLE_DECIMAL_NUMBER = re.compile(r"(\d+)[.,]0+")
+# Three zeros may follow a thousands separator.
+WHOLE_DECIMAL_NUMBER = re.compile(r"(\d+)[.,]00?")
 FORMULA_ERRORS = frozenset({"#DIV/0!", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"})
 NUMERIC_DATE = re.compile(r"(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?!\d)", re.ASCII)
 
