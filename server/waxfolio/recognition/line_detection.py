@@ -11,7 +11,7 @@ from waxfolio.recognition.outline import rectify_card
 from waxfolio.recognition.page import Page
 
 # Detector pixels per page unit.
-FINE_SCALE = 0.8
+FINE_SCALE = 0.87
 COARSE_SCALE = 0.55
 # A larger page, such as a slab's, is detected at a lower scale. A bare card has 714,000.
 MAX_PAGE_AREA = 900_000

@@ -13,7 +13,11 @@ MIN_LINE_ASPECT = 2
 SAMPLE_COUNT = 5
 # The direction classifier was trained on crops of this aspect ratio.
 SAMPLE_ASPECT = 4
-CERTAIN_INVERSION = 0.2
+MAX_UPRIGHT_INVERSION = 0.2
+# In units of the recognizer's confidence.
+CLASSIFIER_WEIGHT = 0.6
+UPRIGHT_BIAS = 0.05
+DECISIVE_EVIDENCE = 0.3
 
 
 class Orientation(NamedTuple):
@@ -52,14 +56,14 @@ def _is_inverted(engine: OcrEngine, page: Page, quads: list[Quad]) -> bool:
     if not samples:
         return False
     inversion = np.mean([engine.estimate_inversion(sample) for sample in samples])
-    if inversion < CERTAIN_INVERSION:
+    if inversion < MAX_UPRIGHT_INVERSION:
         return False
 
-    # The classifier often errs on capitals, so the recogniser decides.
-    evidence = 0.0
+    # The classifier often errs on capitals, so the recognizer's confidence can outweigh it.
+    evidence = CLASSIFIER_WEIGHT * (inversion - 0.5) - UPRIGHT_BIAS
     for sample in samples:
         evidence += engine.recognize_line(sample[::-1, ::-1].copy()).confidence
         evidence -= engine.recognize_line(sample).confidence
-        if abs(evidence) > 0.3:
+        if abs(evidence) > DECISIVE_EVIDENCE:
             break
-    return bool(evidence + 0.2 * (inversion - 0.5) > 0.05)
+    return bool(evidence > 0)
