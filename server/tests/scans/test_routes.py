@@ -114,6 +114,10 @@ def test_condition_estimate_is_sent_to_a_pro_user(sign_in):
     assert len(post_scan(sign_in(is_pro=True)).json()["conditionEstimate"]["notes"]) == 4
 
 
+def test_back_alone_has_no_condition_estimate(client):
+    assert post_scan(client, "patch-back").json()["hasConditionEstimate"] is False
+
+
 def test_slab_has_no_condition_estimate(sign_in):
     scan = post_scan(sign_in(is_pro=True), "slab-front").json()
 

@@ -36,6 +36,8 @@ class ScanOutcome:
     identification: Identification
     readings: list[SideReading]
     front_index: int
+    # False when the only photo shows the back, or nothing is readable.
+    has_front: bool
 
 
 def identify_readings(
@@ -48,7 +50,7 @@ def identify_readings(
     """Add the candidates that the catalog lacks to `session` as unlisted cards of `owner_key`."""
     readings = list(readings)
     if all(reading.verdict is not Verdict.READABLE for reading in readings):
-        return ScanOutcome(_build_failure(readings), readings, 0)
+        return ScanOutcome(_build_failure(readings), readings, 0, has_front=False)
     text = sort_sides(readings)
     # A front may print its number too, but a lone side with sentences is surely the back.
     has_front = len(readings) > 1 or all(line.role is Role.DISPLAY for line in text.back)
@@ -65,7 +67,7 @@ def identify_readings(
         session, evidence=evidence, hypotheses=best_hypotheses, owner_key=owner_key
     )
     if not candidates:
-        return ScanOutcome(_build_failure(readings), readings, text.front_index)
+        return ScanOutcome(_build_failure(readings), readings, text.front_index, has_front)
     best = candidates[0]
     is_identified = best.confidence >= MIN_CONFIDENCE
     is_confirmed = text.has_back_or_label and best.confidence >= MIN_VERIFIED_CONFIDENCE
@@ -78,7 +80,7 @@ def identify_readings(
         is_verified=has_front and is_confirmed,
         is_back_helpful=len(readings) == 1 and not (text.label and is_identified),
     )
-    return ScanOutcome(identification, readings, text.front_index)
+    return ScanOutcome(identification, readings, text.front_index, has_front)
 
 
 def _add_material_window(front: SideReading) -> SideReading:

@@ -38,11 +38,11 @@ def analyze_sides(
     front = outcome.readings[outcome.front_index]
     condition_estimate = None
     is_raw_card = identification.status != IdentificationStatus.FAILED and not identification.slab
-    if is_raw_card:
+    if is_raw_card and outcome.has_front:
         condition_estimate = estimate_condition(
             front.card_image if front.is_outline_found else None
         )
-    return ScanAnalysis(identification, outcome.readings, outcome.front_index, condition_estimate)
+    return ScanAnalysis(**vars(outcome), condition_estimate=condition_estimate)
 
 
 def restore_front_reading(record: ScanRecord, store: MediaStore) -> SideReading:
