@@ -27,7 +27,7 @@ def index(session):
     ],
 )
 def test_players_are_found_in_noisy_text(index, text, expected):
-    assert [match.value.name for match in index.players.find(text)] == expected
+    assert [match.value.name for match in index.players.find_names(text)] == expected
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def test_titles_in_the_player_column_are_not_players(session, name, card_count, 
     rows = (f"Baseball,1989,Topps,Base,{number},{name},," for number in range(card_count))
     import_checklist(session, *rows)
 
-    assert bool(get_catalog_index(session).players.get(name)) == is_player
+    assert bool(get_catalog_index(session).players.get_player(name)) == is_player
 
 
 def test_longest_product_name_wins(index):
@@ -61,7 +61,7 @@ def test_nickname_gives_the_teams_of_each_sport():
 def test_index_notices_a_later_import(session, index):
     import_checklist(session, "Hockey,2023,Upper Deck,Base,451,Connor Bedard,,RC")
 
-    assert get_catalog_index(session).players.get("connor bedard").rookie_year == 2023
+    assert get_catalog_index(session).players.get_player("connor bedard").rookie_year == 2023
 
 
 def test_description_is_split_into_fields(index):

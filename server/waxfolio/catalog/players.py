@@ -64,14 +64,14 @@ class PlayerIndex:
             self.words_by_initial[word[0]].append(word)
             self.words_by_ending[word[-2:]].append(word)
 
-    def get(self, name: str) -> KnownPlayer | None:
+    def get_player(self, name: str) -> KnownPlayer | None:
         return self.players_by_key.get(get_player_key(name))
 
     def find_by_last_name(self, word: str) -> list[KnownPlayer]:
         key = get_player_key(word)
         return [player for player in self.players_by_word.get(key, ()) if player.words[-1] == key]
 
-    def find(self, text: str, *, allow_typos: bool = True) -> list[Match[KnownPlayer]]:
+    def find_names(self, text: str, *, allow_typos: bool = True) -> list[Match[KnownPlayer]]:
         """Return the full names in `text` that do not overlap, best first."""
         compact = CompactText(text)
         matches = list(self.phrases.find_all(compact))

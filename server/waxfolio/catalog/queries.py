@@ -84,13 +84,8 @@ def get_player_release_ids(
     return [(player_key, release_id) for player_key, release_id in session.execute(statement)]
 
 
-def get_release_cards(
-    session: Session, *, release_ids: Collection[str], number_keys: Collection[str] | None = None
-) -> list[ListedCard]:
-    statement = select_cards().where(is_any_of(Subset.release_id, release_ids))
-    if number_keys is not None:
-        statement = statement.where(is_any_of(Card.number_key, number_keys))
-    return load_cards(session, statement)
+def get_release_cards(session: Session, *, release_ids: Collection[str]) -> list[ListedCard]:
+    return load_cards(session, select_cards().where(is_any_of(Subset.release_id, release_ids)))
 
 
 def look_up_cards(

@@ -51,7 +51,7 @@ def find_trusted_players(index: CatalogIndex, text: str) -> list[Match[KnownPlay
 
 def find_other_players(index: CatalogIndex, text: str) -> list[Match[KnownPlayer]]:
     """Return full names in the order of `text`, or else the best misspelled or one-word name."""
-    matches = [match for match in index.players.find(text) if match.is_whole_words]
+    matches = [match for match in index.players.find_names(text) if match.is_whole_words]
     full_names = [match for match in matches if " " in match.value.name and not match.edit_count]
     if full_names:
         return sorted(full_names, key=lambda match: match.start)

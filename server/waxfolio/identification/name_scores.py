@@ -44,7 +44,7 @@ def score_label_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tu
     """The name follows the number, or else takes the label's second row."""
     name_lines = [line for line in lines if "#" in line.text] or lines[:1]
     for line in lines:
-        for match in index.players.find(line.text):
+        for match in index.players.find_names(line.text):
             if line in name_lines or is_full_name(match.value.name):
                 yield match.value.name, LABEL_SCORE - LABEL_EDIT_PENALTY * match.edit_count
         if line in name_lines and (name := parse_name(line.text, index)):
@@ -56,7 +56,7 @@ def score_label_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tu
 def score_side_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:
     for line in lines:
         if line.role is Role.PROSE:
-            for match in index.players.find(line.text, allow_typos=False):
+            for match in index.players.find_names(line.text, allow_typos=False):
                 if is_full_name(match.value.name) and match.is_whole_words:
                     yield match.value.name, BIOGRAPHY_SCORE
     for phrase, penalty in _list_phrases(lines, index):
@@ -66,15 +66,15 @@ def score_side_names(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tup
 
 def _score_phrase(phrase: str, index: CatalogIndex) -> Iterator[tuple[str, float]]:
     name = parse_name(phrase, index)
-    is_spelled_right = name is not None and index.players.get(name) is not None
+    is_spelled_right = name is not None and index.players.get_player(name) is not None
     allow_typos = len(phrase) <= MAX_NAME_PHRASE_LENGTH and not is_spelled_right
-    matches = index.players.find(phrase, allow_typos=allow_typos)
+    matches = index.players.find_names(phrase, allow_typos=allow_typos)
     length = len(get_player_key(name or phrase))
     for match in matches:
         yield match.value.name, _score_match(match, length)
     if name and not is_full_name(name):
         yield from _score_last_name(name, index)
-    elif name and not index.players.get(name):
+    elif name and not index.players.get_player(name):
         yield (
             format_name(name),
             FAMILIAR_NAME_SCORE if has_first_name(name) else UNFAMILIAR_NAME_SCORE,
@@ -100,7 +100,7 @@ def _score_last_name(word: str, index: CatalogIndex) -> Iterator[tuple[str, floa
 
 
 def _is_known_full_name(text: str, index: CatalogIndex) -> bool:
-    return index.players.get(text) is not None and is_full_name(text)
+    return index.players.get_player(text) is not None and is_full_name(text)
 
 
 def _list_phrases(lines: Sequence[Line], index: CatalogIndex) -> Iterator[tuple[str, float]]:

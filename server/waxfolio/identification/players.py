@@ -94,7 +94,7 @@ def select_featured_players(mentions: Sequence[PlayerMention]) -> list[PlayerMen
 def _build_mention(
     name: str, scores: Sequence[float], text: CardText, index: CatalogIndex
 ) -> PlayerMention:
-    known = index.players.get(name)
+    known = index.players.get_player(name)
     score = sum(scores) + _score_support(name, text)
     # OCR rarely misreads a name the same way twice, so this is no typo of a similar known name.
     is_repeated = sum(side_score > MIN_CONFIRMING_SCORE for side_score in scores) > 1

@@ -75,5 +75,5 @@ def infer_sport(index: CatalogIndex, *, player: str, team: str) -> Sport:
     team_sports = find_team_sports(team)
     if len(team_sports) == 1:
         return next(iter(team_sports))
-    known_player = index.players.get(player)
+    known_player = index.players.get_player(player)
     return known_player.sports[0] if known_player else Sport.OTHER

@@ -88,7 +88,7 @@ def merge_entries(entries: Sequence[Entry], *, used_ids: set[UUID]) -> list[Entr
     return list(items.values())
 
 
-def set_quantity(entry: Entry, quantity: int) -> Entry:
+def replace_quantity(entry: Entry, quantity: int) -> Entry:
     if quantity == entry.fields.quantity:
         return entry
     return replace(entry, fields=entry.fields.model_copy(update={"quantity": quantity}))
@@ -102,7 +102,9 @@ def plan_items(
     deleted_ids = session.scalars(select(Tombstone.item_id).filter_by(user_id=user_id))
     counts = count_new_copies(entries, [] if include_duplicates else items)
     new_entries = [
-        set_quantity(entry, count) for entry, count in zip(entries, counts, strict=True) if count
+        replace_quantity(entry, count)
+        for entry, count in zip(entries, counts, strict=True)
+        if count
     ]
     used_ids = {*deleted_ids, *(item.id for item in items)}
     return merge_entries(new_entries, used_ids=used_ids), counts

@@ -66,7 +66,7 @@ def is_exact_match(details: CardDetails, card: CardRef) -> bool:
     return card.is_listed and get_subset_key(details.subset) == get_subset_key(card.subset)
 
 
-def check_probes(session: Session, probes: Sequence[CardDetails]) -> list[bool]:
+def match_probes(session: Session, probes: Sequence[CardDetails]) -> list[bool]:
     """Return whether the catalog lists each probe. Most are not, and need no CardRef."""
     listed_cards = match_listed_cards(session, details_list=probes)
     pairs = [pair for pair in zip(probes, listed_cards, strict=True) if pair[1]]
@@ -80,7 +80,7 @@ def check_probes(session: Session, probes: Sequence[CardDetails]) -> list[bool]:
 def match_row_cards(session: Session, row_cards: Sequence[RowCard]) -> list[CardRef]:
     readings_by_row = [list_readings(card) for card in row_cards]
     probes = [reading.probe for readings, _ in readings_by_row for reading in readings]
-    is_listed = iter(check_probes(session, probes))
+    is_listed = iter(match_probes(session, probes))
     details_list = []
     for readings, default_details in readings_by_row:
         results = [reading.result for reading in readings if next(is_listed)]

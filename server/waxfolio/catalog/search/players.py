@@ -87,7 +87,7 @@ def find_full_names(index: CatalogIndex, query: SearchQuery) -> list[PlayerHit]:
     """Return the players named in full, whatever the spaces ("de la cruz", "delacruz")."""
     text = " ".join(query.words)
     hits = []
-    for match in index.players.find(text):
+    for match in index.players.find_names(text):
         player = match.value
         if match.is_whole_words and len(player.words) > 1:
             score = len(player.words) - (1 - TYPO_SIMILARITY) * match.edit_count
