@@ -36,7 +36,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: ApiSettings = app.state.settings
     preload_catalog_index(settings.database_url)
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
-    app.state.card_reader = CardReader()
+    app.state.card_reader = CardReader(settings.scan_worker_count)
     app.state.scan_scheduler = ScanScheduler(
         worker_count=settings.scan_worker_count, queue_length=settings.scan_queue_length
     )

@@ -1,6 +1,8 @@
 """Recognise single lines of a page, and account for the work."""
 
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from typing import TypeVar
 
 from waxfolio.recognition.geometry import Image, Quad, measure_quad, rotate_corners, slice_quad
 from waxfolio.recognition.line_images import (
@@ -23,6 +25,9 @@ MIN_NARROWED_HEIGHT = 28
 CROWDED_CHARACTER_WIDTH = 12.8
 # The fixed cost of one call, in pixels of line width.
 CALL_COST = 40
+TYPICAL_NARROWING = 0.75
+
+T = TypeVar("T")
 
 
 @dataclass(frozen=True, eq=False)
@@ -39,6 +44,15 @@ class Line:
         character_count = sum(character.isalnum() for character in self.text)
         return self.confidence * character_count / (character_count + 0.5)
 
+    @property
+    def is_worth_retrying(self) -> bool:
+        has_digits = any(character.isdigit() for character in self.text)
+        return (
+            self.confidence < (RELIABLE_NUMBER_CONFIDENCE if has_digits else RELIABLE_CONFIDENCE)
+            and measure_quad(self.quad)[1] >= SMALL_PRINT_HEIGHT
+            and get_natural_width(self.quad) <= MAX_RETRY_WIDTH
+        )
+
 
 class LineRecognizer:
     """Used for one page. `cost` is in pixels of line width, to which CPU time is proportional."""
@@ -46,7 +60,25 @@ class LineRecognizer:
     def __init__(self, engine: OcrEngine, page: Page) -> None:
         self._engine = engine
         self.page = page
-        self.cost = 0
+        self._call_costs: list[int] = []
+
+    @property
+    def cost(self) -> int:
+        return sum(self._call_costs)
+
+    def recognize_all(self, recognize: Callable[[T], Line], items: Sequence[T]) -> list[Line]:
+        """Call `recognize`, a method of this recognizer, for several items at the same time."""
+        return list(self._engine.executor.map(recognize, items))
+
+    def count_affordable(self, quads: Sequence[Quad], budget: int) -> int:
+        """Return how many of `quads` would probably start before `cost` reaches `budget`."""
+        cost = float(self.cost)
+        for index, quad in enumerate(quads):
+            if cost >= budget:
+                return index
+            thickness, length = sorted(measure_quad(quad))
+            cost += TYPICAL_NARROWING * LINE_HEIGHT * length / max(thickness, 1) + CALL_COST
+        return len(quads)
 
     def recognize_quad(self, quad: Quad) -> Line:
         line_image = crop_line(self.page, quad)
@@ -74,18 +106,12 @@ class LineRecognizer:
                 best = other
         return best
 
-    def retry_if_doubtful(self, line: Line) -> Line:
-        """Read a short line again with more contrast and with room for clipped characters."""
-        has_digits = any(character.isdigit() for character in line.text)
-        threshold = RELIABLE_NUMBER_CONFIDENCE if has_digits else RELIABLE_CONFIDENCE
-        natural_width = get_natural_width(line.quad)
-        is_small_print = measure_quad(line.quad)[1] < SMALL_PRINT_HEIGHT
-        if line.confidence >= threshold or is_small_print or natural_width > MAX_RETRY_WIDTH:
-            return line
-        padding = 0.4 * LINE_HEIGHT / natural_width
+    def retry_line(self, line: Line) -> Line:
+        """Read a line again with more contrast and with room for clipped characters."""
+        padding = 0.4 * LINE_HEIGHT / get_natural_width(line.quad)
         retried = self.recognize_enhanced(slice_quad(line.quad, -padding, 1 + padding))
         return retried if retried.quality > line.quality else line
 
     def _recognize_image(self, quad: Quad, line_image: Image) -> Line:
-        self.cost += line_image.shape[1] + CALL_COST
+        self._call_costs.append(line_image.shape[1] + CALL_COST)
         return Line(quad, *self._engine.recognize_line(line_image))

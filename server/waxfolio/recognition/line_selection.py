@@ -19,7 +19,7 @@ from waxfolio.recognition.small_print import GARBLED_CONFIDENCE, has_release_yea
 
 # Budgets are in pixels of line width; 1,000 px take about 40 ms.
 SINGLE_LINE_BUDGET = 6_500
-RETRY_BUDGET = 900
+RETRY_BUDGET = 750
 NOTICE_BUDGET = 9_000
 OPTIONAL_BUDGET = 3_500
 # In page coordinates.
@@ -36,16 +36,8 @@ NOTICE_WORDS = re.compile(
 
 
 def recognize_layout(recognizer: LineRecognizer, layout: Layout, cross_turns: int) -> list[Line]:
-    lines = []
-    for quad in sorted(layout.single_lines, key=partial(_rank_single_line, recognizer.page)):
-        if recognizer.cost < SINGLE_LINE_BUDGET:
-            directions = _list_directions(quad, cross_turns)
-            lines.append(recognizer.recognize_any_direction(quad, directions))
-    retry_budget = recognizer.cost + RETRY_BUDGET
-    lines = [
-        recognizer.retry_if_doubtful(line) if recognizer.cost < retry_budget else line
-        for line in lines
-    ]
+    lines = _recognize_single_lines(recognizer, layout.single_lines, cross_turns)
+    lines = _retry_doubtful_lines(recognizer, lines)
 
     deferred: list[Quad] = []
     # Legal notices are at the bottom.
@@ -58,8 +50,27 @@ def recognize_layout(recognizer: LineRecognizer, layout: Layout, cross_turns: in
     return lines + _recognize_within(recognizer, deferred, OPTIONAL_BUDGET)
 
 
+def _recognize_single_lines(
+    recognizer: LineRecognizer, quads: list[Quad], cross_turns: int
+) -> list[Line]:
+    ranked = sorted(quads, key=partial(_rank_single_line, recognizer.page))
+    return recognizer.recognize_all(
+        lambda quad: recognizer.recognize_any_direction(quad, _list_directions(quad, cross_turns)),
+        ranked[: recognizer.count_affordable(ranked, SINGLE_LINE_BUDGET)],
+    )
+
+
+def _retry_doubtful_lines(recognizer: LineRecognizer, lines: list[Line]) -> list[Line]:
+    doubtful = [line for line in lines if line.is_worth_retrying]
+    budget = recognizer.cost + RETRY_BUDGET
+    retried = doubtful[: recognizer.count_affordable([line.quad for line in doubtful], budget)]
+    other_lines = [line for line in lines if line not in retried]
+    return other_lines + recognizer.recognize_all(recognizer.retry_line, retried)
+
+
 def _recognize_within(recognizer: LineRecognizer, quads: list[Quad], budget: int) -> list[Line]:
-    return [recognizer.recognize_quad(quad) for quad in quads if recognizer.cost < budget]
+    affordable = quads[: recognizer.count_affordable(quads, budget)]
+    return recognizer.recognize_all(recognizer.recognize_quad, affordable)
 
 
 def _recognize_notice(

@@ -1,5 +1,6 @@
 """The three PP-OCR models, one stage at a time. Every method is thread-safe."""
 
+from concurrent.futures import ThreadPoolExecutor
 from typing import NamedTuple
 
 import cv2
@@ -34,7 +35,10 @@ class RecognizedText(NamedTuple):
 
 
 class OcrEngine:
-    def __init__(self) -> None:
+    def __init__(self, thread_count: int = 2) -> None:
+        # Separate model runs use a second core fully. The runtime's own threads would add half to
+        # the CPU time, for a quarter less latency.
+        self.executor = ThreadPoolExecutor(thread_count, "ocr")
         self._detector = _create_session(load_detection_model())
         self._classifier = _create_session(load_classification_model())
         recognition_model, self._alphabet = load_recognition_model()

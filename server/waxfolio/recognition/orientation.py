@@ -2,6 +2,7 @@
 
 from typing import NamedTuple
 
+import cv2
 import numpy as np
 
 from waxfolio.recognition.geometry import Quad, measure_quad, rotate_corners, slice_quad
@@ -55,15 +56,16 @@ def _is_inverted(engine: OcrEngine, page: Page, quads: list[Quad]) -> bool:
     ]
     if not samples:
         return False
-    inversion = np.mean([engine.estimate_inversion(sample) for sample in samples])
+    inversion = np.mean(list(engine.executor.map(engine.estimate_inversion, samples)))
     if inversion < MAX_UPRIGHT_INVERSION:
         return False
 
     # The classifier often errs on capitals, so the recognizer's confidence can outweigh it.
     evidence = CLASSIFIER_WEIGHT * (inversion - 0.5) - UPRIGHT_BIAS
     for sample in samples:
-        evidence += engine.recognize_line(sample[::-1, ::-1].copy()).confidence
-        evidence -= engine.recognize_line(sample).confidence
+        directions = sample, cv2.rotate(sample, cv2.ROTATE_180)
+        upright, inverted = engine.executor.map(engine.recognize_line, directions)
+        evidence += inverted.confidence - upright.confidence
         if abs(evidence) > DECISIVE_EVIDENCE:
             break
     return bool(evidence > 0)

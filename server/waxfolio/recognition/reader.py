@@ -23,13 +23,13 @@ MAX_LINE_COUNT_BESIDE_CARD = 7
 
 
 class CardReader:
-    """Load once per process. `read_side` is thread-safe and uses one thread per call."""
+    """Load once per process. `read_side` is thread-safe; all calls share `thread_count` threads."""
 
-    def __init__(self) -> None:
+    def __init__(self, thread_count: int = 2) -> None:
         # Scans run in parallel threads, so the libraries' own thread pools would only compete.
         cv2.setNumThreads(1)
         threadpool_limits(1)
-        self._engine = OcrEngine()
+        self._engine = OcrEngine(thread_count)
 
     def read_side(self, image: Image) -> SideReading:
         """Read a BGR photo of either side of a card, in any rotation."""

@@ -67,7 +67,7 @@ def _find_dense_range(positions: np.ndarray, card_point_count: float) -> tuple[f
 
 def _find_detail_points(image: Image) -> Quad:
     """Print has corners, while a holder's edge and wood grain run in one direction."""
-    grey = cv2.cvtColor(resize_long_side(image, WORKING_SIZE), cv2.COLOR_BGR2GRAY)
+    grey = resize_long_side(cv2.cvtColor(image, cv2.COLOR_BGR2GRAY), WORKING_SIZE)
     rows, columns = np.nonzero(cv2.cornerMinEigenVal(grey, 3) > MIN_CORNER_RESPONSE)
     scale = max(image.shape[:2]) / WORKING_SIZE
     return np.asarray(np.column_stack([columns, rows]) * scale, np.float32)

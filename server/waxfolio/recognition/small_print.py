@@ -4,6 +4,7 @@ The text detector ignores soft print a few pixels high, which the recogniser can
 """
 
 import re
+from functools import partial, reduce
 
 import cv2
 import numpy as np
@@ -18,12 +19,13 @@ LINE_HEIGHT = 15
 MIN_LINE_LENGTH = 150
 MAX_DETECTED_HEIGHT = 26
 MAX_LINE_COUNT = 6
+BATCH_SIZE = 2
 STRETCH = 0.85
 GARBLED_CONFIDENCE = 0.8
 LEGIBLE_CONFIDENCE = 0.92
 # In pixels of line width, like LineRecognizer.cost.
-PASS_BUDGET = 5_500
-TOTAL_BUDGET = 11_500
+PASS_BUDGET = 4_500
+TOTAL_BUDGET = 10_500
 # A soft 5 or 6 is read as S, and reading it again does not settle which.
 YEAR = r"(19|20)\d[\dS]"
 COPYRIGHT_YEAR = re.compile(rf"©\W*{YEAR}|{YEAR}\W*(the|udc|wwe|panini ?am)", re.IGNORECASE)
@@ -47,17 +49,22 @@ def read_small_print(
         # The detector draws a box that is too tall around soft print, which garbles it.
         if _measure_coverage(quad, large_print) < 0.5 or _measure_coverage(quad, garbled) > 0.3
     ]
-    for quad in quads[-MAX_LINE_COUNT:]:
-        overlapped = [line for line in lines if contains_point(quad, line.quad.mean(axis=0))]
-        legible = [line.quad for line in lines if line.confidence > LEGIBLE_CONFIDENCE]
-        if _measure_coverage(quad, legible) > 0.8:
-            continue
-        line = recognizer.recognize_enhanced(quad, STRETCH)
-        if _count_legible_characters([line]) > _count_legible_characters(overlapped):
-            lines = [*(old for old in lines if old not in overlapped), line]
-        if has_copyright_year(line) or recognizer.cost > budget:
+    legible = [line.quad for line in lines if line.confidence > LEGIBLE_CONFIDENCE]
+    unread = [quad for quad in quads[-MAX_LINE_COUNT:] if _measure_coverage(quad, legible) <= 0.8]
+    recognize = partial(recognizer.recognize_enhanced, stretch=STRETCH)
+    for start in range(0, len(unread), BATCH_SIZE):
+        batch = recognizer.recognize_all(recognize, unread[start : start + BATCH_SIZE])
+        lines = reduce(_add_if_more_legible, batch, lines)
+        if any(map(has_copyright_year, batch)) or recognizer.cost > budget:
             break
     return lines
+
+
+def _add_if_more_legible(lines: list[Line], new_line: Line) -> list[Line]:
+    overlapped = [line for line in lines if contains_point(new_line.quad, line.quad.mean(axis=0))]
+    if _count_legible_characters([new_line]) <= _count_legible_characters(overlapped):
+        return lines
+    return [*(line for line in lines if line not in overlapped), new_line]
 
 
 def _find_small_print(page: Page) -> list[Quad]:
