@@ -14,7 +14,7 @@ from waxfolio.recognition.page import Page
 FINE_SCALE = 0.87
 COARSE_SCALE = 0.55
 # A larger page, such as a slab's, is detected at a lower scale. A bare card has 714,000.
-MAX_PAGE_AREA = 900_000
+MAX_PAGE_AREA = 800_000
 MIN_LINE_THICKNESS = 10
 CONTRAST_LIMIT = 2.5
 

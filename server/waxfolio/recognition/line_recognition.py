@@ -26,6 +26,8 @@ CROWDED_CHARACTER_WIDTH = 12.8
 # The fixed cost of one call, in pixels of line width.
 CALL_COST = 40
 TYPICAL_NARROWING = 0.75
+# Lines read at the same time where each result may end the reading.
+BATCH_SIZE = 2
 
 T = TypeVar("T")
 

@@ -10,6 +10,7 @@ from waxfolio.recognition.geometry import Quad, measure_quad, slice_quad
 from waxfolio.recognition.layout import Layout
 from waxfolio.recognition.line_images import get_natural_width
 from waxfolio.recognition.line_recognition import (
+    BATCH_SIZE,
     SMALL_PRINT_HEIGHT,
     Line,
     LineRecognizer,
@@ -79,8 +80,11 @@ def _recognize_notice(
     """Read as much of `paragraph` as is a legal notice or a guarantee; also return the rest."""
     is_small_print = np.median([measure_quad(quad)[1] for quad in paragraph]) < SMALL_PRINT_HEIGHT
     lines: list[Line] = []
-    for index, quad in enumerate(paragraph):
-        is_at_bottom = quad[:, 1].mean() > recognizer.page.card_quad[:, 1].max() - EDGE_BAND
+    index = 0
+    while index < len(paragraph):
+        is_at_bottom = (
+            paragraph[index][:, 1].mean() > recognizer.page.card_quad[:, 1].max() - EDGE_BAND
+        )
         is_notice = (
             is_small_print or is_at_bottom or any(NOTICE_WORDS.search(line.text) for line in lines)
         )
@@ -91,9 +95,12 @@ def _recognize_notice(
             # The small print pass reads soft lines better.
             break
         # The line after the copyright ends the product's name, and the last holds Topps's code.
-        is_boilerplate = is_small_print and any(map(has_release_year, lines[:-1]))
-        if not is_boilerplate or index == len(paragraph) - 1:
-            lines.append(recognizer.recognize_quad(quad))
+        if is_small_print and any(map(has_release_year, lines[:-1])):
+            index = len(paragraph) - 1
+        is_year_pending = is_notice and not any(map(has_release_year, lines))
+        batch = paragraph[index : index + (BATCH_SIZE if is_year_pending else 1)]
+        lines += recognizer.recognize_all(recognizer.recognize_quad, batch)
+        index += len(batch)
     return lines, []
 
 

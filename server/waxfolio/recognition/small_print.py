@@ -10,7 +10,7 @@ import cv2
 import numpy as np
 
 from waxfolio.recognition.geometry import Quad, contains_point, make_rectangle, measure_quad
-from waxfolio.recognition.line_recognition import Line, LineRecognizer
+from waxfolio.recognition.line_recognition import BATCH_SIZE, Line, LineRecognizer
 from waxfolio.recognition.page import Page
 
 # Lengths are in page coordinates.
@@ -19,7 +19,6 @@ LINE_HEIGHT = 15
 MIN_LINE_LENGTH = 150
 MAX_DETECTED_HEIGHT = 26
 MAX_LINE_COUNT = 6
-BATCH_SIZE = 2
 STRETCH = 0.85
 GARBLED_CONFIDENCE = 0.8
 LEGIBLE_CONFIDENCE = 0.92

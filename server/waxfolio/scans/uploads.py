@@ -65,11 +65,10 @@ class UploadHandler:
         back_error_code = ERROR_BY_VERDICT.get(readings[1].verdict) if len(readings) > 1 else None
         if back_error_code:  # A scan accepts one back, so an unusable one is left to be retaken.
             photos, readings = photos[:1], readings[:1]
+        # The reader's threads are idle now, so they store the photos during the analysis.
+        pending_image_ids = self.reader.executor.map(self.store_photo, photos, readings)
         analysis = self.analyze_readings(readings, release_id)
-        image_ids = [
-            self.store_photo(photo, reading)
-            for photo, reading in zip(photos, analysis.readings, strict=True)
-        ]
+        image_ids = list(pending_image_ids)
         with self.session_factory.begin() as session:
             lock_scan(session, scan_id=scan_id, viewer=self.viewer)
             record = find_scan(session, scan_id=scan_id, owner_key=self.viewer.owner_key)
