@@ -10,8 +10,8 @@ from waxfolio.recognition.ocr_engine import DETECTOR_STRIDE, OcrEngine
 from waxfolio.recognition.outline import rectify_card
 from waxfolio.recognition.page import Page
 
-# Detector pixels per page unit.
-FINE_SCALE = 0.87
+# Detector pixels per page unit. A higher scale finds more foil names, at a cost in CPU time.
+FINE_SCALE = 0.77
 COARSE_SCALE = 0.55
 # A larger page, such as a slab's, is detected at a lower scale. A bare card has 714,000.
 MAX_PAGE_AREA = 800_000
