@@ -62,17 +62,18 @@ class LineRecognizer:
     def __init__(self, engine: OcrEngine, page: Page) -> None:
         self._engine = engine
         self.page = page
+        # Several threads record costs: `append` is atomic, and `+=` is not.
         self._call_costs: list[int] = []
 
     @property
     def cost(self) -> int:
         return sum(self._call_costs)
 
-    def recognize_all(self, recognize: Callable[[T], Line], items: Sequence[T]) -> list[Line]:
+    def recognize_lines(self, recognize: Callable[[T], Line], items: Sequence[T]) -> list[Line]:
         """Call `recognize`, a method of this recognizer, for several items at the same time."""
         return list(self._engine.executor.map(recognize, items))
 
-    def count_affordable(self, quads: Sequence[Quad], budget: int) -> int:
+    def count_within_budget(self, quads: Sequence[Quad], budget: int) -> int:
         """Return how many of `quads` would probably start before `cost` reaches `budget`."""
         cost = float(self.cost)
         for index, quad in enumerate(quads):

@@ -55,23 +55,23 @@ def _recognize_single_lines(
     recognizer: LineRecognizer, quads: list[Quad], cross_turns: int
 ) -> list[Line]:
     ranked = sorted(quads, key=partial(_rank_single_line, recognizer.page))
-    return recognizer.recognize_all(
+    return recognizer.recognize_lines(
         lambda quad: recognizer.recognize_any_direction(quad, _list_directions(quad, cross_turns)),
-        ranked[: recognizer.count_affordable(ranked, SINGLE_LINE_BUDGET)],
+        ranked[: recognizer.count_within_budget(ranked, SINGLE_LINE_BUDGET)],
     )
 
 
 def _retry_doubtful_lines(recognizer: LineRecognizer, lines: list[Line]) -> list[Line]:
     doubtful = [line for line in lines if line.is_worth_retrying]
     budget = recognizer.cost + RETRY_BUDGET
-    retried = doubtful[: recognizer.count_affordable([line.quad for line in doubtful], budget)]
+    retried = doubtful[: recognizer.count_within_budget([line.quad for line in doubtful], budget)]
     other_lines = [line for line in lines if line not in retried]
-    return other_lines + recognizer.recognize_all(recognizer.retry_line, retried)
+    return other_lines + recognizer.recognize_lines(recognizer.retry_line, retried)
 
 
 def _recognize_within(recognizer: LineRecognizer, quads: list[Quad], budget: int) -> list[Line]:
-    affordable = quads[: recognizer.count_affordable(quads, budget)]
-    return recognizer.recognize_all(recognizer.recognize_quad, affordable)
+    selected_quads = quads[: recognizer.count_within_budget(quads, budget)]
+    return recognizer.recognize_lines(recognizer.recognize_quad, selected_quads)
 
 
 def _recognize_notice(
@@ -99,7 +99,7 @@ def _recognize_notice(
             index = len(paragraph) - 1
         is_year_pending = is_notice and not any(map(has_release_year, lines))
         batch = paragraph[index : index + (BATCH_SIZE if is_year_pending else 1)]
-        lines += recognizer.recognize_all(recognizer.recognize_quad, batch)
+        lines += recognizer.recognize_lines(recognizer.recognize_quad, batch)
         index += len(batch)
     return lines, []
 

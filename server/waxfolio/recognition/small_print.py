@@ -52,7 +52,7 @@ def read_small_print(
     unread = [quad for quad in quads[-MAX_LINE_COUNT:] if _measure_coverage(quad, legible) <= 0.8]
     recognize = partial(recognizer.recognize_enhanced, stretch=STRETCH)
     for start in range(0, len(unread), BATCH_SIZE):
-        batch = recognizer.recognize_all(recognize, unread[start : start + BATCH_SIZE])
+        batch = recognizer.recognize_lines(recognize, unread[start : start + BATCH_SIZE])
         lines = reduce(_add_if_more_legible, batch, lines)
         if any(map(has_copyright_year, batch)) or recognizer.cost > budget:
             break
