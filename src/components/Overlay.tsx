@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -21,6 +22,9 @@ interface OverlayProps {
  */
 export const Overlay = ({ onClose, style, children }: OverlayProps) => {
   const styles = useStyles();
+  // A tap outside is the usual way to hide iOS's number pad, and must not discard the typed text.
+  const handleBackdropPress = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
   return (
     <Modal
       transparent
@@ -35,8 +39,9 @@ export const Overlay = ({ onClose, style, children }: OverlayProps) => {
       >
         <Pressable
           aria-hidden
+          testID="backdrop"
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
         {children}

@@ -25,6 +25,7 @@ export * from './form/amountSchema';
 export * from './form/CheckboxRow';
 export * from './form/DiscardGuard';
 export * from './form/FormTextField';
+export * from './form/SaveErrorBanner';
 export * from './form/SearchField';
 export * from './form/TextField';
 export * from './GlowScreen';

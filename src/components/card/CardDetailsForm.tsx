@@ -4,14 +4,13 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useResolveCard } from '../../queries/catalog';
-import { getErrorCode } from '../../services/api/apiError';
 import type { CardRef } from '../../services/api/types';
 import { spacing, useHasLargeText } from '../../theme';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { FilterChipRow } from '../FilterChip';
 import { DiscardGuard } from '../form/DiscardGuard';
 import { FormTextField } from '../form/FormTextField';
+import { SaveErrorBanner } from '../form/SaveErrorBanner';
 import { CheckboxRow } from '../form/CheckboxRow';
 import { Header } from '../Header';
 import { RowGroup } from '../RowGroup';
@@ -92,13 +91,7 @@ export const CardDetailsForm = ({
       header={<Header title={title} />}
       footer={
         <>
-          {error && (
-            <Banner
-              tone="negative"
-              icon="alert-circle-outline"
-              message={t(`errors.${getErrorCode(error)}`)}
-            />
-          )}
+          <SaveErrorBanner error={error} />
           <Button
             label={t('result.details.submit')}
             isLoading={isPending}

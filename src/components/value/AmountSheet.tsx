@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import type { Currency, Money } from '../../services/api/types';
 import { Button } from '../Button';
 import { createAmountSchema } from '../form/amountSchema';
 import { FormTextField } from '../form/FormTextField';
+import { SaveErrorBanner } from '../form/SaveErrorBanner';
 import { Sheet, type SheetProps } from '../Sheet';
 import { Text } from '../Text';
 
@@ -15,26 +17,19 @@ interface AmountFormProps {
   hint: string;
   amount: number | null;
   currency: Currency;
-  /** Receives null when the field was left empty. */
-  onSave(value: Money | null): void;
+  /** Receives null when the field was left empty. If it rejects, the sheet stays open with the error. */
+  onSave(value: Money | null): Promise<void> | void;
+  onClose(): void;
 }
 
 /** Asks for one amount of money. */
 export const AmountSheet = ({
   isVisible,
   title,
-  onClose,
-  onSave,
   ...formProps
 }: AmountFormProps & Omit<SheetProps, 'children'>) => (
-  <Sheet isVisible={isVisible} title={title} onClose={onClose}>
-    <AmountForm
-      {...formProps}
-      onSave={value => {
-        onSave(value);
-        onClose();
-      }}
-    />
+  <Sheet isVisible={isVisible} title={title} onClose={formProps.onClose}>
+    <AmountForm {...formProps} />
   </Sheet>
 );
 
@@ -44,6 +39,7 @@ const AmountForm = ({
   amount,
   currency,
   onSave,
+  onClose,
 }: AmountFormProps) => {
   const { t } = useTranslation();
   const { formatDecimalInput } = useFormatters();
@@ -53,8 +49,14 @@ const AmountForm = ({
       amount: amount === null ? '' : formatDecimalInput(amount),
     },
   });
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: async (value: Money | null) => onSave(value),
+  });
   const submit = handleSubmit(values =>
-    onSave(values.amount === null ? null : { amount: values.amount, currency }),
+    mutate(
+      values.amount === null ? null : { amount: values.amount, currency },
+      { onSuccess: onClose },
+    ),
   );
   return (
     <>
@@ -69,7 +71,12 @@ const AmountForm = ({
         trailing={<Text color="textSecondary">{currency}</Text>}
         onSubmitEditing={() => submit()}
       />
-      <Button label={t('common.actions.save')} onPress={submit} />
+      <SaveErrorBanner error={error} />
+      <Button
+        label={t('common.actions.save')}
+        isLoading={isPending}
+        onPress={submit}
+      />
     </>
   );
 };

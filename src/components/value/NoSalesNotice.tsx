@@ -15,7 +15,7 @@ export interface NoSalesNoticeProps {
   card: CardRef;
   slab?: GradedCondition | null;
   ownValue: Money | null;
-  onOwnValueChange(value: Money | null): void;
+  onOwnValueChange(value: Money | null): Promise<void> | void;
 }
 
 export const SoldListingsButton = ({

@@ -14,7 +14,7 @@ import type { Money } from '../../services/api/types';
 import { createOwnValue, createUpdate } from '../../services/sync/changes';
 import type { LocalItem } from '../../services/sync/outbox';
 import { useConversion } from '../../stores/portfolioHooks';
-import { useCommitChanges } from '../../stores/useCommitChanges';
+import { useCommitChangesOrThrow } from '../../stores/useCommitChanges';
 import { MarketValuePanel } from './MarketValuePanel';
 
 export const ItemValuePanel = ({ item }: { item: LocalItem }) => {
@@ -22,7 +22,7 @@ export const ItemValuePanel = ({ item }: { item: LocalItem }) => {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const conversion = useConversion();
-  const commitChanges = useCommitChanges();
+  const commitChangesOrThrow = useCommitChangesOrThrow();
   const { id: itemId, card, sale, valuation, ownValue } = item;
   const value = getItemValue(item, conversion);
   const gain = getGain(item, conversion);
@@ -65,7 +65,7 @@ export const ItemValuePanel = ({ item }: { item: LocalItem }) => {
     );
   }
   const saveOwnValue = (money: Money | null) =>
-    commitChanges([
+    commitChangesOrThrow([
       createUpdate(itemId, { ownValue: money && createOwnValue(money) }),
     ]);
   return (

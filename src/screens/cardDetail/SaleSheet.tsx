@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
   FormTextField,
+  SaveErrorBanner,
   Sheet,
   Text,
   TextField,
@@ -12,9 +14,9 @@ import {
 import { useFormatters } from '../../i18n';
 import { toIsoDate } from '../../portfolio/dates';
 import { createSale } from '../../services/sync/changes';
-import type { LocalItem } from '../../services/sync/outbox';
+import type { LocalChange, LocalItem } from '../../services/sync/outbox';
 import { useSettings } from '../../stores/hooks';
-import { useCommitChanges } from '../../stores/useCommitChanges';
+import { useCommitChangesOrThrow } from '../../stores/useCommitChanges';
 import { spacing } from '../../theme';
 import { QuantityField } from './QuantityField';
 import { createSaleSchema, toDateParts } from './saleForm';
@@ -29,11 +31,11 @@ interface SaleSheetProps {
 export const SaleSheet = ({ item, onClose }: SaleSheetProps) => {
   const { t } = useTranslation();
   const { formatDecimalInput } = useFormatters();
-  const commitChanges = useCommitChanges();
+  const commitChangesOrThrow = useCommitChangesOrThrow();
   const currency = useSettings(
     settings => item.sale?.currency ?? settings.currency,
   );
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(createSaleSchema(t, item.quantity)),
     defaultValues: {
       amount: item.sale ? formatDecimalInput(item.sale.amount) : '',
@@ -42,16 +44,14 @@ export const SaleSheet = ({ item, onClose }: SaleSheetProps) => {
     },
   });
 
-  const save = handleSubmit(async ({ amount, quantity, date }) => {
-    if (
-      await commitChanges(
-        createSale(item, { amount, currency, date }, quantity),
-        t('vault.sale.done'),
-      )
-    ) {
-      onClose();
-    }
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: (changes: LocalChange[]) =>
+      commitChangesOrThrow(changes, t('vault.sale.done')),
+    onSuccess: onClose,
   });
+  const save = handleSubmit(({ amount, quantity, date }) =>
+    mutate(createSale(item, { amount, currency, date }, quantity)),
+  );
 
   return (
     <Sheet
@@ -114,9 +114,10 @@ export const SaleSheet = ({ item, onClose }: SaleSheetProps) => {
           </View>
         )}
       />
+      <SaveErrorBanner error={error} />
       <Button
         label={t('common.actions.save')}
-        isLoading={formState.isSubmitting}
+        isLoading={isPending}
         onPress={save}
       />
     </Sheet>

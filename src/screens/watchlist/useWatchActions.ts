@@ -33,7 +33,14 @@ export const useWatchActions = () => {
       runSignedIn(() => actions.watchCard(card, price), t('watchlist.added')),
     unwatchCard: (id: string) =>
       runSignedIn(() => actions.unwatchCard(id), t('watchlist.removed')),
-    setTarget: (id: string, target: Money | null) =>
-      runSignedIn(() => actions.setTarget(id, target)),
+    /** Rejects with an ApiError, which the target's sheet shows. */
+    setTarget: async (id: string, target: Money | null) => {
+      if (session.getState().token === null) {
+        // Not awaited: the sheet must close, or it would cover Sign in.
+        runSignedIn(() => actions.setTarget(id, target));
+      } else {
+        await actions.setTarget(id, target);
+      }
+    },
   };
 };
