@@ -8,17 +8,15 @@ import {
   renderSignedInApp,
 } from './support/accountFlows';
 import { createItem } from './support/vaultFixtures';
+import { openCardDetail } from './support/vaultFlows';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const openEditor = async () => {
-  const item = createItem();
-  const app = await renderSignedInApp([item]);
-  await openTab('Vault');
-  await pressButton(/Mike Trout/);
+  const app = await openCardDetail();
   await pressButton('Edit');
-  return { ...app, item, serverVault: app.server.getUser().vault };
+  return app;
 };
 
 test('the summary gives the total, its change and the unpriced count', async () => {
@@ -83,4 +81,24 @@ test('signing out warns about unsent changes', async () => {
   expect(
     await screen.findByText(/1 change to your Vault isn't backed up/),
   ).toBeOnTheScreen();
+});
+
+test('corrected card details show before they are synced', async () => {
+  const { server } = await openCardDetail();
+  server.usersByToken.clear();
+  await pressButton('Edit card details');
+  await fillField('Player', 'Shohei Ohtani');
+  await pressButton('Use these details');
+  expect(
+    await screen.findByRole('heading', { name: 'Shohei Ohtani' }),
+  ).toBeOnTheScreen();
+});
+
+test('a price refresh whose download fails reports an error', async () => {
+  const { server } = await openCardDetail();
+  server.droppedRoutes.add('GET /vault');
+  await pressButton('Refresh price');
+  expect(await screen.findByTestId('toast')).toHaveTextContent(
+    /Something went wrong/,
+  );
 });

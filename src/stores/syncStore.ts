@@ -15,8 +15,11 @@ export interface SyncState {
   rejectedCount: number;
   /** Sends the outbox and pulls the server's changes. Resolves to false on failure. */
   syncVault(): Promise<boolean>;
-  /** Reprices the stale items, or `itemIds` whatever their age. Rejects with an ApiError. */
-  refreshPrices(itemIds?: string[]): Promise<void>;
+  /**
+   * Reprices the stale items, or `itemIds` whatever their age, and resolves like `syncVault`.
+   * Rejects with an ApiError if the repricing fails.
+   */
+  refreshPrices(itemIds?: string[]): Promise<boolean>;
   dismissRejections(): void;
 }
 
@@ -63,7 +66,7 @@ export const createSyncStore = ({ api, session, vault }: Dependencies) =>
             body: { itemIds },
           }));
         }
-        await get().syncVault();
+        return get().syncVault();
       },
 
       dismissRejections: () => set({ rejectedCount: 0 }),

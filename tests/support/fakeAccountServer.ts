@@ -105,6 +105,7 @@ export const createFakeAccountServer = () => {
           isPro: true,
           proExpiresAt: JSON.parse(body.receipt).expiresAt,
         }),
+      'POST /cards/resolve': () => ({ ...CARD, ...body, id: 'resolved' }),
       'GET /vault': () =>
         authenticate().vault.getPage(config.params.cursor, config.params.limit),
       'PUT /vault': () => authenticate().vault.applyChanges(body),

@@ -38,9 +38,13 @@ const usePriceRefresh = (itemId: string) => {
   const { sync, queryClient } = useStores();
   return useMutation({
     mutationFn: () => sync.getState().refreshPrices([itemId]),
-    onSuccess: () => {
+    onSuccess: isSynced => {
       queryClient.invalidateQueries({ queryKey: ['prices'] });
-      showToast(t('vault.detail.refreshed'));
+      if (isSynced) {
+        showToast(t('vault.detail.refreshed'));
+      } else {
+        showToast(t('errors.unexpected'), 'error');
+      }
     },
     onError: error => showToast(t(`errors.${getErrorCode(error)}`), 'error'),
   });

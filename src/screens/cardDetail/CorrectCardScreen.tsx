@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CardDetailsForm } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import type { CardRef } from '../../services/api/types';
-import { createUpdate, getCopyAttributes } from '../../services/sync/changes';
+import { createCardCorrection } from '../../services/sync/changes';
 import { useItem } from '../../stores/portfolioHooks';
 import { useCommitChanges } from '../../stores/useCommitChanges';
 import { MissingItem } from './MissingItem';
@@ -19,14 +19,7 @@ export const CorrectCardScreen = ({
   }
 
   const replaceCard = async (card: CardRef) => {
-    if (
-      await commitChanges([
-        createUpdate(item.id, {
-          cardRefId: card.id,
-          attributes: getCopyAttributes(card),
-        }),
-      ])
-    ) {
+    if (await commitChanges([createCardCorrection(item.id, card)])) {
       navigation.goBack();
     }
   };

@@ -35,7 +35,7 @@ export const createInsertion = (draft: LocalItem): LocalChange => {
   return { kind: 'create', itemId: id, fields, draft };
 };
 
-export const getCopyAttributes = (card: CardRef): LocalItem['attributes'] => ({
+const getCopyAttributes = (card: CardRef): LocalItem['attributes'] => ({
   rookie: card.rookie,
   autograph: card.autograph,
   memorabilia: card.memorabilia,
@@ -80,6 +80,16 @@ export const createUpdate = (
   itemId: string,
   fields: ItemFields,
 ): LocalChange => ({ kind: 'update', itemId, fields });
+
+export const createCardCorrection = (
+  itemId: string,
+  card: CardRef,
+): LocalChange => ({
+  kind: 'update',
+  itemId,
+  fields: { cardRefId: card.id, attributes: getCopyAttributes(card) },
+  card,
+});
 
 export const createDeletion = (itemId: string): LocalChange => ({
   kind: 'delete',

@@ -1,4 +1,4 @@
-import type { ItemFields, Money, VaultItem } from '../api/types';
+import type { CardRef, ItemFields, Money, VaultItem } from '../api/types';
 
 /** An item as the screens see it: the server's copy with the outbox applied. */
 export interface LocalItem extends Omit<VaultItem, 'valuation'> {
@@ -15,7 +15,12 @@ export type LocalChange = { itemId: string } & (
       /** Shown until the server returns its own copy; never sent. */
       draft: LocalItem;
     }
-  | { kind: 'update'; fields: ItemFields }
+  | {
+      kind: 'update';
+      fields: ItemFields;
+      /** The card of `fields.cardRefId`. Shown until the server returns the item; never sent. */
+      card?: CardRef;
+    }
   | { kind: 'delete'; fields?: undefined }
 );
 
@@ -24,8 +29,12 @@ export type OutboxEntry = LocalChange & { changeId: string; sequence: number };
 
 const PRICED_FIELDS = ['cardRefId', 'condition', 'grader', 'grade'] as const;
 
-const applyUpdate = (item: LocalItem, fields: ItemFields): LocalItem => {
-  const updated = { ...item, ...fields };
+const applyUpdate = (
+  item: LocalItem,
+  fields: ItemFields,
+  card = item.card,
+): LocalItem => {
+  const updated = { ...item, ...fields, card };
   return PRICED_FIELDS.some(field => updated[field] !== item[field])
     ? { ...updated, isValuationStale: true }
     : updated;
@@ -42,7 +51,7 @@ export const applyOutbox = (
     if (entry.kind === 'create' && !item) {
       items.set(entry.itemId, entry.draft);
     } else if (entry.kind === 'update' && item) {
-      items.set(entry.itemId, applyUpdate(item, entry.fields));
+      items.set(entry.itemId, applyUpdate(item, entry.fields, entry.card));
     } else if (entry.kind === 'delete') {
       items.delete(entry.itemId);
     }
