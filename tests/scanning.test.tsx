@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { addDays } from 'date-fns';
+import { AppState, Text, type AppStateStatus } from 'react-native';
 import { createQuote } from '../dev/fakeServer/fixtures';
 import type { Scan } from '../src/services/api/types';
 import type { CameraProps } from '../src/services/platform';
@@ -12,7 +13,10 @@ import { CARD } from './support/vaultFixtures';
 const SERVER_ERROR = { status: 500, code: 'internal_error' } as const;
 const GOLD_CARD = { ...CARD, id: 'gold', parallel: 'Gold', serialTotal: 50 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(AppState.addEventListener).mockClear();
+});
 afterEach(() => jest.useRealTimers());
 
 const launchApp = async (result: Partial<Scan> = {}) => {
@@ -29,6 +33,14 @@ const launchApp = async (result: Partial<Scan> = {}) => {
 
 const selectOption = async (name: string | RegExp) =>
   userEvent.press(await screen.findByRole('radio', { name }));
+
+const setAppState = (status: AppStateStatus) =>
+  act(() => {
+    AppState.currentState = status;
+    jest
+      .mocked(AppState.addEventListener)
+      .mock.calls.forEach(([, listener]) => listener(status));
+  });
 
 test('a scan that fails twice can be tried again with the same photo', async () => {
   const { server } = await launchApp();
@@ -139,6 +151,23 @@ test('a Pro user past the limit is told to wait, without a Paywall', async () =>
   await pressButton('Capture');
   expect(screen.queryByText('Waxfolio Pro')).toBeNull();
   expect(server.uploads).toEqual([]);
+});
+
+test("yesterday's spent quota does not block an offline scan", async () => {
+  const { server, controls } = await launchApp();
+  server.limit = 1;
+  await pressButton('Capture');
+  await screen.findByText('Mike Trout');
+  await pressButton('Back');
+  await screen.findByText('0 scans left');
+  act(() => controls.setOnline(false));
+  setAppState('background');
+  jest.setSystemTime(addDays(Date.now(), 1));
+  setAppState('active');
+  await pressButton('Capture');
+  expect(
+    await screen.findByText('Will identify when online'),
+  ).toBeOnTheScreen();
 });
 
 test('the app recovers from a render error', async () => {
