@@ -89,7 +89,7 @@ def seed_sample_sales(session: Session) -> None:
         )
     ]
     session.execute(insert(Sale), rows)
-    update_card_values(session, {str(row["card_ref_id"]) for row in rows})
+    update_card_values(session, list({str(row["card_ref_id"]) for row in rows}))
     announce_values(session)
 
 

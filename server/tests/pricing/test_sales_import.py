@@ -26,7 +26,9 @@ def import_lines(session, tmp_path):
     def import_file(*lines):
         path = tmp_path / "sales.csv"
         path.write_text("\n".join(lines), encoding="utf-8")
-        return sales.import_sales(session, paths=[path])
+        report = sales.import_sales(session, paths=[path])
+        session.commit()
+        return report
 
     return import_file
 
@@ -113,7 +115,7 @@ def test_file_without_a_required_column_is_refused(import_lines):
     assert "sale_id, sold_at, title, price, currency" in error
 
 
-def test_interrupted_import_is_consistent_and_can_be_repeated(
+def test_interrupted_import_stores_nothing_and_can_be_repeated(
     session, card_id, import_lines, monkeypatch
 ):
     lines = HEADER, *(f"{index},2025-01-05,{TITLE},40,USD,," for index in range(3))
@@ -128,21 +130,31 @@ def test_interrupted_import_is_consistent_and_can_be_repeated(
         with pytest.raises(KeyboardInterrupt):
             import_lines(*lines)
     session.rollback()
-    assert list_values(session) == [(card_id, 40, 2)]
+    assert session.scalars(select(Sale)).all() == []
 
     import_lines(*lines)
     assert list_values(session) == [(card_id, 40, 3)]
 
 
-def test_catalog_import_assigns_a_sale_that_was_unassigned(session, import_lines, tmp_path):
-    import_lines(HEADER, "a,2025-01-05,2020 Topps Chrome Mike Trout,40,USD,,")
+def test_value_counts_the_sales_of_all_batches(session, card_id, import_lines, monkeypatch):
+    monkeypatch.setattr(sales, "BATCH_SIZE", 2)
+    import_lines(HEADER, *(f"{index},2025-01-05,{TITLE},40,USD,," for index in range(5)))
+    assert list_values(session) == [(card_id, 40, 5)]
+
+
+def test_catalog_import_assigns_the_sales_that_were_unassigned(
+    session, import_lines, tmp_path, monkeypatch
+):
+    monkeypatch.setattr(sales, "BATCH_SIZE", 2)
+    title = "2020 Topps Chrome Mike Trout"
+    import_lines(HEADER, *(f"{index},2025-01-05,{title},40,USD,," for index in range(5)))
     assert list_values(session) == []
     checklist_path = tmp_path / "checklist.csv"
     checklist_path.write_text(f"{CHECKLIST_HEADER}\n{CHECKLIST_ROW}")
 
     CliRunner().invoke(cli, ["import-catalog", str(checklist_path)])
 
-    assert list_values(session) == [(list_cards(session)[0].id, 40, 1)]
+    assert list_values(session) == [(list_cards(session)[0].id, 40, 5)]
 
 
 def test_command_summarises_the_reasons(card_id, tmp_path):

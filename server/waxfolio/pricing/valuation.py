@@ -21,7 +21,7 @@ from waxfolio.pricing.schemas import ExchangeRates
 from waxfolio.schemas import Currency, round_amount
 
 NEWEST_FIRST = (Sale.sold_at.desc(), Sale.id.desc())
-REFRESH_BATCH_SIZE = 1000
+CARD_BATCH_SIZE = 1000
 # Once the latest sale is this old, a further day hardly changes the weights.
 REFRESH_PERIOD = timedelta(days=365)
 
@@ -85,9 +85,7 @@ def select_latest_sales(card_ref_ids: Collection[str]) -> Select[*tuple[Any, ...
     )
 
 
-def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
-    """Recompute every condition of these cards. One real sale hides a card's sample sales."""
-    session.flush()
+def replace_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
     rows = session.execute(select_latest_sales(card_ref_ids)).all()
     rates = get_exchange_rates(session)
     today = datetime.now(UTC).date()
@@ -115,6 +113,12 @@ def update_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
         session.execute(insert(CardValue), values)
 
 
+def update_card_values(session: Session, card_ref_ids: Sequence[str]) -> None:
+    """Recompute every condition of these cards. One real sale hides a card's sample sales."""
+    for start in range(0, len(card_ref_ids), CARD_BATCH_SIZE):
+        replace_card_values(session, card_ref_ids[start : start + CARD_BATCH_SIZE])
+
+
 def lock_values(session: Session) -> None:
     """Serialise writers: two that each miss the other's sales would store a wrong value."""
     lock_key(session, "card_values")
@@ -122,21 +126,18 @@ def lock_values(session: Session) -> None:
 
 def announce_values(session: Session) -> None:
     """Finish a series of updates: measure the grade ratios again and notify open apps."""
-    lock_values(session)
     update_grade_ratios(session)
     publish_event(session, EventType.PRICES)
 
 
 def refresh_card_values(session: Session) -> None:
-    """The daily job: sales weigh less as they age, and rates move. Commits after each batch."""
+    """The daily job: sales weigh less as they age, and rates move."""
+    lock_values(session)
     cutoff = datetime.now(UTC).date() - REFRESH_PERIOD
     card_ref_ids = session.scalars(
         select(CardValue.card_ref_id)
         .where(~CardValue.is_sample, CardValue.sale_count > 1, CardValue.last_sold_at >= cutoff)
         .distinct()
     ).all()
-    for start in range(0, len(card_ref_ids), REFRESH_BATCH_SIZE):
-        lock_values(session)
-        update_card_values(session, card_ref_ids[start : start + REFRESH_BATCH_SIZE])
-        session.commit()
+    update_card_values(session, card_ref_ids)
     announce_values(session)

@@ -1,4 +1,4 @@
-"""Stores sold listings. Each batch commits with its values, so a killed import stays consistent."""
+"""Stores sold listings and the values that they change, within the caller's transaction."""
 
 from collections import Counter
 from collections.abc import Sequence
@@ -6,11 +6,11 @@ from dataclasses import dataclass, field
 from itertools import islice
 from pathlib import Path
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import Text, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session, aliased
 
 from waxfolio.bulk_insert import build_bulk_insert
-from waxfolio.columns import is_any_of
 from waxfolio.pricing.conditions import format_condition
 from waxfolio.pricing.importing.sale_rows import SaleRow, read_sale_rows, survey_file
 from waxfolio.pricing.models import Sale
@@ -54,16 +54,30 @@ def insert_sales(session: Session, rows: Sequence[SaleRow]) -> list[Assignment]:
     return assignments
 
 
-def store_sale_rows(session: Session, rows: Sequence[SaleRow], report: SalesReport) -> None:
-    """Add new sales. A row that differs from the stored sale with its id corrects that sale."""
-    lock_values(session)
-    stored_sales = session.scalars(
-        select(Sale).where(
-            is_any_of(Sale.marketplace, {row.marketplace for row in rows}),
-            is_any_of(Sale.listing_id, {row.listing_id for row in rows}),
+def get_stored_sales(session: Session, rows: Sequence[SaleRow]) -> dict[tuple[str, str], Sale]:
+    """Return the sales that have the marketplace and listing id of one of `rows`."""
+    requested = (
+        func.unnest(
+            literal([row.marketplace for row in rows], ARRAY(Text)),
+            literal([row.listing_id for row in rows], ARRAY(Text)),
         )
+        .table_valued("marketplace", "listing_id")
+        .render_derived()
     )
-    stored_by_key = {(sale.marketplace, sale.listing_id): sale for sale in stored_sales}
+    # The limit forces an index lookup per row. A plain join scans the table for each batch.
+    stored = select(Sale).filter_by(**requested.c).limit(1).lateral()
+    sales = session.scalars(select(aliased(Sale, stored)).join_from(requested, stored, true()))
+    return {(sale.marketplace, sale.listing_id): sale for sale in sales}
+
+
+def store_sale_rows(
+    session: Session, rows: Sequence[SaleRow], report: SalesReport
+) -> set[str | None]:
+    """Add new sales, and return the ids of the cards whose sales changed.
+
+    A row that differs from the stored sale with its id corrects that sale.
+    """
+    stored_by_key = get_stored_sales(session, rows)
     new_rows, corrected_sales = [], []
     for key, row in {(row.marketplace, row.listing_id): row for row in rows}.items():
         if (sale := stored_by_key.get(key)) is None:
@@ -74,16 +88,17 @@ def store_sale_rows(session: Session, rows: Sequence[SaleRow], report: SalesRepo
             corrected_sales.append(sale)
     card_ref_ids = assign_stored_sales(session, corrected_sales)
     outcomes: list[Sale | Assignment] = [*corrected_sales, *insert_sales(session, new_rows)]
-    card_ref_ids |= {outcome.card_ref_id for outcome in outcomes}
-    update_card_values(session, list(filter(None, card_ref_ids)))
     report.unchanged_count += len(rows) - len(outcomes)
     report.assigned_count += sum(outcome.card_ref_id is not None for outcome in outcomes)
     report.unassigned_counts.update(filter(None, (item.unassigned_reason for item in outcomes)))
+    return card_ref_ids | {outcome.card_ref_id for outcome in outcomes}
 
 
 def import_sales(session: Session, *, paths: Sequence[Path]) -> SalesReport:
-    """The body of the command and of the feed job: it commits after each batch."""
+    """Value each card once, after all files: a valuation counts all of the card's sales."""
+    lock_values(session)
     report = SalesReport()
+    card_ref_ids: set[str | None] = set()
     for path in paths:
         try:
             survey = survey_file(path)
@@ -92,29 +107,20 @@ def import_sales(session: Session, *, paths: Sequence[Path]) -> SalesReport:
             continue
         rows = track_progress(read_sale_rows(path, survey, report), path.name, survey.row_count)
         while batch := list(islice(rows, BATCH_SIZE)):
-            store_sale_rows(session, batch, report)
-            session.commit()
+            card_ref_ids |= store_sale_rows(session, batch, report)
     if report.accepted_count:
+        update_card_values(session, list(filter(None, card_ref_ids)))
         announce_values(session)
-        session.commit()
     return report
 
 
 def reassign_sales(session: Session) -> None:
-    """After a catalog import, retry each sale that has no listed card. Commits after each batch."""
-    last_id = 0
-    while True:
-        lock_values(session)
-        sales = session.scalars(
-            select(Sale)
-            .where(Sale.id > last_id, ~Sale.is_listed)
-            .order_by(Sale.id)
-            .limit(BATCH_SIZE)
-        ).all()
-        if not sales:
-            break
-        update_card_values(session, list(filter(None, assign_stored_sales(session, sales))))
-        last_id = sales[-1].id
-        session.commit()
+    """After a catalog import, retry each sale that has no listed card."""
+    lock_values(session)
+    card_ref_ids: set[str | None] = set()
+    query = select(Sale).where(~Sale.is_listed).execution_options(yield_per=BATCH_SIZE)
+    for sales in session.scalars(query).partitions():
+        card_ref_ids |= assign_stored_sales(session, sales)
+        session.flush()
+    update_card_values(session, list(filter(None, card_ref_ids)))
     announce_values(session)
-    session.commit()
