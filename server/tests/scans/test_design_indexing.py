@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import select
 
+from tests.scans.stored_photos import truncate_stored_photos
 from tests.support import post_scan, save_item
 from waxfolio.designs.models import DesignReference
 from waxfolio.scans.design_indexing import index_saved_scans
@@ -42,6 +43,14 @@ def test_scan_saved_as_another_card_is_not_indexed(owner, session):
     save_item(owner, scanId=post_scan(owner, back="base-back").json()["id"])
 
     assert get_indexed_designs(session) == []
+
+
+def test_damaged_photo_does_not_stop_the_other_scans(owner, session, settings):
+    save_scan(owner, post_scan(owner, back="base-back").json())
+    truncate_stored_photos(settings)
+    save_scan(owner, post_scan(owner, back="base-back").json())
+
+    assert get_indexed_designs(session) == [(2020, "Topps Chrome")]
 
 
 def test_account_deletion_removes_the_indexed_design(owner, session):

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from PIL import Image
 
+from tests.scans.stored_photos import truncate_stored_photos
 from tests.support import post_back, post_scan
 
 
@@ -118,6 +119,19 @@ def test_back_alone_has_no_condition_estimate(client):
     assert post_scan(client, "patch-back").json()["hasConditionEstimate"] is False
 
 
+def test_front_added_to_a_back_gets_a_condition_estimate(client):
+    scan_id = post_scan(client, "patch-back").json()["id"]
+
+    assert post_back(client, scan_id, "patch-front").json()["hasConditionEstimate"] is True
+
+
+def test_back_that_leaves_no_candidate_keeps_the_condition_estimate(client, monkeypatch):
+    scan_id = post_scan(client).json()["id"]
+    monkeypatch.setattr("waxfolio.identification.service.create_candidates", lambda *_, **__: [])
+
+    assert post_back(client, scan_id, "base-back").json()["hasConditionEstimate"] is True
+
+
 def test_slab_has_no_condition_estimate(sign_in):
     scan = post_scan(sign_in(is_pro=True), "slab-front").json()
 
@@ -140,6 +154,15 @@ def test_signing_in_transfers_the_scan_and_its_image(client, sign_in):
     assert second_device.get(scan["imageUrl"]).status_code == 200
 
 
+def test_signed_out_device_cannot_repeat_the_scan_id_of_its_account(sign_in):
+    client = sign_in()
+    scan_id = post_scan(client).json()["id"]
+
+    del client.headers["Authorization"]
+
+    assert post_scan(client, scan_id=scan_id).json()["code"] == "conflict"
+
+
 def test_unknown_scan_is_not_found(client):
     assert client.get(f"/scans/{uuid4()}").json()["code"] == "not_found"
 
@@ -153,7 +176,11 @@ def test_unwritable_media_directory_uses_no_quota(client, settings):
     assert client.get("/quota").json()["used"] == 0
 
 
-class TestPhotoMissingFromTheStore:
+class TestPhotoLostFromTheStore:
+    @pytest.fixture
+    def client(self, sign_in):
+        return sign_in(is_pro=True)
+
     @pytest.fixture
     def scan(self, client, settings, seed_catalog):
         scan = post_scan(client, "ambiguous-front").json()
@@ -165,6 +192,19 @@ class TestPhotoMissingFromTheStore:
 
     def test_back_still_settles_the_scan(self, client, scan):
         assert post_back(client, scan["id"], "ambiguous-back").json()["status"] == "identified"
+
+    def test_back_keeps_the_condition_estimate(self, client, scan):
+        updated = post_back(client, scan["id"], "ambiguous-back").json()
+
+        assert scan["conditionEstimate"]["estGrade"] is not None
+        assert updated["conditionEstimate"] == scan["conditionEstimate"]
+
+
+def test_damaged_stored_front_does_not_refuse_the_back(client, settings):
+    scan_id = post_scan(client).json()["id"]
+    truncate_stored_photos(settings)
+
+    assert post_back(client, scan_id, "base-back").status_code == 200
 
 
 class TestFullQueue:

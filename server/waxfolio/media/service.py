@@ -1,6 +1,7 @@
 """Stored photos and their thumbnails, which only their owner can read."""
 
 from enum import StrEnum
+from io import BytesIO
 from uuid import UUID, uuid4
 
 import structlog
@@ -9,7 +10,7 @@ from sqlalchemy import ColumnElement, delete, update
 from sqlalchemy.orm import Session
 
 from waxfolio.errors import ApiError, ErrorCode
-from waxfolio.media.images import create_thumbnail, encode_jpeg
+from waxfolio.media.images import create_thumbnail, decode_photo, encode_jpeg
 from waxfolio.media.models import StoredImage
 from waxfolio.media.stores import MediaStore
 
@@ -52,6 +53,18 @@ def find_image_file(store: MediaStore, *, image_id: UUID, variant: ImageVariant)
         return store.load_file(format_file_name(image_id, variant))
     except FileNotFoundError:
         logger.error("image_file_missing", image_id=str(image_id), variant=variant)
+        return None
+
+
+def find_photo(store: MediaStore, *, image_id: UUID) -> Image | None:
+    """Return the decoded full-size photo, or None if its file is lost or damaged."""
+    content = find_image_file(store, image_id=image_id, variant=ImageVariant.FULL)
+    if content is None:
+        return None
+    try:
+        return decode_photo(BytesIO(content))
+    except ApiError:
+        logger.error("image_file_damaged", image_id=str(image_id))
         return None
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from typing import BinaryIO
 from uuid import UUID
 
@@ -20,9 +20,13 @@ from waxfolio.quota.service import require_remaining_quota
 from waxfolio.rate_limits.service import count_request, refund_request
 from waxfolio.recognition.reader import CardReader
 from waxfolio.recognition.reading import SideReading
-from waxfolio.scans.analysis import ScanAnalysis, analyze_sides, restore_front_reading
+from waxfolio.scans.analysis import (
+    ScanAnalysis,
+    analyze_sides,
+    merge_back_analysis,
+    restore_front_reading,
+)
 from waxfolio.scans.models import ScanRecord
-from waxfolio.scans.picks import merge_back_result
 from waxfolio.scans.records import find_scan, get_scan
 from waxfolio.scans.schemas import Scan
 from waxfolio.scans.service import build_scan, count_scan_once, lock_scan
@@ -96,8 +100,7 @@ class UploadHandler:
             lock_scan(session, scan_id=scan_id, viewer=self.viewer)
             record = get_scan(session, scan_id=scan_id, owner_key=self.viewer.owner_key)
             if record.back_image_id is None:
-                identification = merge_back_result(record.identification, analysis.identification)
-                analysis = replace(analysis, identification=identification)
+                analysis = merge_back_analysis(record, analysis)
                 self.save_analysis(session, record, analysis, image_ids)
             return build_scan(session, record=record, viewer=self.viewer)
 
