@@ -9,12 +9,7 @@ from waxfolio.accounts.mail import build_code_message
 from waxfolio.accounts.schemas import Account, AccountUpdate, CodeRequest, CodeVerification, SignIn
 from waxfolio.accounts.tokens import get_token_user, revoke_token
 from waxfolio.accounts.users import get_user
-from waxfolio.accounts.viewer import (
-    CurrentUser,
-    CurrentViewer,
-    OptionalTokenId,
-    build_missing_token_error,
-)
+from waxfolio.accounts.viewer import CurrentUser, CurrentViewer, RequiredTokenId
 from waxfolio.database import AppSessionFactory, DatabaseSession
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.http.dependencies import AppSettings, ClientAddress
@@ -70,11 +65,9 @@ def verify_code(
 
 
 @router.post("/auth/signout", status_code=HTTPStatus.NO_CONTENT)
-def sign_out(session: DatabaseSession, token_id: OptionalTokenId) -> None:
+def sign_out(session: DatabaseSession, token_id: RequiredTokenId) -> None:
     # CurrentUser would move the device's scans to the account. After an offline sign-out this
     # request arrives late, when those scans may be another person's.
-    if token_id is None:
-        raise build_missing_token_error()
     user = get_token_user(session, token_id=token_id)
     revoke_token(session, token_id=token_id)
     publish_event(session, EventType.ACCOUNT, user_id=user.id)

@@ -63,40 +63,53 @@ async def read_token_id(
 OptionalTokenId = Annotated[UUID | None, Depends(read_token_id)]
 
 
-def build_missing_token_error() -> ApiError:
-    return ApiError(ErrorCode.UNAUTHORIZED, "This route requires a bearer token.")
+async def require_token_id(token_id: OptionalTokenId) -> UUID:
+    if token_id is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "This route requires a bearer token.")
+    return token_id
 
 
-def get_viewer(
-    session_factory: AppSessionFactory,
-    token_id: OptionalTokenId,
+RequiredTokenId = Annotated[UUID, Depends(require_token_id)]
+
+
+async def read_device(
     x_device_id: Annotated[str, Header(min_length=8, max_length=200)],
     x_time_zone: Annotated[str, Header()],
 ) -> Viewer:
     device_key = f"device:{hashlib.sha256(x_device_id.encode()).hexdigest()}"
     # A phone can report a zone that is newer than the server's time zone database.
     time_zone = ZoneInfo(x_time_zone if x_time_zone in TIME_ZONE_NAMES else "UTC")
-    if token_id is None:
-        return Viewer(device_key, time_zone, user_id=None, is_pro=False)
+    return Viewer(device_key, time_zone, user_id=None, is_pro=False)
+
+
+CurrentDevice = Annotated[Viewer, Depends(read_device)]
+
+
+def get_signed_in_viewer(
+    session_factory: AppSessionFactory, token_id: RequiredTokenId, device: CurrentDevice
+) -> SignedInViewer:
     # A session of its own returns the connection before a scan waits for a worker.
     with session_factory.begin() as session:
         user = get_token_user(session, token_id=token_id)
         # An upload that was running during sign-in is stored under the device afterwards.
-        if has_scans(session, owner_key=device_key):
+        if has_scans(session, owner_key=device.device_key):
             prevent_account_deletion(session, user_id=user.id)
             transfer_device_data(
-                session, device_key=device_key, user_id=user.id, user_key=format_user_key(user.id)
+                session,
+                device_key=device.device_key,
+                user_id=user.id,
+                user_key=format_user_key(user.id),
             )
-    return SignedInViewer(device_key, time_zone, user.id, user.is_pro)
+    return SignedInViewer(device.device_key, device.time_zone, user.id, user.is_pro)
+
+
+CurrentUser = Annotated[SignedInViewer, Depends(get_signed_in_viewer)]
+
+
+def get_viewer(
+    session_factory: AppSessionFactory, token_id: OptionalTokenId, device: CurrentDevice
+) -> Viewer:
+    return get_signed_in_viewer(session_factory, token_id, device) if token_id else device
 
 
 CurrentViewer = Annotated[Viewer, Depends(get_viewer)]
-
-
-async def require_sign_in(viewer: CurrentViewer) -> SignedInViewer:
-    if not isinstance(viewer, SignedInViewer):
-        raise build_missing_token_error()
-    return viewer
-
-
-CurrentUser = Annotated[SignedInViewer, Depends(require_sign_in)]
