@@ -38,6 +38,11 @@ def test_letter_case_of_the_address_is_ignored(sign_in):
     assert sign_in("Collector@Example.com").user_id == sign_in(EMAIL).user_id
 
 
+@pytest.mark.parametrize("local_part", ["=?utf-8?q?other?=", "=?utf-8?q?a=0ab?=", "=?utf-8?q??="])
+def test_address_that_a_mail_header_would_decode_is_refused(client, local_part):
+    assert request_code(client, f"{local_part}@example.com").status_code == 422
+
+
 def test_code_is_stored_only_as_a_hash(client, mailer, session):
     request_code(client)
 

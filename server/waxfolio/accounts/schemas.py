@@ -6,7 +6,15 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from waxfolio.schemas import ApiModel, Currency, Language
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    """A mail header would decode an RFC 2047 encoded word into other recipients."""
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class CodeRequest(ApiModel):
