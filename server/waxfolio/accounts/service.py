@@ -64,7 +64,7 @@ def complete_sign_in(
 
 
 def update_account(session: Session, *, user_id: UUID, update: AccountUpdate) -> Account:
-    user = get_user(session, user_id=user_id)
+    user = get_user(session, user_id=user_id, lock=True)
     user.language = update.language or user.language
     user.currency = update.currency or user.currency
     publish_event(session, EventType.ACCOUNT, user_id=user_id)

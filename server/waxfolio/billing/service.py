@@ -7,6 +7,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from waxfolio.accounts.models import User
+from waxfolio.accounts.users import build_deleted_error
 from waxfolio.billing.models import Entitlement
 from waxfolio.billing.receipts import ReceiptVerifier
 from waxfolio.database import lock_key
@@ -40,8 +41,16 @@ def assign_entitlement(
 ) -> None:
     """Entitle `user_id`, and withdraw the transaction from an account that held it before."""
     lock_key(session, transaction_id)
-    previous = session.get(Entitlement, transaction_id)
-    affected_user_ids = {user_id, previous.user_id} if previous else {user_id}
+    holder_query = select(Entitlement.user_id).filter_by(transaction_id=transaction_id)
+    # Locked before the expiry is computed, so that it includes a simultaneous entitlement.
+    affected_user_ids = session.scalars(
+        select(User.id)
+        .where(User.id.in_([user_id, *session.scalars(holder_query)]))
+        .order_by(User.id)
+        .with_for_update(key_share=True)  # FOR NO KEY UPDATE
+    ).all()
+    if user_id not in affected_user_ids:
+        raise build_deleted_error(user_id)
     session.merge(
         Entitlement(transaction_id=transaction_id, user_id=user_id, expires_at=expires_at)
     )
