@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -14,6 +15,7 @@ from tests.support import (
     save_item,
 )
 from waxfolio.catalog.models import UnlistedCard
+from waxfolio.catalog.schemas import MAX_PRINT_RUN
 
 ATTRIBUTES = {
     "rookie": True,
@@ -175,6 +177,20 @@ def test_invalid_change_is_rejected_without_blocking_the_next(phone, fields):
 
     assert rejected == [{"changeId": invalid_change["changeId"], "code": "invalid_request"}]
     assert get_only_item(phone)["folder"] == "Box"
+
+
+def test_timestamp_with_an_offset_beyond_those_of_postgresql_is_saved(phone):
+    save_item(phone, addedAt="2026-01-01T23:00:00+23:00")
+
+    assert datetime.fromisoformat(get_only_item(phone)["addedAt"]) == datetime(
+        2026, 1, 1, tzinfo=UTC
+    )
+
+
+def test_copy_with_the_largest_print_run_of_a_card_can_be_saved(phone):
+    save_item(phone, attributes=ATTRIBUTES | {"serialTotal": MAX_PRINT_RUN})
+
+    assert get_only_item(phone)["card"]["serialTotal"] == MAX_PRINT_RUN
 
 
 def test_graded_item_cannot_lose_its_grade(phone):

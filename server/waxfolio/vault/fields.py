@@ -7,26 +7,26 @@ from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 
+from waxfolio.catalog.schemas import PrintRun
 from waxfolio.schemas import ApiModel, Grade, Grader, Money, SafeText
 
 MAX_QUANTITY = 999
 MAX_LABEL_LENGTH = 60
 MAX_TAG_COUNT = 20
 MAX_NOTES_LENGTH = 2000
-MAX_SERIAL = 999_999
 # Instants, so that a stored value stays valid in whichever time zone PostgreSQL returns it.
 MIN_TIMESTAMP = datetime.datetime(1880, 1, 1, tzinfo=datetime.UTC)
 MAX_TIMESTAMP = datetime.datetime(3000, 1, 1, tzinfo=datetime.UTC)
 
 
 def check_timestamp_range(timestamp: datetime.datetime) -> datetime.datetime:
+    """Return `timestamp` in UTC, since PostgreSQL refuses an offset of 16 hours or more."""
     if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
         raise ValueError(f"timestamp must be between {MIN_TIMESTAMP} and {MAX_TIMESTAMP}")
-    return timestamp
+    return timestamp.astimezone(datetime.UTC)
 
 
 Label = Annotated[SafeText, Field(min_length=1, max_length=MAX_LABEL_LENGTH)]
-Serial = Annotated[int, Field(ge=1, le=MAX_SERIAL)]
 
 
 class Condition(StrEnum):
@@ -42,8 +42,8 @@ class CopyAttributes(ApiModel):
     memorabilia: bool
     insert: bool
     short_print: bool
-    serial_number: Serial | None
-    serial_total: Serial | None
+    serial_number: PrintRun | None
+    serial_total: PrintRun | None
 
     @model_validator(mode="after")
     def check_serial(self) -> Self:
