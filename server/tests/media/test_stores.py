@@ -1,3 +1,6 @@
+import socket
+import time
+
 import boto3
 import pytest
 from moto.server import ThreadedMotoServer
@@ -5,12 +8,16 @@ from moto.server import ThreadedMotoServer
 from waxfolio.media.stores import DiskMediaStore, S3MediaStore
 
 
-@pytest.fixture
-def s3_store(monkeypatch):
+@pytest.fixture(autouse=True)
+def aws_environment(monkeypatch):
     monkeypatch.setenv("AWS_ACCESS_KEY_ID", "test")
     monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "test")
     monkeypatch.setenv("AWS_DEFAULT_REGION", "us-east-1")
     monkeypatch.setenv("AWS_EC2_METADATA_DISABLED", "true")
+
+
+@pytest.fixture
+def s3_store():
     server = ThreadedMotoServer(ip_address="127.0.0.1", port=0, verbose=False)
     server.start()
     endpoint_url = f"http://127.0.0.1:{server.get_host_and_port()[1]}"
@@ -50,3 +57,15 @@ def test_deleting_a_missing_file_keeps_other_files(store):
     store.delete_file("missing.jpg")
 
     assert store.load_file("photo.jpg") == b"content"
+
+
+def test_unresponsive_s3_server_fails_within_the_timeout_of_an_upload():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        endpoint_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        store = S3MediaStore(bucket="media", endpoint_url=endpoint_url)
+        start_time = time.monotonic()
+
+        with pytest.raises(OSError, match="timeout"):
+            store.load_file("photo.jpg")
+
+    assert time.monotonic() - start_time < 30

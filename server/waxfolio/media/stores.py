@@ -10,9 +10,13 @@ from typing import Protocol
 
 import aiofiles
 import boto3
+from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 
 from waxfolio.settings import Settings
+
+# A request holds a database connection during a call. By default boto3 tries 5 times for 60 s.
+S3_CONFIG = Config(connect_timeout=3, read_timeout=3, retries={"total_max_attempts": 2})
 
 
 class MediaStore(Protocol):
@@ -64,7 +68,7 @@ class S3MediaStore:
 
     def __init__(self, *, bucket: str, endpoint_url: str | None) -> None:
         self.bucket = bucket
-        self.client = boto3.client("s3", endpoint_url=endpoint_url)
+        self.client = boto3.client("s3", endpoint_url=endpoint_url, config=S3_CONFIG)
 
     def save_file(self, name: str, content: bytes) -> None:
         with convert_s3_errors():
