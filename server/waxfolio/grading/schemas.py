@@ -3,9 +3,8 @@ from typing import Annotated
 
 from pydantic import Field
 
-from waxfolio.schemas import ApiModel
+from waxfolio.schemas import ApiModel, Grade
 
-Score = Annotated[float, Field(ge=1, le=10, multiple_of=0.5)]
 BorderShare = Annotated[int, Field(ge=0, le=100)]
 
 
@@ -60,17 +59,17 @@ class ConditionNote(ApiModel):
 
 
 class GradeRange(ApiModel):
-    low: Score
-    high: Score
+    low: Grade
+    high: Grade
 
 
 class ConditionEstimate(ApiModel):
     """A null score is not measurable from the photo; its note gives the reason."""
 
-    est_grade: Score | None
+    est_grade: Grade | None
     likely_range: GradeRange | None
-    centering: Score | None
-    corners: Score | None
-    edges: Score | None
-    surface: Score | None
+    centering: Grade | None
+    corners: Grade | None
+    edges: Grade | None
+    surface: Grade | None
     notes: list[ConditionNote] = Field(description="One note for each aspect.")
