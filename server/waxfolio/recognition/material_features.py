@@ -37,7 +37,7 @@ class WindowCandidate:
 
 
 def find_window_candidates(card_image: Image) -> list[WindowCandidate]:
-    lab = cv2.cvtColor(_resize_to_working_size(card_image), cv2.COLOR_BGR2Lab)
+    lab = cv2.cvtColor(resize_long_side(card_image, WORKING_SIZE), cv2.COLOR_BGR2Lab)
     # The median removes the weave and the holes of mesh jerseys, and keeps the window's edge.
     smoothed = cv2.medianBlur(lab, 5)
     candidates = []
@@ -56,14 +56,6 @@ def find_window_candidates(card_image: Image) -> list[WindowCandidate]:
         second_color_share = float(np.mean(distances > SECOND_COLOR_DISTANCE))
         candidates.append(WindowCandidate(region, features, second_color_share))
     return candidates
-
-
-def _resize_to_working_size(image: Image) -> Image:
-    """Interpolate to twice the size and halve it: area resampling is fast only by that factor."""
-    scale = WORKING_SIZE / max(image.shape[:2])
-    height, width = (max(1, round(length * scale)) for length in image.shape[:2])
-    doubled = cv2.resize(image, (2 * width, 2 * height))
-    return cv2.resize(doubled, (width, height), interpolation=cv2.INTER_AREA)
 
 
 def _sample_outline(region: Region) -> np.ndarray:
