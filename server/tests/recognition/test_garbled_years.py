@@ -34,6 +34,16 @@ def test_garbled_year_becomes_the_printed_year(engine, garbled_year):
     assert correct_text(engine, printed_text=NOTICE, recognized_text=recognized_text) == NOTICE
 
 
+@pytest.mark.parametrize("years", ["2025-202S", "202S-2027"])
+def test_garbled_year_does_not_become_the_year_beside_it(engine, years):
+    recognized_text = NOTICE.replace("2026", years)
+    printed_text = recognized_text.replace("202S", "2026")
+
+    text = correct_text(engine, printed_text=printed_text, recognized_text=recognized_text)
+
+    assert text == printed_text
+
+
 def test_letters_that_resemble_a_year_are_kept(engine):
     text = "FEATURING THE ZOZS OF THE NATIONAL LEAGUE"
 

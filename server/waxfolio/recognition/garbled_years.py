@@ -17,7 +17,13 @@ def correct_garbled_year(recognizer: LineRecognizer, line: Line) -> Line:
     garbled = GARBLED_YEAR.search(line.text)
     if not garbled or len(line.text) <= 4 * CONTEXT_CHARACTER_COUNT:
         return line
-    start = max(0, (garbled.start() - CONTEXT_CHARACTER_COUNT) / len(line.text))
-    end = min(1, (garbled.end() + CONTEXT_CHARACTER_COUNT) / len(line.text))
-    year = LEGIBLE_YEAR.search(recognizer.recognize_quad(slice_quad(line.quad, start, end)).text)
-    return replace(line, text=line.text.replace(garbled[0], year[0], 1)) if year else line
+    start = max(0, garbled.start() - CONTEXT_CHARACTER_COUNT)
+    end = min(len(line.text), garbled.end() + CONTEXT_CHARACTER_COUNT)
+    quad = slice_quad(line.quad, start / len(line.text), end / len(line.text))
+    # The context may hold another year, as in 2025-202S.
+    years = [
+        year
+        for year in LEGIBLE_YEAR.findall(recognizer.recognize_quad(quad).text)
+        if year not in line.text[start:end]
+    ]
+    return replace(line, text=line.text.replace(garbled[0], years[0], 1)) if years else line
