@@ -135,7 +135,8 @@ export const advanceAutoCapture = (
   analysis: FrameAnalysis,
   elapsedMs: number,
 ): AutoCaptureState => {
-  const wasStopped = elapsedMs > MAX_FRAME_GAP_MS;
+  // `elapsedMs` is negative when the system clock was set back, which leaves the gap unknown.
+  const wasStopped = elapsedMs < 0 || elapsedMs > MAX_FRAME_GAP_MS;
   switch (state.phase) {
     case 'searching':
       return startSteadying(analysis);

@@ -170,6 +170,15 @@ test('captures a second copy after the first leaves the frame', () => {
   expect(camera.captureTimes).toHaveLength(2);
 });
 
+test('captures the next card after the system clock is set back', () => {
+  const camera = startCamera();
+  camera.show(card, 1000);
+  jest.setSystemTime(Date.now() - 60_000);
+  camera.show(null, 600);
+  camera.show(otherCard, 2000);
+  expect(camera.captureTimes).toHaveLength(2);
+});
+
 test('does not repeat a manual capture', () => {
   const camera = startCamera();
   camera.show(card, 300);
