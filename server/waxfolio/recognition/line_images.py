@@ -15,6 +15,7 @@ STROKE_WIDTH = 11
 
 
 def get_natural_width(quad: Quad) -> float:
+    """Return the width in pixels of the undistorted line at LINE_HEIGHT."""
     width, height = measure_quad(quad)
     return LINE_HEIGHT * width / max(height, 1)
 

@@ -27,6 +27,8 @@ OPTIONAL_BUDGET = 3_500
 EDGE_BAND = 170
 TABLE_SEASON_ROW_COUNT = 3
 TABLE_HEADER_CELL_COUNT = 7
+# In pixels of line width. The detector may join a whole row into one cell.
+MAX_CELL_WIDTH = 400
 # Words of legal notices and guarantees, as opposed to biographies.
 NOTICE_WORDS = re.compile(
     r"©|topps|panini|upper ?deck|donruss|fleer|bowman|leaf|trademark|licens|likeness|rights|congrat"
@@ -127,4 +129,4 @@ def _select_table_cells(rows: list[list[Quad]]) -> list[Quad]:
         return []
     cells = rows[0][:TABLE_HEADER_CELL_COUNT]
     cells += [row[0] for row in rows[1:][-TABLE_SEASON_ROW_COUNT:]]
-    return [slice_quad(cell, 0, min(1, 400 / get_natural_width(cell))) for cell in cells]
+    return [slice_quad(cell, 0, min(1, MAX_CELL_WIDTH / get_natural_width(cell))) for cell in cells]

@@ -65,7 +65,6 @@ def _describe_side(page: Page, lines: list[Line], *, is_outline_found: bool) -> 
         verdict=judge_photo(card_image, text_lines, is_outline_found=is_outline_found),
         lines=sorted(text_lines, key=lambda line: (line.box.top, line.box.left)),
         is_outline_found=is_outline_found,
-        card_box=page.get_box(page.card_quad),
         card_corners=page.card_corners.tolist(),
         border_colors=measure_border_colors(card_image) if is_outline_found else [],
         card_image=card_image,

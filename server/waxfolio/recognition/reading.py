@@ -56,7 +56,6 @@ class SideReading(BaseModel):
     verdict: Verdict = Verdict.READABLE
     lines: list[TextLine] = []
     is_outline_found: bool = False
-    card_box: Box = Box(0, 0, 1, 1)
     # The card's corners in pixels of the photo, clockwise from the upright card's top left.
     card_corners: list[tuple[float, float]] = []
     border_colors: list[BorderColor] = []

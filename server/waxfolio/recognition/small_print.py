@@ -15,7 +15,7 @@ from waxfolio.recognition.page import Page
 
 # Lengths are in page coordinates.
 BAND_HEIGHT = 260
-LINE_HEIGHT = 15
+NOTICE_LINE_HEIGHT = 15
 MIN_LINE_LENGTH = 150
 MAX_DETECTED_HEIGHT = 26
 MAX_LINE_COUNT = 6
@@ -92,7 +92,9 @@ def _find_small_print(page: Page) -> list[Quad]:
         step_x, step_y, centre_x, centre_y = cv2.fitLine(
             contour, cv2.DIST_L2, 0, 0.01, 0.01
         ).ravel()
-        quad = make_rectangle(x - 4, -LINE_HEIGHT / 2, x + length + 4, LINE_HEIGHT / 2)
+        quad = make_rectangle(
+            x - 4, -NOTICE_LINE_HEIGHT / 2, x + length + 4, NOTICE_LINE_HEIGHT / 2
+        )
         quad[:, 1] += centre_y + 0.5 + (quad[:, 0] - centre_x) * step_y / step_x
         quads.append(quad + origin)
     return sorted(quads, key=lambda quad: quad[0, 1])
