@@ -1,6 +1,7 @@
 """Ranks listed cards against a ParsedCard. A card that contradicts the text is never a match."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -37,8 +38,9 @@ class CardMatch(NamedTuple):
     candidates: list[RankedCard]
 
 
-def get_terms(text: str | None) -> set[str]:
-    return set(get_subset_key(text).split())
+@lru_cache(maxsize=4096)
+def get_terms(text: str | None) -> frozenset[str]:
+    return frozenset(get_subset_key(text).split())
 
 
 def is_same_subset(parsed: ParsedCard, card: ListedCard) -> bool:

@@ -11,7 +11,7 @@ from waxfolio.accounts.users import get_user
 from waxfolio.accounts.viewer import format_user_key
 from waxfolio.catalog.unlisted import add_unlisted_cards
 from waxfolio.errors import ApiError, ErrorCode
-from waxfolio.spreadsheets.entries import Entry
+from waxfolio.spreadsheets.entry import Entry
 from waxfolio.spreadsheets.models import ImportBatch
 from waxfolio.vault.changes import apply_changes
 from waxfolio.vault.schemas import ChangeKind, ItemChange
@@ -32,9 +32,11 @@ def store_batches(
             user_id=user_id,
             import_id=import_id,
             batch_index=batch_index,
-            owner_cards=[item.card for item in batch if item.is_owner_card],
+            owner_cards=[item.parse_card() for item in batch if item.is_owner_card],
             fields_by_item_id={
-                str(item.item_id): item.fields.model_dump(mode="json", exclude_defaults=True)
+                str(item.item_id): item.parse_fields().model_dump(
+                    mode="json", exclude_defaults=True
+                )
                 for item in batch
             },
         )

@@ -9,26 +9,17 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from waxfolio.catalog.schemas import CardRef
-from waxfolio.spreadsheets.entries import Entry
+from waxfolio.spreadsheets.entry import CopyKey, Entry, get_copy_key
 from waxfolio.vault.cards import get_item_cards
-from waxfolio.vault.fields import MAX_NOTES_LENGTH, MAX_QUANTITY, ItemFields
+from waxfolio.vault.fields import MAX_NOTES_LENGTH, MAX_QUANTITY
 from waxfolio.vault.models import ItemRecord, Tombstone
 from waxfolio.vault.schemas import MAX_PAGE_SIZE
-
-CopyKey = tuple[str, int | None, str | None, float | None, str | None]
 
 
 class HeldItem(NamedTuple):
     id: UUID
     quantity: int
     copy_key: CopyKey
-
-
-def get_copy_key(item: ItemFields | ItemRecord, card: CardRef) -> CopyKey:
-    """Use the id of `card`: an item keeps its unlisted id until its next price refresh."""
-    serial_number = item.attributes.serial_number if item.attributes else None
-    return card.id, serial_number, item.grader, item.grade, item.cert_number
 
 
 def load_held_items(session: Session, *, user_id: UUID) -> Iterator[HeldItem]:
@@ -47,21 +38,20 @@ def count_new_copies(entries: Sequence[Entry], items: Sequence[HeldItem]) -> lis
     unclaimed_by_id = Counter({item.id: item.quantity for item in items})
     counts = []
     for entry in entries:
-        claimed_count = min(entry.fields.quantity, unclaimed_by_id[entry.item_id])
+        claimed_count = min(entry.quantity, unclaimed_by_id[entry.item_id])
         unclaimed_by_id[entry.item_id] -= claimed_count
-        counts.append(entry.fields.quantity - claimed_count)
+        counts.append(entry.quantity - claimed_count)
     unclaimed_by_key: Counter[CopyKey] = Counter()
     for item in items:
         unclaimed_by_key[item.copy_key] += unclaimed_by_id[item.id]
     for index, entry in enumerate(entries):
-        key = get_copy_key(entry.fields, entry.card)
-        claimed_count = min(counts[index], unclaimed_by_key[key])
-        unclaimed_by_key[key] -= claimed_count
+        claimed_count = min(counts[index], unclaimed_by_key[entry.copy_key])
+        unclaimed_by_key[entry.copy_key] -= claimed_count
         counts[index] -= claimed_count
     return counts
 
 
-def merge_fields(first: ItemFields, second: ItemFields) -> ItemFields | None:
+def combine_entries(first: Entry, second: Entry) -> Entry | None:
     """Return one item for both, or None if its quantity or notes would exceed their limits."""
     quantity = first.quantity + second.quantity
     is_known_note = f"\n{second.notes}\n" in f"\n{first.notes}\n"
@@ -69,7 +59,7 @@ def merge_fields(first: ItemFields, second: ItemFields) -> ItemFields | None:
     if quantity > MAX_QUANTITY or len(notes) > MAX_NOTES_LENGTH:
         return None
     added_at = min(first.added_at, second.added_at)
-    return first.model_copy(update={"quantity": quantity, "notes": notes, "added_at": added_at})
+    return replace(first, quantity=quantity, notes=notes, added_at=added_at)
 
 
 def merge_entries(entries: Sequence[Entry], *, used_ids: set[UUID]) -> list[Entry]:
@@ -78,20 +68,12 @@ def merge_entries(entries: Sequence[Entry], *, used_ids: set[UUID]) -> list[Entr
     latest_items: dict[tuple[UUID, UUID], Entry] = {}
     for entry in entries:
         key = entry.item_id, entry.content_id
-        item = latest_items.get(key)
-        if item and (fields := merge_fields(item.fields, entry.fields)):
-            item.fields = fields
-            continue
-        is_used = entry.item_id in used_ids or entry.item_id in items
-        item = replace(entry, item_id=uuid4() if is_used else entry.item_id)
+        item = combine_entries(latest_items[key], entry) if key in latest_items else None
+        if item is None:
+            is_used = entry.item_id in used_ids or entry.item_id in items
+            item = replace(entry, item_id=uuid4()) if is_used else entry
         items[item.item_id] = latest_items[key] = item
     return list(items.values())
-
-
-def replace_quantity(entry: Entry, quantity: int) -> Entry:
-    if quantity == entry.fields.quantity:
-        return entry
-    return replace(entry, fields=entry.fields.model_copy(update={"quantity": quantity}))
 
 
 def plan_items(
@@ -102,7 +84,7 @@ def plan_items(
     deleted_ids = session.scalars(select(Tombstone.item_id).filter_by(user_id=user_id))
     counts = count_new_copies(entries, [] if include_duplicates else items)
     new_entries = [
-        replace_quantity(entry, count)
+        replace(entry, quantity=count)
         for entry, count in zip(entries, counts, strict=True)
         if count
     ]

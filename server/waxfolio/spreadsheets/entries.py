@@ -1,6 +1,5 @@
 """Turns the rows of a sheet into the items that they would add, or into rejections."""
 
-from dataclasses import dataclass
 from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
@@ -15,6 +14,7 @@ from waxfolio.spreadsheets.card_details import RowCard, get_description, read_ca
 from waxfolio.spreadsheets.card_marks import infer_sport
 from waxfolio.spreadsheets.cells import RejectedRowError, RowCells
 from waxfolio.spreadsheets.copy_fields import read_copy_fields
+from waxfolio.spreadsheets.entry import Entry, get_copy_key
 from waxfolio.spreadsheets.layout import Layout
 from waxfolio.spreadsheets.matching import match_row_cards
 from waxfolio.spreadsheets.schemas import ImportField, Rejection, RejectionReason
@@ -40,18 +40,6 @@ class ParsedRow(NamedTuple):
     fields: ItemFields
     item_id: UUID | None
     card_id: str
-
-
-@dataclass
-class Entry:
-    line_number: int
-    # The exported id, else `content_id`: a repeated import finds its items even after edits.
-    item_id: UUID
-    content_id: UUID
-    card: CardRef
-    fields: ItemFields
-    # True if the card must be stored for its owner: it is unlisted, or they corrected it.
-    is_owner_card: bool
 
 
 def parse_row(row: Row, layout: Layout, index: CatalogIndex) -> ParsedRow:
@@ -88,7 +76,17 @@ def build_entry(row: ParsedRow, resolved_card: CardRef, *, is_exported: bool) ->
     content_id = uuid5(ITEM_ID_NAMESPACE, row.fields.model_dump_json(exclude=MERGED_FIELDS))
     is_owner_card = not card.is_listed or (card is not resolved_card and card != resolved_card)
     return Entry(
-        row.line_number, row.item_id or content_id, content_id, card, row.fields, is_owner_card
+        line_number=row.line_number,
+        item_id=row.item_id or content_id,
+        content_id=content_id,
+        copy_key=get_copy_key(row.fields, card),
+        is_listed=card.is_listed,
+        is_owner_card=is_owner_card,
+        quantity=row.fields.quantity,
+        notes=row.fields.notes,
+        added_at=row.fields.added_at,
+        card_json=card.model_dump_json(),
+        fields_json=row.fields.model_dump_json(exclude_defaults=True),
     )
 
 

@@ -5,8 +5,9 @@ from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
+from waxfolio.catalog.listed_card import ListedCard
 from waxfolio.catalog.normalization import get_subset_key, split_terms
-from waxfolio.catalog.resolution import build_card_refs, match_listed_cards, preview_card_details
+from waxfolio.catalog.resolution import build_card_refs, match_listed_cards
 from waxfolio.catalog.schemas import CardDetails, CardRef
 from waxfolio.catalog.text_parser import cut_parallel
 from waxfolio.catalog.vocabulary import wording
@@ -18,10 +19,12 @@ MAX_SUBSET_WORD_COUNT = 8
 
 
 class Reading(NamedTuple):
-    """`result` applies if the catalog lists exactly `probe`."""
+    """`result` applies if the catalog lists exactly `probe`. They differ only in the parallel."""
 
     probe: CardDetails
     result: CardDetails
+    # The last reading of a row, which applies even if it is not listed.
+    is_default: bool = False
 
 
 def split_variation(card: RowCard) -> tuple[CardDetails, list[str]]:
@@ -37,10 +40,10 @@ def split_variation(card: RowCard) -> tuple[CardDetails, list[str]]:
     return card.details.model_copy(update=update), [spellings.get(word, word) for word in words]
 
 
-def list_readings(card: RowCard) -> tuple[list[Reading], CardDetails]:
-    """Return what the variation may mean, best first, and the details if none is listed."""
+def list_readings(card: RowCard) -> list[Reading]:
+    """Return what the variation may mean, best first."""
     if not card.variation:
-        return [], card.details
+        return [Reading(card.details, card.details, is_default=True)]
     details, words = split_variation(card)
 
     def build_details(subset_words: list[str], parallel: str | None) -> CardDetails:
@@ -58,31 +61,33 @@ def list_readings(card: RowCard) -> tuple[list[Reading], CardDetails]:
     longer_set = details.model_copy(update={"set": " ".join([details.set, *words])})
     readings += [Reading(base_parallel, base_parallel), Reading(longer_set, longer_set)]
     parallel, subset_words = cut_parallel(words)
-    return readings, build_details(subset_words, parallel)
+    default = build_details(subset_words, parallel)
+    return [*readings, Reading(default, default, is_default=True)]
 
 
-def is_exact_match(details: CardDetails, card: CardRef) -> bool:
-    """The resolver accepts a shortened subset name, which here could drop a parallel's words."""
-    return card.is_listed and get_subset_key(details.subset) == get_subset_key(card.subset)
-
-
-def match_probes(session: Session, probes: Sequence[CardDetails]) -> list[bool]:
-    """Return whether the catalog lists each probe. Most are not, and need no CardRef."""
-    listed_cards = match_listed_cards(session, details_list=probes)
-    pairs = [pair for pair in zip(probes, listed_cards, strict=True) if pair[1]]
-    card_refs = iter(build_card_refs(session, pairs=pairs))
-    return [
-        card is not None and is_exact_match(probe, next(card_refs))
-        for probe, card in zip(probes, listed_cards, strict=True)
-    ]
+def find_listed_readings(
+    session: Session, readings: Sequence[Reading], cards: Sequence[ListedCard | None]
+) -> set[int]:
+    """Return the indexes of the `readings` whose probe is listed with its subset and parallel."""
+    # The resolver accepts a shortened subset name, which here could drop a parallel's words.
+    pairs = {
+        index: (probe, card)
+        for index, ((probe, _, is_default), card) in enumerate(zip(readings, cards, strict=True))
+        if card and not is_default and get_subset_key(probe.subset) == get_subset_key(card.subset)
+    }
+    card_refs = build_card_refs(session, pairs=list(pairs.values()))
+    return {index for index, card_ref in zip(pairs, card_refs, strict=True) if card_ref.is_listed}
 
 
 def match_row_cards(session: Session, row_cards: Sequence[RowCard]) -> list[CardRef]:
-    readings_by_row = [list_readings(card) for card in row_cards]
-    probes = [reading.probe for readings, _ in readings_by_row for reading in readings]
-    is_listed = iter(match_probes(session, probes))
-    details_list = []
-    for readings, default_details in readings_by_row:
-        results = [reading.result for reading in readings if next(is_listed)]
-        details_list.append(results[0] if results else default_details)
-    return preview_card_details(session, details_list=details_list)
+    readings: list[Reading] = []
+    row_ranges = []
+    for row_card in row_cards:
+        start = len(readings)
+        readings += list_readings(row_card)
+        row_ranges.append(range(start, len(readings)))
+    cards = match_listed_cards(session, details_list=[reading.probe for reading in readings])
+    listed_indexes = find_listed_readings(session, readings, cards)
+    best_indexes = [min(listed_indexes.intersection(row), default=row[-1]) for row in row_ranges]
+    pairs = [(readings[index].result, cards[index]) for index in best_indexes]
+    return build_card_refs(session, pairs=pairs)

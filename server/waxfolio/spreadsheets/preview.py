@@ -14,7 +14,8 @@ from waxfolio.schemas import Currency
 from waxfolio.spreadsheets.batches import store_batches
 from waxfolio.spreadsheets.cells import MAX_QUOTED_LENGTH
 from waxfolio.spreadsheets.duplicates import plan_items
-from waxfolio.spreadsheets.entries import Entry, build_entries
+from waxfolio.spreadsheets.entries import build_entries
+from waxfolio.spreadsheets.entry import Entry
 from waxfolio.spreadsheets.layout import Layout, build_layout
 from waxfolio.spreadsheets.schemas import (
     FileValue,
@@ -51,7 +52,7 @@ def describe_columns(sheet: Sheet, layout: Layout) -> list[PreviewColumn]:
 
 
 def describe_entry(entry: Entry, status: RowStatus, quantity: int) -> PreviewRow:
-    card = entry.card
+    card = entry.parse_card()
     number = card.card_number and f"#{card.card_number}"
     return PreviewRow(
         line_number=entry.line_number,
@@ -78,7 +79,7 @@ def describe_rejection(row: Row, rejection: Rejection) -> PreviewRow:
 
 def sum_file_values(items: Sequence[Entry]) -> list[FileValue]:
     totals: defaultdict[Currency, Decimal] = defaultdict(Decimal)
-    for fields in (item.fields for item in items):
+    for fields in (item.parse_fields() for item in items):
         if fields.own_value and not fields.sale:
             totals[fields.own_value.currency] += fields.own_value.amount * fields.quantity
     return [FileValue(amount=amount, currency=currency) for currency, amount in totals.items()]
@@ -112,11 +113,11 @@ def preview_import(
     rows = [describe_rejection(row, rejection) for row, rejection in rejections]
     row_counts = Counter({RowStatus.REJECTED: len(rows)})
     for entry, new_count in zip(entries, new_counts, strict=True):
-        status = RowStatus.MATCHED if entry.card.is_listed else RowStatus.UNLISTED
+        status = RowStatus.MATCHED if entry.is_listed else RowStatus.UNLISTED
         status = status if new_count else RowStatus.DUPLICATE
         row_counts[status] += 1
         if row_counts[status] <= MAX_LISTED_ROW_COUNT:
-            rows.append(describe_entry(entry, status, new_count or entry.fields.quantity))
+            rows.append(describe_entry(entry, status, new_count or entry.quantity))
     import_id = uuid4()
     return ImportPreview(
         id=import_id,
