@@ -7,12 +7,15 @@ from decimal import Decimal
 from itertools import groupby
 from typing import Any, NamedTuple, Protocol
 
-from sqlalchemy import Select, delete, func, insert, select, true
+from sqlalchemy import Select, Text, delete, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
+from waxfolio.bulk_insert import build_bulk_insert
 from waxfolio.columns import is_any_of
 from waxfolio.database import lock_key
 from waxfolio.live.events import EventType, publish_event
+from waxfolio.pricing.conditions import format_condition
 from waxfolio.pricing.estimator import MAX_SALE_COUNT, Observation, estimate_value
 from waxfolio.pricing.exchange import convert_amount, get_exchange_rates
 from waxfolio.pricing.grade_ratios import update_grade_ratios
@@ -61,13 +64,16 @@ class LatestSale(NamedTuple):
 
 def select_latest_sales(card_ref_ids: Collection[str]) -> Select[*tuple[Any, ...]]:
     """Select each series' key and sale count with its latest sales, newest first."""
+    ids = literal(list(card_ref_ids), ARRAY(Text))
+    requested = func.unnest(ids).table_valued("id").render_derived()
     key = (Sale.card_ref_id, Sale.condition, Sale.is_sample)
-    has_only_samples = func.bool_and(Sale.is_sample).over(partition_by=Sale.card_ref_id)
+    has_only_samples = func.bool_and(Sale.is_sample).over()
+    # Lateral, so that each card is an index lookup. For a list of ids PostgreSQL scans the table.
     series = (
         select(*key, func.count().label("sale_count"), has_only_samples.label("has_only_samples"))
-        .where(is_any_of(Sale.card_ref_id, card_ref_ids))
+        .where(Sale.card_ref_id == requested.c.id)
         .group_by(*key)
-        .subquery()
+        .lateral()
     )
     latest = (
         select(Sale.id, *(getattr(Sale, field) for field in LatestSale._fields))
@@ -79,14 +85,16 @@ def select_latest_sales(card_ref_ids: Collection[str]) -> Select[*tuple[Any, ...
     series_columns = series.c["card_ref_id", "condition", "is_sample", "sale_count"]
     return (
         select(*series_columns, *latest.c[LatestSale._fields])
-        .join_from(series, latest, true())
+        .join_from(requested, series, true())
+        .join(latest, true())
         .where(series.c.is_sample == series.c.has_only_samples)
         .order_by(*series_columns, latest.c.sold_at.desc(), latest.c.id.desc())
     )
 
 
 def replace_card_values(session: Session, card_ref_ids: Collection[str]) -> None:
-    rows = session.execute(select_latest_sales(card_ref_ids)).all()
+    session.flush()
+    rows = session.connection().execute(select_latest_sales(card_ref_ids))
     rates = get_exchange_rates(session)
     today = datetime.now(UTC).date()
     values = []
@@ -98,7 +106,7 @@ def replace_card_values(session: Session, card_ref_ids: Collection[str]) -> None
         values.append(
             {
                 "card_ref_id": card_ref_id,
-                "condition": condition,
+                "condition": format_condition(condition),
                 "era": sales[0].era,
                 "mid": round_amount(estimate.mid),
                 "currency": currency,
@@ -110,7 +118,7 @@ def replace_card_values(session: Session, card_ref_ids: Collection[str]) -> None
         )
     session.execute(delete(CardValue).where(is_any_of(CardValue.card_ref_id, card_ref_ids)))
     if values:
-        session.execute(insert(CardValue), values)
+        session.execute(build_bulk_insert(CardValue, values))
 
 
 def update_card_values(session: Session, card_ref_ids: Sequence[str]) -> None:
