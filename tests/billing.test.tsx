@@ -69,6 +69,15 @@ test('restoring without a purchase says so', async () => {
   expect(await screen.findByText(/No active subscription/)).toBeOnTheScreen();
 });
 
+test('a Paywall without plans offers no restore', async () => {
+  const { controls } = await renderSignedOutApp();
+  controls.configurePurchases({ outcome: 'refused', plans: [] });
+  await openTab('Settings');
+  await pressButton(/Upgrade to Pro/);
+  await screen.findByText(/Purchases aren't available/);
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+});
+
 test('Pro ends at its expiry, also offline', async () => {
   const { controls } = await renderSignedInApp();
   controls.configurePurchases({ outcome: 'purchased', durationSeconds: 20 });

@@ -85,4 +85,7 @@ test('an expired session can be renewed only for its own account', async () => {
   await act(async () => controls.setOnline(true));
   await pressButton('Sign in');
   expect(await screen.findByLabelText('Email')).toHaveProp('readOnly', true);
+  await pressButton('Send code');
+  await screen.findByLabelText('Six-digit code');
+  expect(screen.queryByText('Use another email')).toBeNull();
 });

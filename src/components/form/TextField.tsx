@@ -55,7 +55,9 @@ export const TextField = ({
       <View
         style={[
           styles.box,
-          isFocused && styles.focused,
+          inputProps.readOnly
+            ? styles.readOnlyBox
+            : isFocused && styles.focused,
           error !== undefined && styles.invalid,
         ]}
       >
@@ -78,6 +80,7 @@ export const TextField = ({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            inputProps.readOnly && styles.readOnlyInput,
             style,
           ]}
           {...inputProps}
@@ -110,6 +113,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  readOnlyBox: { backgroundColor: colors.background },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.negative },
   input: {
@@ -124,6 +128,7 @@ const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  readOnlyInput: { color: colors.textSecondary },
   multiline: {
     minHeight: 96,
     paddingVertical: spacing.md,

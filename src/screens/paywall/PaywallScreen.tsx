@@ -36,6 +36,7 @@ export const PaywallScreen = ({
     usePurchase(() => navigation.isFocused() && navigation.goBack());
   const plan =
     plansQuery.data?.find(({ id }) => id === planId) ?? plansQuery.data?.at(0);
+  const isStoreUnavailable = plansQuery.data?.length === 0;
 
   const getSubtitle = () => {
     if (isPro) {
@@ -51,16 +52,21 @@ export const PaywallScreen = ({
       <Header
         backIcon="close"
         actions={
-          <Button
-            variant="text"
-            label={t('paywall.restore')}
-            isLoading={isRestoring}
-            onPress={restorePurchase}
-          />
+          !isStoreUnavailable && (
+            <Button
+              variant="text"
+              label={t('paywall.restore')}
+              isLoading={isRestoring}
+              onPress={restorePurchase}
+            />
+          )
         }
       />
       <ScrollView
-        contentContainerStyle={[styles.content, isPro && styles.centered]}
+        contentContainerStyle={[
+          styles.content,
+          (isPro || isStoreUnavailable) && styles.centered,
+        ]}
       >
         <View style={styles.heading}>
           <Icon name="crown" size={isCompact ? 36 : 60} color="highlight" />

@@ -13,7 +13,8 @@ const RESEND_DELAY_SECONDS = 30;
 
 interface CodeStepProps {
   email: string;
-  onChangeEmail(): void;
+  /** Absent when the email is fixed. */
+  onChangeEmail?(): void;
   onSignedIn(): void;
 }
 
@@ -118,11 +119,13 @@ export const CodeStep = ({
             onPress={resend.mutate}
           />
         )}
-        <Button
-          variant="text"
-          label={t('account.code.changeEmail')}
-          onPress={onChangeEmail}
-        />
+        {onChangeEmail && (
+          <Button
+            variant="text"
+            label={t('account.code.changeEmail')}
+            onPress={onChangeEmail}
+          />
+        )}
       </View>
     </>
   );

@@ -12,20 +12,21 @@ export const SignInScreen = ({
   const expiredEmail = useSession(({ account }) => account?.email);
   const [email, setEmail] = useState(expiredEmail ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  // Changing accounts deletes unsaved scans, and only signing out warns of that.
+  const isEmailFixed = expiredEmail !== undefined;
 
   return (
     <Screen header={<Header backIcon="close" />}>
       {isCodeSent ? (
         <CodeStep
           email={email}
-          onChangeEmail={() => setIsCodeSent(false)}
+          onChangeEmail={isEmailFixed ? undefined : () => setIsCodeSent(false)}
           onSignedIn={() => navigation.isFocused() && navigation.goBack()}
         />
       ) : (
         <EmailStep
           initialEmail={email}
-          // Changing accounts deletes unsaved scans, and only signing out warns of that.
-          isEmailFixed={expiredEmail !== undefined}
+          isEmailFixed={isEmailFixed}
           reason={route.params?.reason ?? 'general'}
           onCodeSent={sentEmail => {
             setEmail(sentEmail);
