@@ -83,9 +83,16 @@ interface CardRowProps extends Omit<
   card: CardRef;
   /** Further chips. */
   chips?: ReactNode;
+  /** A line under the chips, for text that is too long for `trailing`. */
+  footnote?: string;
 }
 
-export const CardRow = ({ card, chips, ...rowProps }: CardRowProps) => {
+export const CardRow = ({
+  card,
+  chips,
+  footnote,
+  ...rowProps
+}: CardRowProps) => {
   const { t } = useTranslation();
   return (
     <PhotoRow
@@ -95,6 +102,11 @@ export const CardRow = ({ card, chips, ...rowProps }: CardRowProps) => {
       {...rowProps}
     >
       <AttributeChips card={card}>{chips}</AttributeChips>
+      {footnote !== undefined && (
+        <Text variant="small" color="textSecondary">
+          {footnote}
+        </Text>
+      )}
     </PhotoRow>
   );
 };

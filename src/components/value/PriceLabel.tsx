@@ -6,7 +6,7 @@ import { useHasLargeText } from '../../theme';
 import { Text } from '../Text';
 
 /** A line under the value of a list row. */
-export const ValueNote = ({ children }: { children: string }) => (
+const ValueNote = ({ children }: { children: string }) => (
   <Text
     variant="caption"
     color="textSecondary"

@@ -126,7 +126,9 @@ export const BatchReviewScreen = ({
         items={listRows(batch)}
         keyExtractor={({ entries }) => entries[0].id}
         getSectionTitle={({ section }) => t(`batch.review.${section}`)}
-        ListHeaderComponent={<BatchSummary batch={batch} />}
+        ListHeaderComponent={
+          batch.cardCount > 0 ? <BatchSummary batch={batch} /> : null
+        }
         renderRow={({ entries, group }) => (
           <ScanRow
             entry={entries[0]}

@@ -63,7 +63,9 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
               pendingCardId === card.id ? (
                 <ActivityIndicator />
               ) : (
-                !isParallelUnsure && <QuoteLabel cardId={card.id} />
+                !isParallelUnsure && (
+                  <QuoteLabel cardId={card.id} slab={scan.slab} />
+                )
               )
             }
             onPress={() => pickCandidate(card.id)}

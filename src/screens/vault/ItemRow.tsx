@@ -7,7 +7,6 @@ import {
   SlabChip,
   TrendText,
   ValueLabel,
-  ValueNote,
 } from '../../components';
 import { useFormatters } from '../../i18n';
 import type { PeriodDays } from '../../portfolio/history';
@@ -49,9 +48,7 @@ interface ItemValueProps {
 
 const ItemValue = ({ item, periodDays }: ItemValueProps) => {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
   const conversion = useConversion();
-  const isOnline = useConnectivity(state => state.isOnline);
   const movement = getPriceMovement(item, periodDays, conversion);
   const ownValueLabel = item.ownValue?.source ?? t('vault.value.own');
   const salesLabel = isEstimate(item) ? t('vault.value.estimate') : undefined;
@@ -62,15 +59,8 @@ const ItemValue = ({ item, periodDays }: ItemValueProps) => {
         value={getItemValue(item, conversion)}
         caption={item.valuation ? salesLabel : ownValueLabel}
       />
-      {isOnline && movement !== null && movement.amount !== 0 && (
+      {movement !== null && movement.amount !== 0 && (
         <TrendText gain={movement} />
-      )}
-      {!isOnline && item.valuation && (
-        <ValueNote>
-          {t('vault.value.priced', {
-            time: formatRelativeTime(item.lastPricedAt),
-          })}
-        </ValueNote>
       )}
     </>
   );
@@ -83,10 +73,19 @@ interface HeldItemRowProps extends ItemValueProps {
 export const HeldItemRow = memo(
   ({ item, periodDays, onShowActions }: HeldItemRowProps) => {
     const { t } = useTranslation();
+    const { formatRelativeTime } = useFormatters();
+    const isOnline = useConnectivity(state => state.isOnline);
+    const pricedNote =
+      !isOnline && item.valuation
+        ? t('vault.value.priced', {
+            time: formatRelativeTime(item.lastPricedAt),
+          })
+        : undefined;
     return (
       <ItemRow
         item={item}
         trailing={<ItemValue item={item} periodDays={periodDays} />}
+        footnote={pricedNote}
         onLongPress={() => onShowActions(item)}
         accessibilityActions={[
           { name: 'longpress', label: t('vault.actions.label') },
