@@ -4,7 +4,7 @@ import type { Schemas } from '../../src/services/api/types';
 import { signIn, startApp } from '../support/flows';
 import { launchApp, setAirplaneMode } from '../support/phone';
 import { test } from './support/fixtures';
-import { editResponses } from './support/requests';
+import { editResponses, failRequests } from './support/requests';
 
 const CROSSING_ID = randomUUID();
 
@@ -45,6 +45,11 @@ test('the watchlist', async ({ page, user, capture }) => {
   await user.tapRow('watchlist.target.set');
   await user.fill('watchlist.target.title', '800');
   await capture('watchlist-target');
+  const restoreTargets = await failRequests(page, '/watchlist/cards/*/target');
+  await user.tap('common.actions.save');
+  await user.waitFor('errors.internal_error');
+  await capture('watchlist-target-error');
+  restoreTargets();
   await user.tap('common.actions.save');
   await capture('watchlist');
 
