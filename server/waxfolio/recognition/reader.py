@@ -30,7 +30,6 @@ class CardReader:
         cv2.setNumThreads(1)
         threadpool_limits(1)
         self._engine = OcrEngine(thread_count)
-        self.executor = self._engine.executor
 
     def read_side(self, image: Image) -> SideReading:
         """Read a BGR photo of either side of a card, in any rotation."""

@@ -1,6 +1,7 @@
 """An upload's two phases: a quick admission check, then recognition on a scan worker."""
 
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import BinaryIO
@@ -69,9 +70,9 @@ class UploadHandler:
         back_error_code = ERROR_BY_VERDICT.get(readings[1].verdict) if len(readings) > 1 else None
         if back_error_code:  # A scan accepts one back, so an unusable one is left to be retaken.
             photos, readings = photos[:1], readings[:1]
-        # The reader's threads are idle now, so they store the photos during the analysis.
-        pending_image_ids = self.reader.executor.map(self.store_photo, photos, readings)
-        analysis = self.analyze_readings(readings, release_id)
+        with ThreadPoolExecutor(len(photos), "media") as executor:
+            pending_image_ids = executor.map(self.store_photo, photos, readings)
+            analysis = self.analyze_readings(readings, release_id)
         image_ids = list(pending_image_ids)
         with self.session_factory.begin() as session:
             lock_scan(session, scan_id=scan_id, viewer=self.viewer)
