@@ -127,6 +127,27 @@ test('an expired token', async ({ page, user, capture }) => {
   await capture('sign-in-to-finish-scan');
 });
 
+test('a token that expires with a lost response', async ({
+  page,
+  user,
+  capture,
+}) => {
+  await startApp(page);
+  await signIn(page);
+  await page.route(
+    '**/scans',
+    async route => {
+      await route.fetch();
+      await expireToken(page);
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await scanSample(page, 'base');
+  await user.waitFor('account.reasons.scan.title');
+  await capture('result-sign-in-required');
+});
+
 test('a refused upload', async ({ page, user, capture }) => {
   await startApp(page);
   await failRequests(page, '/scans', { status: 503, code: 'server_busy' });

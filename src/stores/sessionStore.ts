@@ -106,4 +106,5 @@ export const isSignInRequired = (
   { isExpired }: SessionState,
   error: unknown,
 ): boolean =>
-  isExpired && ['unauthorized', 'not_found'].includes(getErrorCode(error));
+  isExpired &&
+  ['unauthorized', 'not_found', 'conflict'].includes(getErrorCode(error));

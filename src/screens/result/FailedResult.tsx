@@ -36,6 +36,22 @@ export const FailedResult = ({ entry }: { entry: ScanEntry }) => {
     />
   );
 
+  if (code === 'unauthorized') {
+    return (
+      <PhotoNotice
+        entry={entry}
+        icon="account-alert-outline"
+        tone="highlight"
+        title={t('account.reasons.scan.title')}
+        message={t('account.reasons.scan.message')}
+      >
+        <Button
+          label={t('account.signIn')}
+          onPress={() => navigation.navigate('SignIn', { reason: 'scan' })}
+        />
+      </PhotoNotice>
+    );
+  }
   if (isPhotoFault(code)) {
     return (
       <PhotoNotice

@@ -203,6 +203,24 @@ describe('a back that meets an expired token', () => {
   });
 });
 
+test('a scan that the account stored before its token expired resumes after sign-in', async () => {
+  const { server, stores, addScans } = await createDevice();
+  await stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
+  server.usersByToken.clear();
+
+  server.faults.push(
+    { status: 401, code: 'unauthorized' },
+    { status: 409, code: 'conflict' },
+  );
+  await addScans(1);
+  await advanceSeconds(10);
+  expect(listStages(stores)).toEqual(['failed']);
+
+  await stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
+  await advanceSeconds(0);
+  expect(listStages(stores)).toEqual(['identified']);
+});
+
 describe('storage', () => {
   test('a failed write rejects and adds no scan', async () => {
     const { platform, stores, addScans } = await createDevice();

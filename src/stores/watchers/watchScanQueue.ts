@@ -80,7 +80,10 @@ export const watchScanQueue = ({
         );
       }
     } catch (error) {
-      if (entry.scan !== null && isSignInRequired(session.getState(), error)) {
+      // The account also owns a scan whose response was lost; the server then reports a conflict.
+      const isStored =
+        entry.scan !== null || getErrorCode(error) === 'conflict';
+      if (isStored && isSignInRequired(session.getState(), error)) {
         await updateEntry(entry.id, {
           uploadState: 'settled',
           errorCode: 'unauthorized',
