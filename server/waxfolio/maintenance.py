@@ -22,6 +22,7 @@ from waxfolio.settings import Settings
 from waxfolio.spreadsheets.batches import delete_old_batches
 from waxfolio.vault.changes import delete_old_change_ids
 from waxfolio.vault.models import ItemRecord
+from waxfolio.vault.revisions import delete_old_revision_ranges
 from waxfolio.watchlist.models import WatchRecord
 
 UNSAVED_SCAN_RETENTION = timedelta(days=30)
@@ -39,6 +40,7 @@ def run_maintenance() -> None:
         delete_past_charges(session)
         delete_past_windows(session)
         delete_old_change_ids(session)
+        delete_old_revision_ranges(session)
         delete_old_batches(session)
         delete_unsaved_scans(session)
         delete_unused_cards(session)

@@ -42,7 +42,8 @@ export const createFakeVault = () => {
   };
 
   const getPage = (requestedCursor: number, limit: number): VaultPage => {
-    const cursor = requestedCursor > revisions.length ? 0 : requestedCursor;
+    const isReset = requestedCursor > revisions.length;
+    const cursor = isReset ? 0 : requestedCursor;
     const entries = revisions.slice(cursor, cursor + limit);
     return createPage({
       items: entries
@@ -52,6 +53,7 @@ export const createFakeVault = () => {
       snapshots: entries.flatMap(entry => entry.snapshots ?? []),
       cursor: cursor + entries.length,
       hasMore: cursor + limit < revisions.length,
+      isReset,
     });
   };
 

@@ -63,5 +63,6 @@ export const createPage = (overrides: Partial<VaultPage> = {}): VaultPage => ({
   snapshots: [],
   cursor: 1,
   hasMore: false,
+  isReset: false,
   ...overrides,
 });

@@ -16,7 +16,7 @@ from waxfolio.errors import ErrorCode
 from waxfolio.scans.records import filter_owned_scan_ids
 from waxfolio.vault.fields import Condition, ItemFields
 from waxfolio.vault.models import AppliedChange, ItemRecord, Tombstone
-from waxfolio.vault.revisions import assign_revision, lock_vault
+from waxfolio.vault.revisions import lock_vault
 from waxfolio.vault.schemas import ChangeKind, ItemChange, RejectedChange
 from waxfolio.vault.valuation import get_price_key, price_items
 
@@ -29,7 +29,7 @@ def apply_changes(
 ) -> list[RejectedChange]:
     """Apply `changes` and return those that are invalid. A deleted item ignores later changes."""
     rejected = []
-    with lock_vault(session, user_id=user_id) as user:
+    with lock_vault(session, user_id=user_id) as revisions:
         batch = ChangeBatch(session, user_id=user_id, changes=changes)
         for change in changes:
             if error_code := batch.apply_change(change):
@@ -37,9 +37,9 @@ def apply_changes(
         unpriced_items = [item for item in batch.changed_items.values() if not item.valuation]
         price_items(session, user_id=user_id, items=unpriced_items, known_cards=batch.visible_cards)
         for item in batch.changed_items.values():
-            item.revision = assign_revision(user)
+            item.revision = next(revisions)
         for item_id in batch.newly_deleted_ids:
-            session.add(Tombstone(user_id=user_id, item_id=item_id, revision=assign_revision(user)))
+            session.add(Tombstone(user_id=user_id, item_id=item_id, revision=next(revisions)))
         batch.insert_new_rows()
     return rejected
 

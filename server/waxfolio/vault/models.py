@@ -76,3 +76,12 @@ class AppliedChange(UserOwned, Base):
 
     change_id: Mapped[UUID] = mapped_column(primary_key=True)
     applied_at: Mapped[datetime.datetime] = mapped_column(server_default=func.now(), index=True)
+
+
+class RevisionRange(UserOwned, Base):
+    """The consecutive revisions that one write assigned."""
+
+    __tablename__ = "vault_revision_ranges"
+
+    last_revision: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    first_revision: Mapped[int] = mapped_column(BigInteger)

@@ -12,6 +12,7 @@ from waxfolio.scans.records import get_front_image_ids
 from waxfolio.vault.cards import get_item_cards
 from waxfolio.vault.fields import ItemFields
 from waxfolio.vault.models import ItemRecord, SnapshotRecord, Tombstone
+from waxfolio.vault.revisions import is_cursor_lost
 from waxfolio.vault.schemas import Snapshot, VaultItem, VaultPage
 
 FIELD_NAMES = tuple(ItemFields.model_fields)
@@ -19,8 +20,10 @@ FIELD_NAMES = tuple(ItemFields.model_fields)
 
 def get_page(session: Session, *, user_id: UUID, cursor: int, limit: int) -> VaultPage:
     # Rows that change while this runs get a revision above `latest_revision`: a later page's.
-    latest_revision = get_user(session, user_id=user_id).vault_revision
-    if cursor > latest_revision:  # The database was restored from a backup.
+    user = get_user(session, user_id=user_id)
+    latest_revision = user.vault_revision
+    is_reset = is_cursor_lost(session, user=user, cursor=cursor)
+    if is_reset:
         cursor = 0
     records = session.scalars(
         select(ItemRecord)
@@ -47,6 +50,7 @@ def get_page(session: Session, *, user_id: UUID, cursor: int, limit: int) -> Vau
         snapshots=[Snapshot.model_validate(snapshot) for snapshot in snapshots],
         cursor=next_cursor,
         has_more=next_cursor < latest_revision,
+        is_reset=is_reset,
     )
 
 

@@ -49,6 +49,9 @@ class VaultPage(ApiModel):
     snapshots: list[Snapshot]
     cursor: int
     has_more: bool
+    is_reset: bool = Field(
+        description="The database was restored to before the cursor, so this is the first page."
+    )
 
 
 class ChangeKind(StrEnum):

@@ -5,13 +5,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from waxfolio.vault.models import SnapshotRecord
-from waxfolio.vault.revisions import assign_revision, lock_vault
+from waxfolio.vault.revisions import lock_vault
 from waxfolio.vault.schemas import Snapshot
 
 
 def add_snapshots(session: Session, *, user_id: UUID, snapshots: Sequence[Snapshot]) -> None:
     """Store the snapshots of dates that have none: the first one of a date stays."""
-    with lock_vault(session, user_id=user_id) as user:
+    with lock_vault(session, user_id=user_id) as revisions:
         stored_dates = set(
             session.scalars(
                 select(SnapshotRecord.date).where(
@@ -23,5 +23,5 @@ def add_snapshots(session: Session, *, user_id: UUID, snapshots: Sequence[Snapsh
         for snapshot in snapshots:
             if snapshot.date not in stored_dates:
                 stored_dates.add(snapshot.date)
-                revision = assign_revision(user)
+                revision = next(revisions)
                 session.add(SnapshotRecord(user_id=user_id, revision=revision, **dict(snapshot)))

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from waxfolio.accounts.users import get_user
 from waxfolio.catalog.schemas import CardRef
 from waxfolio.pricing.schemas import UnitValue, ValuePoint
 from waxfolio.pricing.service import get_unit_values
@@ -15,7 +16,7 @@ from waxfolio.schemas import Grader
 from waxfolio.vault.cards import get_item_cards
 from waxfolio.vault.fields import Condition
 from waxfolio.vault.models import ItemRecord
-from waxfolio.vault.revisions import assign_revision, lock_vault
+from waxfolio.vault.revisions import lock_vault
 from waxfolio.vault.schemas import MAX_PAGE_SIZE, PeriodStartAmounts, PriceRefreshResult, Valuation
 
 FREE_PRICE_LIFETIME = timedelta(hours=24)
@@ -79,10 +80,11 @@ def refresh_prices(
     session: Session, *, user_id: UUID, item_ids: list[UUID] | None
 ) -> PriceRefreshResult:
     """Reprice `item_ids`, or without them one page of the unsold items whose price is stale."""
-    with lock_vault(session, user_id=user_id) as user:
+    with lock_vault(session, user_id=user_id) as revisions:
         query = select(ItemRecord).where(ItemRecord.user_id == user_id)
         if item_ids is None:
-            lifetime = PRO_PRICE_LIFETIME if user.is_pro else FREE_PRICE_LIFETIME
+            is_pro = get_user(session, user_id=user_id).is_pro
+            lifetime = PRO_PRICE_LIFETIME if is_pro else FREE_PRICE_LIFETIME
             stale_before = datetime.now(UTC) - lifetime
             query = query.where(ItemRecord.last_priced_at < stale_before, ItemRecord.sale.is_(None))
         else:
@@ -91,5 +93,5 @@ def refresh_prices(
         items = matches[:MAX_PAGE_SIZE]
         price_items(session, user_id=user_id, items=items, known_cards={})
         for item in items:
-            item.revision = assign_revision(user)
+            item.revision = next(revisions)
     return PriceRefreshResult(refreshed_count=len(items), has_more=len(matches) > len(items))

@@ -5,7 +5,6 @@ import type { ApiClient } from '../api/client';
 import type { Snapshot } from '../api/types';
 import { createInsertion } from './changes';
 import type { OutboxEntry } from './outbox';
-import { isServerRestored } from './replica';
 
 /** Small enough for a request or a page to finish within the timeout on a slow connection. */
 const PUSH_BATCH_SIZE = 200;
@@ -89,8 +88,8 @@ export const exchangeChanges = async ({
       query: { cursor, limit: PULL_PAGE_SIZE },
     });
     assertSession();
-    if (isServerRestored(vault.getState().replica, page)) {
-      // This device may hold the only copy of what the backup lacks.
+    if (page.isReset) {
+      // The server was restored, and this device may hold the only copy of what the backup lacks.
       await commitChanges(
         [...vault.getState().itemsById.values()].map(createInsertion),
       );

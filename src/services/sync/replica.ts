@@ -22,19 +22,13 @@ export const mergeSnapshots = (
   );
 };
 
-/** A cursor that goes back means that the server was restored from a backup and starts over. */
-export const isServerRestored = (replica: Replica, page: VaultPage): boolean =>
-  page.cursor < replica.cursor;
-
 const resetReplica = ({ snapshots }: Replica): Replica => ({
   ...EMPTY_REPLICA,
   snapshots: snapshots.map(snapshot => ({ ...snapshot, isUnsent: true })),
 });
 
 export const applyPage = (previous: Replica, page: VaultPage): Replica => {
-  const replica = isServerRestored(previous, page)
-    ? resetReplica(previous)
-    : previous;
+  const replica = page.isReset ? resetReplica(previous) : previous;
   return {
     cursor: page.cursor,
     isComplete: replica.isComplete || !page.hasMore,
