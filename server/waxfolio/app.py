@@ -43,7 +43,10 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.event_hub = event_hub = EventHub()
     tune_interpreter()
     relay_task = asyncio.create_task(event_hub.relay_notifications(settings.database_url))
-    with create_scan_executor(worker_count=settings.scan_worker_count) as app.state.scan_executor:
+    with (
+        create_scan_executor(worker_count=settings.scan_worker_count) as app.state.photo_executor,
+        create_scan_executor(worker_count=settings.scan_worker_count) as app.state.scan_executor,
+    ):
         yield
     relay_task.cancel()
 

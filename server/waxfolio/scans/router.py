@@ -28,9 +28,14 @@ async def create_upload_handler(
     viewer: CurrentViewer,
     client_address: ClientAddress,
 ) -> UploadHandler:
-    reader = request.app.state.card_reader
     return UploadHandler(
-        session_factory, reader, services.media_store, settings, viewer, client_address
+        session_factory=session_factory,
+        reader=request.app.state.card_reader,
+        photo_executor=request.app.state.photo_executor,
+        media_store=services.media_store,
+        settings=settings,
+        viewer=viewer,
+        client_address=client_address,
     )
 
 

@@ -1,7 +1,7 @@
 """An upload's two phases: a quick admission check, then recognition on a scan worker."""
 
 from collections.abc import Iterator
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import Executor
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import BinaryIO
@@ -40,6 +40,8 @@ class UploadHandler:
 
     session_factory: SessionFactory
     reader: CardReader
+    # Stores a scan's photos during its analysis.
+    photo_executor: Executor
     media_store: MediaStore
     settings: ApiSettings
     viewer: Viewer
@@ -70,9 +72,8 @@ class UploadHandler:
         back_error_code = ERROR_BY_VERDICT.get(readings[1].verdict) if len(readings) > 1 else None
         if back_error_code:  # A scan accepts one back, so an unusable one is left to be retaken.
             photos, readings = photos[:1], readings[:1]
-        with ThreadPoolExecutor(len(photos), "media") as executor:
-            pending_image_ids = executor.map(self.store_photo, photos, readings)
-            analysis = self.analyze_readings(readings, release_id)
+        pending_image_ids = self.photo_executor.map(self.store_photo, photos, readings)
+        analysis = self.analyze_readings(readings, release_id)
         image_ids = list(pending_image_ids)
         with self.session_factory.begin() as session:
             lock_scan(session, scan_id=scan_id, viewer=self.viewer)
