@@ -11,8 +11,10 @@ from waxfolio.recognition.outline import rectify_card
 from waxfolio.recognition.page import Page
 
 # Detector pixels per page unit. A higher scale finds more foil names, at a cost in CPU time.
-FINE_SCALE = 0.77
-COARSE_SCALE = 0.55
+FIRST_PASS_SCALE = 0.77
+# The second pass looks for a name in thin lettering, or for a number in a soft photo.
+NAME_SCALE = 1.0
+NUMBER_SCALE = 0.55
 # A larger page, such as a slab's, is detected at a lower scale. A bare card has 714,000.
 MAX_PAGE_AREA = 800_000
 MIN_LINE_THICKNESS = 10
@@ -20,12 +22,13 @@ CONTRAST_LIMIT = 2.5
 
 
 def detect_lines(engine: OcrEngine, page: Page) -> list[Quad]:
-    return _detect_in_image(engine, page, _brighten_shadows(_render_page(page, FINE_SCALE)))
+    page_image = _brighten_shadows(_render_page(page, FIRST_PASS_SCALE))
+    return _detect_in_image(engine, page, page_image)
 
 
-def detect_soft_lines(engine: OcrEngine, page: Page) -> list[Quad]:
-    """Find text in a dark or soft photo, whose noise the contrast of `detect_lines` amplifies."""
-    return _detect_in_image(engine, page, _render_page(page, COARSE_SCALE))
+def detect_missed_lines(engine: OcrEngine, page: Page, *, scale: float) -> list[Quad]:
+    """Detect without the added contrast of `detect_lines`, which amplifies noise and patterns."""
+    return _detect_in_image(engine, page, _render_page(page, scale))
 
 
 def _render_page(page: Page, scale: float) -> Image:

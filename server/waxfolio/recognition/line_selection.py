@@ -57,10 +57,13 @@ def _recognize_single_lines(
     recognizer: LineRecognizer, quads: list[Quad], cross_turns: int
 ) -> list[Line]:
     ranked = sorted(quads, key=partial(_rank_single_line, recognizer.page))
-    return recognizer.recognize_lines(
+    selected = ranked[: recognizer.count_within_budget(ranked, SINGLE_LINE_BUDGET)]
+    # The longest lines rank last. They start first, so that all threads finish together.
+    lines = recognizer.recognize_lines(
         lambda quad: recognizer.recognize_any_direction(quad, _list_directions(quad, cross_turns)),
-        ranked[: recognizer.count_within_budget(ranked, SINGLE_LINE_BUDGET)],
+        selected[::-1],
     )
+    return lines[::-1]
 
 
 def _retry_doubtful_lines(recognizer: LineRecognizer, lines: list[Line]) -> list[Line]:

@@ -5,7 +5,7 @@ import re
 from waxfolio.recognition.garbled_years import correct_garbled_year
 from waxfolio.recognition.geometry import Quad, contains_point
 from waxfolio.recognition.layout import Layout, analyze_layout
-from waxfolio.recognition.line_detection import detect_soft_lines
+from waxfolio.recognition.line_detection import NAME_SCALE, NUMBER_SCALE, detect_missed_lines
 from waxfolio.recognition.line_images import get_natural_width
 from waxfolio.recognition.line_recognition import RELIABLE_CONFIDENCE, Line, LineRecognizer
 from waxfolio.recognition.line_selection import recognize_layout
@@ -14,8 +14,8 @@ from waxfolio.recognition.page import Page
 from waxfolio.recognition.small_print import read_small_print
 
 MIN_CONFIDENCE = 0.5
-# With fewer legible characters, even the player's name may be missing.
-MIN_NAME_CHARACTER_COUNT = 16
+# With fewer legible letters, even the player's name may be missing.
+MIN_NAME_LETTER_COUNT = 16
 MIN_BACK_CHARACTER_COUNT = 90
 MAX_NEW_LINE_COUNT = 10
 MAX_NUMBER_WIDTH = 260
@@ -39,12 +39,12 @@ def read_page_text(
         lines = [correct_garbled_year(recognizer, line) for line in lines]
 
     legible = [line for line in lines if line.confidence > RELIABLE_CONFIDENCE]
-    lacks_name = sum(len(line.text) for line in legible) < MIN_NAME_CHARACTER_COUNT
+    letter_count = sum(character.isalpha() for line in legible for character in line.text)
+    lacks_name = letter_count < MIN_NAME_LETTER_COUNT
     lacks_number = is_back and not any(CARD_NUMBER.search(line.text) for line in legible)
     if lacks_name or lacks_number:
-        new_quads = [
-            quad for quad in detect_soft_lines(engine, page) if not _is_on_any(quad, legible)
-        ]
+        found = detect_missed_lines(engine, page, scale=NAME_SCALE if lacks_name else NUMBER_SCALE)
+        new_quads = [quad for quad in found if not _is_on_any(quad, legible)]
         if not lacks_name:
             new_quads = [quad for quad in new_quads if get_natural_width(quad) < MAX_NUMBER_WIDTH]
         new_layout = Layout(
