@@ -74,9 +74,12 @@ def resize_long_side(image: Image, long_side: int) -> Image:
 
 
 def resize_image(image: Image, size: tuple[int, int]) -> Image:
-    factor = math.ceil(max(image.shape[:2]) / max(size))
+    factor = max(image.shape[:2]) / max(size)
     if factor <= 1:
         return cv2.resize(image, size, interpolation=cv2.INTER_CUBIC)
-    # Area averaging is several times as fast by a whole factor.
-    multiple = cv2.resize(image, (size[0] * factor, size[1] * factor))
-    return cv2.resize(multiple, size, interpolation=cv2.INTER_AREA)
+    # Area averaging is several times as fast by a factor of exactly two.
+    halving_count = max(1, round(math.log2(factor)))
+    image = cv2.resize(image, (size[0] * 2**halving_count, size[1] * 2**halving_count))
+    for _ in range(halving_count):
+        image = cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
+    return image

@@ -11,7 +11,7 @@ from waxfolio.recognition.outline import rectify_card
 from waxfolio.recognition.page import Page
 
 # Detector pixels per page unit. A higher scale finds more foil names, at a cost in CPU time.
-FIRST_PASS_SCALE = 0.77
+FIRST_PASS_SCALE = 0.73
 # The second pass looks for a name in thin lettering, or for a number in a soft photo.
 NAME_SCALE = 1.0
 NUMBER_SCALE = 0.55

@@ -4,7 +4,7 @@ from importlib.resources import files
 
 import numpy as np
 import onnx
-from onnx import numpy_helper
+from onnx import helper, numpy_helper
 
 from waxfolio.recognition.quantization import quantize_pointwise_convolutions
 
@@ -22,7 +22,7 @@ def load_classification_model() -> onnx.ModelProto:
 def load_detection_model() -> onnx.ModelProto:
     model = _load_model("PP-OCRv6_det_small.onnx")
     _zero_subnormal_weights(model)
-    return quantize_pointwise_convolutions(model)
+    return _approximate_gelu(quantize_pointwise_convolutions(model))
 
 
 def load_recognition_model() -> tuple[onnx.ModelProto, list[str]]:
@@ -31,7 +31,7 @@ def load_recognition_model() -> tuple[onnx.ModelProto, list[str]]:
     del model.graph.value_info[:]  # The inferred shapes change below.
     _set_input_height(model, RECOGNIZER_HEIGHT)
     alphabet = _keep_latin_classes(model)
-    return quantize_pointwise_convolutions(model), alphabet
+    return _approximate_gelu(quantize_pointwise_convolutions(model)), alphabet
 
 
 def _load_model(file_name: str) -> onnx.ModelProto:
@@ -45,6 +45,15 @@ def _zero_subnormal_weights(model: onnx.ModelProto) -> None:
             weights = numpy_helper.to_array(tensor)
             is_normal = abs(weights) >= np.finfo(np.float32).smallest_normal
             tensor.CopyFrom(numpy_helper.from_array(weights * is_normal, tensor.name))
+
+
+def _approximate_gelu(model: onnx.ModelProto) -> onnx.ModelProto:
+    """The tanh form is within 0.001 of the exact one, and faster."""
+    for node in model.graph.node:
+        if node.op_type == "Gelu":
+            del node.attribute[:]
+            node.attribute.append(helper.make_attribute("approximate", "tanh"))
+    return model
 
 
 def _set_input_height(model: onnx.ModelProto, height: int) -> None:

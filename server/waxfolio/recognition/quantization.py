@@ -12,7 +12,7 @@ from onnxruntime import GraphOptimizationLevel, InferenceSession, SessionOptions
 # From this version on, GELU is a single operator.
 OPSET_VERSION = 21
 # Smaller layers save less than the conversion of their input costs.
-MIN_WEIGHT_COUNT = 4000
+MIN_WEIGHT_COUNT = 10_000
 # With 8-bit weights, the sums would saturate on processors without VNNI.
 MAX_WEIGHT = 63
 
