@@ -20,10 +20,14 @@ MAX_TIMESTAMP = datetime.datetime(3000, 1, 1, tzinfo=datetime.UTC)
 
 
 def check_timestamp_range(timestamp: datetime.datetime) -> datetime.datetime:
-    """Return `timestamp` in UTC, since PostgreSQL refuses an offset of 16 hours or more."""
     if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
         raise ValueError(f"timestamp must be between {MIN_TIMESTAMP} and {MAX_TIMESTAMP}")
-    return timestamp.astimezone(datetime.UTC)
+    return timestamp
+
+
+def normalize_timestamp(timestamp: datetime.datetime) -> datetime.datetime:
+    """Return `timestamp` in UTC, since PostgreSQL refuses an offset of 16 hours or more."""
+    return check_timestamp_range(timestamp).astimezone(datetime.UTC)
 
 
 Label = Annotated[SafeText, Field(min_length=1, max_length=MAX_LABEL_LENGTH)]
@@ -80,6 +84,6 @@ class ItemFields(ApiModel):
     notes: Annotated[SafeText, Field(max_length=MAX_NOTES_LENGTH)] = ""
     own_value: OwnValue | None = None
     sale: ItemSale | None = None
-    added_at: Annotated[AwareDatetime, AfterValidator(check_timestamp_range)] = Field(
+    added_at: Annotated[AwareDatetime, AfterValidator(normalize_timestamp)] = Field(
         default_factory=lambda: datetime.datetime.now(datetime.UTC)
     )
