@@ -1,10 +1,19 @@
-"""A column type and a column comparison that several packages share."""
+"""A column type and array parameters that several packages share."""
 
 from collections.abc import Collection
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Dialect, Text, TypeDecorator, any_, literal
+from sqlalchemy import (
+    ColumnElement,
+    Dialect,
+    TableValuedAlias,
+    Text,
+    TypeDecorator,
+    any_,
+    func,
+    literal,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import QueryableAttribute
 
@@ -33,3 +42,8 @@ def is_any_of(
     """Compare with one array parameter, since IN takes at most 65,535 parameters."""
     item_type = Text() if isinstance(column.type, Text) else column.type  # Without its collation.
     return column == any_(literal(list(values), ARRAY(item_type)))
+
+
+def unnest_arrays(**arrays: ColumnElement[Any]) -> TableValuedAlias:
+    """Return a table with a column for each of `arrays`, and a row for each array index."""
+    return func.unnest(*arrays.values()).table_valued(*arrays).render_derived()

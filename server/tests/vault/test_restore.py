@@ -19,11 +19,6 @@ def restore_backup(session, revision):
 
 
 @pytest.fixture
-def phone(sign_in):
-    return sign_in()
-
-
-@pytest.fixture
 def cursors(phone, session):
     """The cursors at the backup, which holds one item, and after a second item that is lost."""
     save_item(phone)

@@ -29,11 +29,6 @@ ATTRIBUTES = {
 
 
 @pytest.fixture
-def phone(sign_in):
-    return sign_in()
-
-
-@pytest.fixture
 def tablet(sign_in):
     return sign_in()
 

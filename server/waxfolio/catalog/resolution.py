@@ -131,7 +131,8 @@ def build_card_refs(
     ]
 
 
-def preview_card_details(session: Session, *, details_list: Sequence[CardDetails]) -> list[CardRef]:
-    """Return the listed card that each item describes, or else an unlisted one."""
-    cards = match_listed_cards(session, details_list=details_list)
-    return build_card_refs(session, pairs=list(zip(details_list, cards, strict=True)))
+def preview_card_details(session: Session, *, details: CardDetails) -> CardRef:
+    """Return the listed card that `details` describes, or else an unlisted one."""
+    [card] = match_listed_cards(session, details_list=[details])
+    [card_ref] = build_card_refs(session, pairs=[(details, card)])
+    return card_ref

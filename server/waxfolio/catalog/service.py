@@ -15,7 +15,7 @@ def correct_card_details(
     session: Session, *, details: CardDetails, owner_key: str, edited_card_ref_id: str | None = None
 ) -> CardRef:
     """Resolve details that the owner typed, and keep what they changed about a listed card."""
-    [card] = preview_card_details(session, details_list=[details])
+    card = preview_card_details(session, details=details)
     # A blank field or unset flag means "not entered", unless the form started from this card.
     is_prefilled = split_card_ref_id(edited_card_ref_id or "")[0] == split_card_ref_id(card.id)[0]
     values = details.model_dump(include=CORRECTABLE_FIELDS, by_alias=False)

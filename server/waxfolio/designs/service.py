@@ -8,6 +8,7 @@ from sqlalchemy import ARRAY, Integer, func, literal, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from waxfolio.columns import unnest_arrays
 from waxfolio.designs.features import DesignFeatures, extract_features
 from waxfolio.designs.models import DesignReference, DesignWord
 from waxfolio.designs.verification import measure_match_strength
@@ -88,7 +89,7 @@ def match_features(session: Session, *, features: DesignFeatures) -> list[Design
 
 
 def _find_similar_references(session: Session, words: list[int]) -> list[DesignReference]:
-    query = func.unnest(literal(words, ARRAY(Integer))).table_valued("word").render_derived()
+    query = unnest_arrays(word=literal(words, ARRAY(Integer)))
     postings = (
         select(DesignWord.reference_id)
         .where(DesignWord.word == query.c.word)

@@ -12,7 +12,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from waxfolio.bulk_insert import build_bulk_insert
-from waxfolio.columns import is_any_of
+from waxfolio.columns import is_any_of, unnest_arrays
 from waxfolio.database import lock_key
 from waxfolio.live.events import EventType, publish_event
 from waxfolio.pricing.conditions import format_condition
@@ -64,8 +64,7 @@ class LatestSale(NamedTuple):
 
 def select_latest_sales(card_ref_ids: Collection[str]) -> Select[*tuple[Any, ...]]:
     """Select each series' key and sale count with its latest sales, newest first."""
-    ids = literal(list(card_ref_ids), ARRAY(Text))
-    requested = func.unnest(ids).table_valued("id").render_derived()
+    requested = unnest_arrays(id=literal(list(card_ref_ids), ARRAY(Text)))
     key = (Sale.card_ref_id, Sale.condition, Sale.is_sample)
     has_only_samples = func.bool_and(Sale.is_sample).over()
     # Lateral, so that each card is an index lookup. For a list of ids PostgreSQL scans the table.

@@ -6,11 +6,12 @@ from dataclasses import dataclass, field
 from itertools import islice
 from pathlib import Path
 
-from sqlalchemy import Text, func, literal, select, true
+from sqlalchemy import Text, literal, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session, aliased
 
 from waxfolio.bulk_insert import build_bulk_insert
+from waxfolio.columns import unnest_arrays
 from waxfolio.pricing.conditions import format_condition
 from waxfolio.pricing.importing.sale_rows import SaleRow, read_sale_rows, survey_file
 from waxfolio.pricing.models import Sale
@@ -56,13 +57,9 @@ def insert_sales(session: Session, rows: Sequence[SaleRow]) -> list[Assignment]:
 
 def get_stored_sales(session: Session, rows: Sequence[SaleRow]) -> dict[tuple[str, str], Sale]:
     """Return the sales that have the marketplace and listing id of one of `rows`."""
-    requested = (
-        func.unnest(
-            literal([row.marketplace for row in rows], ARRAY(Text)),
-            literal([row.listing_id for row in rows], ARRAY(Text)),
-        )
-        .table_valued("marketplace", "listing_id")
-        .render_derived()
+    requested = unnest_arrays(
+        marketplace=literal([row.marketplace for row in rows], ARRAY(Text)),
+        listing_id=literal([row.listing_id for row in rows], ARRAY(Text)),
     )
     # The limit forces an index lookup per row. A plain join scans the table for each batch.
     stored = select(Sale).filter_by(**requested.c).limit(1).lateral()
