@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { unavailableBilling } from '../src/native/unavailableBilling';
 import {
   enterCredentials,
   openTab,
@@ -6,6 +7,7 @@ import {
   renderSignedInApp,
   renderSignedOutApp,
 } from './support/accountFlows';
+import { renderApp } from './support/renderApp';
 import { createItem } from './support/vaultFixtures';
 
 beforeEach(() => jest.useFakeTimers());
@@ -76,6 +78,14 @@ test('a Paywall without plans offers no restore', async () => {
   await pressButton(/Upgrade to Pro/);
   await screen.findByText(/Purchases aren't available/);
   expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+});
+
+test('Settings offers no restore in a build without a store', async () => {
+  await renderApp({ billing: unavailableBilling });
+  await openTab('Settings');
+  await screen.findByRole('button', { name: /Upgrade to Pro/ });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.queryByText('Restore purchases')).toBeNull();
 });
 
 test('Pro ends at its expiry, also offline', async () => {

@@ -77,6 +77,9 @@ export const createFakeBilling = (
         : { outcome: 'nothingToRestore' };
     },
     status: async () => {
+      if (settings.plans?.length === 0) {
+        return { state: 'unavailable' };
+      }
       const transaction = await loadTransaction();
       if (transaction === null) {
         return { state: 'none' };

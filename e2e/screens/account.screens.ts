@@ -38,6 +38,7 @@ test('a paywall without plans', async ({ page, user, captureAllPages }) => {
   await startApp(page);
   await configurePurchases(page, { outcome: 'refused', plans: [] });
   await user.openTab('settings');
+  await captureAllPages('settings-no-store');
   await user.tapRow('settings.upgrade');
   await user.waitFor('paywall.outcomes.unavailable');
   await captureAllPages('paywall-no-plans');

@@ -18,10 +18,11 @@ export const SubscriptionRows = () => {
   const { billing } = usePlatform();
   const isPro = useIsPro();
   const { isRestoring, restorePurchase } = usePurchase();
-  const { data: status } = useQuery({
+  const { data: status, isPending } = useQuery({
     queryKey: ['billingStatus'],
     queryFn: () => billing.status(),
   });
+  const canRestore = !isPending && status?.state !== 'unavailable';
 
   return (
     <RowGroup title={t('settings.sections.subscription')}>
@@ -39,12 +40,14 @@ export const SubscriptionRows = () => {
           onPress={() => Linking.openURL(STORE_SUBSCRIPTIONS_URL)}
         />
       )}
-      <Row
-        icon="restore"
-        label={t('settings.restorePurchases')}
-        trailing={isRestoring ? <ActivityIndicator /> : undefined}
-        onPress={restorePurchase}
-      />
+      {canRestore && (
+        <Row
+          icon="restore"
+          label={t('settings.restorePurchases')}
+          trailing={isRestoring ? <ActivityIndicator /> : undefined}
+          onPress={restorePurchase}
+        />
+      )}
     </RowGroup>
   );
 };
