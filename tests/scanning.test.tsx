@@ -65,6 +65,38 @@ test('a blurry photo gets advice', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('an ambiguous scan', () => {
+  const scanPlayers = async (players: string[], confidence: number) => {
+    const candidates = players.map((player, index) =>
+      createCandidate({
+        confidence,
+        card: { ...CARD, id: `${index}`, player },
+      }),
+    );
+    await launchApp({ status: 'ambiguous', confidence, candidates });
+    await pressButton('Capture');
+  };
+
+  test.each([0.004, 0.013, 0.29])(
+    'of one player at confidence %d shows no percentage',
+    async confidence => {
+      await scanPlayers(['Mike Trout', 'Mike Trout'], confidence);
+      expect(await screen.findByText('Player found')).toBeOnTheScreen();
+      expect(screen.queryByText(/% match/)).toBeNull();
+    },
+  );
+
+  test('with a likely candidate shows its confidence', async () => {
+    await scanPlayers(['Mike Trout', 'Mike Trout'], 0.4);
+    expect(await screen.findByText('40% match')).toBeOnTheScreen();
+  });
+
+  test('of different players shows its low confidence', async () => {
+    await scanPlayers(['Mike Trout', 'Steve Trout'], 0.013);
+    expect(await screen.findByText('1% match')).toBeOnTheScreen();
+  });
+});
+
 test('an unsure parallel has no value until the user picks one', async () => {
   const { server } = await launchApp({
     candidates: [createCandidate({ isParallelUnsure: true })],
@@ -153,7 +185,7 @@ test('a Pro user past the limit is told to wait, without a Paywall', async () =>
   expect(server.uploads).toEqual([]);
 });
 
-test("yesterday's spent quota does not block an offline scan", async () => {
+const spendQuotaAndDisconnect = async () => {
   const { server, controls } = await launchApp();
   server.limit = 1;
   await pressButton('Capture');
@@ -161,6 +193,27 @@ test("yesterday's spent quota does not block an offline scan", async () => {
   await pressButton('Back');
   await screen.findByText('0 scans left');
   act(() => controls.setOnline(false));
+};
+
+test('the quota renews at midnight while offline in the foreground', async () => {
+  jest.setSystemTime(new Date(2026, 5, 1, 23, 59));
+  await spendQuotaAndDisconnect();
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getByText('1 scan left')).toBeOnTheScreen();
+});
+
+test('the quota renews at midnight after timers were suspended', async () => {
+  jest.setSystemTime(new Date(2026, 5, 1, 12));
+  await spendQuotaAndDisconnect();
+  setAppState('background');
+  jest.setSystemTime(new Date(2026, 5, 1, 23, 59));
+  setAppState('active');
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getByText('1 scan left')).toBeOnTheScreen();
+});
+
+test("yesterday's spent quota does not block an offline scan", async () => {
+  await spendQuotaAndDisconnect();
   setAppState('background');
   jest.setSystemTime(addDays(Date.now(), 1));
   setAppState('active');

@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import { useIsAppActive } from '../hooks/useIsAppActive';
 import type { Stores } from './createStores';
 import { selectRemainingScans } from './quotaStore';
 import { selectIsPro } from './sessionStore';
@@ -40,8 +39,4 @@ export const useThumbnails = createSelectorHook(stores => stores.thumbnails);
 
 export const useIsPro = () => useSession(selectIsPro);
 
-export const useRemainingScans = () => {
-  // Renders again on a return to the foreground: offline, no new quota announces a new day.
-  useIsAppActive();
-  return useQuota(selectRemainingScans);
-};
+export const useRemainingScans = () => useQuota(selectRemainingScans);

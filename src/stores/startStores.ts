@@ -3,6 +3,7 @@ import { watchAccount } from './watchers/watchAccount';
 import { watchConnectivity } from './watchers/watchConnectivity';
 import { watchScanCleanup } from './watchers/watchScanCleanup';
 import { watchProExpiry } from './watchers/watchProExpiry';
+import { watchQuotaDay } from './watchers/watchQuotaDay';
 import { watchScanQueue } from './watchers/watchScanQueue';
 import { watchServer } from './watchers/watchServer';
 import { watchVault } from './watchers/watchVault';
@@ -12,6 +13,7 @@ const WATCHERS = [
   watchConnectivity,
   watchAccount,
   watchProExpiry,
+  watchQuotaDay,
   watchVault,
   watchWatchlist,
   watchServer,

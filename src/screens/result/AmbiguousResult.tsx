@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import {
   Button,
   CardRow,
+  Chip,
   ChipRow,
   Disclaimer,
   Header,
@@ -20,6 +21,9 @@ import { ConfidenceChip } from './ConfidenceChip';
 import { ScanBackBanner } from './ScanBackBanner';
 import { useCandidatePick } from './useCandidatePick';
 
+// Confidence covers the exact card, so a lower figure would read as a wrong player.
+const MIN_LIKELY_CONFIDENCE = 0.3;
+
 interface AmbiguousResultProps {
   entry: ScanEntry;
   scan: Scan;
@@ -32,9 +36,9 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
 
   const likeliestCard = scan.candidates.at(0)?.card;
   const player = likeliestCard?.player;
-  const isPlayerCertain = scan.candidates.every(
-    ({ card }) => card.player === player,
-  );
+  const isPlayerCertain =
+    Boolean(player) &&
+    scan.candidates.every(({ card }) => card.player === player);
 
   return (
     <Screen header={<Header title={t('result.title')} />}>
@@ -43,12 +47,20 @@ export const AmbiguousResult = ({ entry, scan }: AmbiguousResultProps) => {
           {t('result.ambiguous.title', { count: scan.candidates.length })}
         </Text>
         <Text color="textSecondary">
-          {player && isPlayerCertain
+          {isPlayerCertain
             ? t('result.ambiguous.playerMessage', { player })
             : t('result.ambiguous.message')}
         </Text>
         <ChipRow>
-          <ConfidenceChip confidence={scan.confidence} />
+          {isPlayerCertain && scan.confidence < MIN_LIKELY_CONFIDENCE ? (
+            <Chip
+              tone="positive"
+              icon="account-check"
+              label={t('result.ambiguous.playerFound')}
+            />
+          ) : (
+            <ConfidenceChip confidence={scan.confidence} />
+          )}
         </ChipRow>
       </PhotoHeader>
       <ScanBackBanner entry={entry} />

@@ -139,6 +139,17 @@ describe('quota', () => {
     expect(listStages(stores)).toEqual(['identified', 'identified']);
   });
 
+  test('the queue resumes at midnight', async () => {
+    jest.setSystemTime(new Date(2026, 5, 1, 23, 59));
+    const { server, stores, addScans } = await createDevice();
+    server.limit = 1;
+    await addScans(2);
+    // The fake server does not reset its count at midnight.
+    server.limit = 2;
+    await advanceSeconds(60);
+    expect(listStages(stores)).toEqual(['identified', 'identified']);
+  });
+
   test('the back of a counted scan is uploaded while the quota is spent', async () => {
     const { server, stores, addScans } = await createDevice();
     server.limit = 1;
