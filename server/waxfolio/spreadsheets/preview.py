@@ -14,9 +14,9 @@ from waxfolio.schemas import Currency
 from waxfolio.spreadsheets.batches import store_batches
 from waxfolio.spreadsheets.cells import MAX_QUOTED_LENGTH
 from waxfolio.spreadsheets.duplicates import plan_items
-from waxfolio.spreadsheets.entries import build_entries
 from waxfolio.spreadsheets.entry import Entry
 from waxfolio.spreadsheets.layout import Layout, build_layout
+from waxfolio.spreadsheets.row_resolution import build_entries
 from waxfolio.spreadsheets.schemas import (
     FileValue,
     ImportOptions,
