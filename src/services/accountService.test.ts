@@ -55,6 +55,45 @@ describe('after the token has expired', () => {
   });
 });
 
+describe('after a restore has removed the account', () => {
+  const signInAgain = async () => {
+    const server = createFakeAccountServer();
+    server.getUser().vault.putItem(createItem({ notes: 'Synced' }));
+    const device = await createSignedInDevice(server);
+    server.usersByEmail.clear();
+    server.usersByToken.clear();
+    await device.stores.vault
+      .getState()
+      .commitChanges([createAddition({ card: CARD, folder: 'Unsent' })]);
+    await flushTasks();
+    await device.stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
+    await flushTasks();
+    return device;
+  };
+
+  it("sends the outbox to the email address's new account", async () => {
+    const { server } = await signInAgain();
+    expect([...server.getUser().vault.items.values()]).toContainEqual(
+      expect.objectContaining({ folder: 'Unsent' }),
+    );
+  });
+
+  it("sends the synced items to the email address's new account", async () => {
+    const { server } = await signInAgain();
+    expect([...server.getUser().vault.items.values()]).toContainEqual(
+      expect.objectContaining({ notes: 'Synced' }),
+    );
+  });
+
+  it('keeps no data under the removed account', async () => {
+    const { server, platform } = await signInAgain();
+    const accountIds = (await platform.storage.getAllKeys())
+      .filter(key => key.startsWith('vault/'))
+      .map(key => key.split('/')[2]);
+    expect(new Set(accountIds)).toEqual(new Set([server.getUser().account.id]));
+  });
+});
+
 describe('signOut', () => {
   it('revokes the token', async () => {
     const { server, stores, platform } = await createSignedInDevice();

@@ -105,6 +105,24 @@ export const createAccountService = ({
       revocation = null;
     }));
 
+  const openAccount = async (token: string, account: Account) => {
+    const { copyVault, openVault, removeVault } = vault.getState();
+    const previous = session.getState().account;
+    // After a restore has removed an account, its email address gets a new one. The copied
+    // replica's cursor is unknown to that account, so the next sync resends the items.
+    const isReplacement =
+      previous?.email === account.email && previous.id !== account.id;
+    if (isReplacement) {
+      await copyVault(previous.id, account.id);
+    }
+    await session.getState().startSession(token, account);
+    storeAccount(account);
+    await openVault(account.id);
+    if (isReplacement) {
+      await removeVault(previous.id);
+    }
+  };
+
   const clearAccountData = async () => {
     const { outbox, removeFromOutbox, openVault } = vault.getState();
     await removeFromOutbox(outbox);
@@ -129,9 +147,7 @@ export const createAccountService = ({
         const { token, account } = await api.post('/auth/verify', {
           body: { email, code, ...getPreferences() },
         });
-        await session.getState().startSession(token, account);
-        storeAccount(account);
-        await vault.getState().openVault(account.id);
+        await openAccount(token, account);
       }),
 
     /** Discards unsent changes. Offline, the token is revoked once the connection returns. */

@@ -15,9 +15,11 @@ import {
   mergeSnapshots,
 } from '../services/sync/replica';
 import {
+  copyStoredVault,
   createVaultStorage,
   EMPTY_REPLICA,
   removeOtherReplicas,
+  removeStoredVault,
   type Replica,
 } from '../services/sync/vaultStorage';
 
@@ -35,6 +37,9 @@ interface VaultData {
  */
 export interface VaultState extends VaultData {
   openVault(accountId: string | null): Promise<void>;
+  copyVault(fromAccountId: string, toAccountId: string): Promise<void>;
+  /** Removes the replica and outbox of an account whose Vault is not open. */
+  removeVault(accountId: string): Promise<void>;
   commitChanges(changes: LocalChange[]): Promise<void>;
   addSnapshot(snapshot: Snapshot): Promise<void>;
   /** Ignores a page of another account, which arrives when the user signs out during a pull. */
@@ -83,6 +88,14 @@ export const createVaultStore = (storage: KeyValueStorage) =>
             set(createData(accountId, await readReplica(), await readOutbox()));
           }
         }),
+
+      copyVault: (fromAccountId, toAccountId) =>
+        runExclusively(() =>
+          copyStoredVault(storage, fromAccountId, toAccountId),
+        ),
+
+      removeVault: accountId =>
+        runExclusively(() => removeStoredVault(storage, accountId)),
 
       commitChanges: changes =>
         runExclusively(async () => {

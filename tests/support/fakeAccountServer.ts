@@ -128,5 +128,5 @@ export const createFakeAccountServer = () => {
   };
 
   const network: Network = { ...visitorNetwork, httpAdapter };
-  return { network, droppedRoutes, usersByToken, getUser };
+  return { network, droppedRoutes, usersByEmail, usersByToken, getUser };
 };

@@ -6,12 +6,19 @@ import type {
 } from '../../src/services/api/types';
 import { createItem, createPage } from './vaultFixtures';
 
+/** The revisions of each fake Vault start at a multiple of this, so no two share a cursor. */
+const REVISION_SPACING = 1_000_000;
+let vaultCount = 0;
+
 /** One account's Vault on the fake server. The end-to-end tests cover the real one. */
 export const createFakeVault = () => {
   const items = new Map<string, VaultItem>();
   const snapshots: Snapshot[] = [];
-  /** One entry per revision, so a cursor is an index. */
+  const baseRevision = ++vaultCount * REVISION_SPACING;
+  /** One entry per revision after `baseRevision`. */
   const revisions: Partial<VaultPage>[] = [];
+
+  const receivedChanges: Schemas['ItemChange'][] = [];
 
   const putItem = (item: VaultItem) => {
     items.set(item.id, item);
@@ -27,11 +34,15 @@ export const createFakeVault = () => {
     body: Schemas['VaultChanges'],
   ): Schemas['ChangeResult'] => {
     const rejected: Schemas['RejectedChange'][] = [];
+    receivedChanges.push(...body.changes);
     for (const { changeId, itemId, kind, fields } of body.changes) {
       if (kind === 'delete') {
         items.delete(itemId);
         revisions.push({ deletedItemIds: [itemId] });
-      } else if (fields?.cardRefId === 'unknown') {
+      } else if (
+        fields?.cardRefId === 'unknown' ||
+        (kind === 'update' && !items.has(itemId))
+      ) {
         rejected.push({ changeId, code: 'not_found' });
       } else {
         putItem(createItem({ id: itemId, ...items.get(itemId), ...fields }));
@@ -42,17 +53,17 @@ export const createFakeVault = () => {
   };
 
   const getPage = (requestedCursor: number, limit: number): VaultPage => {
-    const isReset = requestedCursor > revisions.length;
-    const cursor = isReset ? 0 : requestedCursor;
-    const entries = revisions.slice(cursor, cursor + limit);
+    const isReset = requestedCursor > 0 && requestedCursor < baseRevision;
+    const index = Math.max(requestedCursor - baseRevision, 0);
+    const entries = revisions.slice(index, index + limit);
     return createPage({
       items: entries
         .flatMap(entry => entry.items ?? [])
         .filter(({ id }) => items.has(id)),
       deletedItemIds: entries.flatMap(entry => entry.deletedItemIds ?? []),
       snapshots: entries.flatMap(entry => entry.snapshots ?? []),
-      cursor: cursor + entries.length,
-      hasMore: cursor + limit < revisions.length,
+      cursor: baseRevision + index + entries.length,
+      hasMore: index + limit < revisions.length,
       isReset,
     });
   };
@@ -67,6 +78,7 @@ export const createFakeVault = () => {
   return {
     items,
     snapshots,
+    receivedChanges,
     putItem,
     putSnapshot,
     applyChanges,

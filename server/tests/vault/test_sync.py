@@ -104,6 +104,13 @@ def test_changes_in_one_request_apply_in_order(phone):
     assert get_only_item(phone)["quantity"] == 4
 
 
+def test_creation_of_an_existing_item_is_ignored(phone):
+    item_id = save_item(phone, quantity=3)
+
+    assert put_changes(phone, build_change("create", item_id, quantity=1)) == []
+    assert get_only_item(phone)["quantity"] == 3
+
+
 def test_item_created_and_deleted_in_one_request_is_not_stored(phone):
     creation = build_change("create", cardRefId=create_card(phone))
 

@@ -1,6 +1,6 @@
 """The cards of Vault items."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
 import structlog
@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from waxfolio.accounts.viewer import format_user_key
 from waxfolio.catalog.card_refs import get_card_refs
 from waxfolio.catalog.schemas import CardDetails, CardRef
+from waxfolio.catalog.unlisted import add_unlisted_cards
 from waxfolio.vault.models import ItemRecord
 
 # CardRef requires a player, and a question mark needs no translation.
@@ -31,3 +32,24 @@ def get_item_cards(
         logger.error("vault_card_missing", card_ref_id=card_ref_id)
         cards[card_ref_id] = CardRef(id=card_ref_id, is_listed=False, **MISSING_CARD_DETAILS)
     return cards
+
+
+def get_or_add_cards(
+    session: Session,
+    *,
+    card_ref_ids: Collection[str],
+    sent_cards: Mapping[str, CardRef],
+    owner_key: str,
+) -> dict[str, CardRef]:
+    """Return the cards of `card_ref_ids`, after storing those that only `sent_cards` has.
+
+    They are stored as unlisted under the given id, since their details can resolve to another id.
+    """
+    cards = get_card_refs(session, card_ref_ids=card_ref_ids, owner_key=owner_key)
+    new_cards = {
+        card_ref_id: card.model_copy(update={"id": card_ref_id, "is_listed": False})
+        for card_ref_id, card in sent_cards.items()
+        if card_ref_id not in cards
+    }
+    add_unlisted_cards(session, cards=list(new_cards.values()), owner_key=owner_key)
+    return cards | new_cards

@@ -3,6 +3,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, Numeric, Text, func
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waxfolio.accounts.models import User
@@ -27,6 +28,10 @@ class ItemRecord(UserOwned, Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
+    # Per field name, the revision of its last update or the `lost_cursor` of its last resend.
+    field_revisions: Mapped[dict[str, int]] = mapped_column(
+        JSONB, server_default="{}", deferred=True
+    )
 
     card_ref_id: Mapped[str]
     scan_id: Mapped[UUID | None] = mapped_column(

@@ -5,14 +5,17 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, SkipValidation
 
-from waxfolio.catalog.schemas import CardRef
+from waxfolio.catalog.schemas import CardRef, Name, PrintRun, Year, check_player
 from waxfolio.errors import ErrorCode
 from waxfolio.pricing.schemas import UnitValue
-from waxfolio.schemas import Amount, ApiModel, Currency, round_amount
+from waxfolio.schemas import Amount, ApiModel, Currency, SafeText, round_amount
 from waxfolio.vault.fields import ItemFields
 
 MAX_CHANGE_COUNT = 500
 MAX_PAGE_SIZE = 2000
+
+# A listed card's subset, number or players can be longer than a Name.
+LongName = Annotated[SafeText, Field(max_length=2000)]
 
 
 class PeriodStartAmounts(ApiModel):
@@ -58,6 +61,22 @@ class ChangeKind(StrEnum):
     CREATE = "create"
     UPDATE = "update"
     DELETE = "delete"
+    RESEND = "resend"
+
+
+class SentCard(CardRef):
+    """A device's copy of a card, within the limits that the server can store."""
+
+    player: Annotated[LongName, AfterValidator(check_player)]
+    team: Name
+    year: Year | None
+    season: Name | None
+    set: Name
+    subset: LongName | None
+    card_number: LongName
+    manufacturer: Name
+    parallel: Name | None
+    serial_total: PrintRun | None
 
 
 class ItemChange(ApiModel):
@@ -66,6 +85,12 @@ class ItemChange(ApiModel):
     kind: ChangeKind
     # Validated per change, so that one invalid change cannot block the rest of an outbox.
     fields: SkipValidation[ItemFields | None] = None
+    card: SkipValidation[SentCard | None] = Field(
+        default=None, description="The card of `fields.cardRefId`, stored if the server lacks it."
+    )
+    lost_cursor: int = Field(
+        default=0, ge=0, lt=2**62, description="The cursor at which a resend's `fields` were read."
+    )
 
 
 class VaultChanges(ApiModel):

@@ -19,7 +19,7 @@ export interface NewCard extends Pick<
   unitValue?: Money | null;
 }
 
-export const createInsertion = (draft: LocalItem): LocalChange => {
+export const getItemFields = (item: LocalItem): ItemFields => {
   /* eslint-disable @typescript-eslint/no-unused-vars -- the server derives these fields */
   const {
     id,
@@ -30,10 +30,17 @@ export const createInsertion = (draft: LocalItem): LocalChange => {
     lastPricedAt,
     isValuationStale,
     ...fields
-  } = draft;
+  } = item;
   /* eslint-enable @typescript-eslint/no-unused-vars */
-  return { kind: 'create', itemId: id, fields, draft };
+  return fields;
 };
+
+const createInsertion = (draft: LocalItem): LocalChange => ({
+  kind: 'create',
+  itemId: draft.id,
+  fields: getItemFields(draft),
+  draft,
+});
 
 const getCopyAttributes = (card: CardRef): LocalItem['attributes'] => ({
   rookie: card.rookie,

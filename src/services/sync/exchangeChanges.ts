@@ -2,9 +2,8 @@ import type { SessionStore } from '../../stores/sessionStore';
 import type { VaultStore } from '../../stores/vaultStore';
 import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
-import type { Snapshot } from '../api/types';
-import { createInsertion } from './changes';
-import type { OutboxEntry } from './outbox';
+import type { ItemChange, Snapshot } from '../api/types';
+import { createResends, toItemChange } from './itemChanges';
 
 /** Small enough for a request or a page to finish within the timeout on a slow connection. */
 const PUSH_BATCH_SIZE = 200;
@@ -16,19 +15,14 @@ interface Dependencies {
   vault: VaultStore;
 }
 
-const pushChanges = (
+const pushBatch = (
   api: ApiClient,
-  entries: OutboxEntry[],
+  changes: ItemChange[],
   snapshots: Snapshot[],
 ) =>
   api.put('/vault', {
     body: {
-      changes: entries.map(({ changeId, itemId, kind, fields }) => ({
-        changeId,
-        itemId,
-        kind,
-        fields,
-      })),
+      changes,
       snapshots: snapshots.map(({ date, totalValue, currency, itemCount }) => ({
         date,
         totalValue,
@@ -44,14 +38,8 @@ export const exchangeChanges = async ({
   session,
   vault,
 }: Dependencies): Promise<number> => {
-  const {
-    accountId,
-    outbox,
-    replica,
-    commitChanges,
-    storePage,
-    removeFromOutbox,
-  } = vault.getState();
+  const { accountId, outbox, replica, storePage, removeFromOutbox } =
+    vault.getState();
   if (accountId === null) {
     return 0;
   }
@@ -67,32 +55,50 @@ export const exchangeChanges = async ({
     }
   };
 
-  const unsentEntries = [...outbox];
-  const unsentSnapshots = replica.snapshots.filter(({ isUnsent }) => isUnsent);
-  let rejectedCount = 0;
-  while (unsentEntries.length + unsentSnapshots.length > 0) {
-    assertSession();
-    const { rejected } = await pushChanges(
-      api,
-      unsentEntries.splice(0, PUSH_BATCH_SIZE),
-      unsentSnapshots.splice(0, PUSH_BATCH_SIZE),
-    );
-    rejectedCount += rejected.length;
-  }
+  /** Returns the number of rejected changes. */
+  const pushChanges = async (changes: ItemChange[], snapshots: Snapshot[]) => {
+    const length = Math.max(changes.length, snapshots.length);
+    let count = 0;
+    for (let start = 0; start < length; start += PUSH_BATCH_SIZE) {
+      assertSession();
+      const { rejected } = await pushBatch(
+        api,
+        changes.slice(start, start + PUSH_BATCH_SIZE),
+        snapshots.slice(start, start + PUSH_BATCH_SIZE),
+      );
+      count += rejected.length;
+    }
+    return count;
+  };
 
-  let { cursor } = replica;
-  let hasMore = true;
-  while (hasMore) {
+  const pullPage = async (cursor: number) => {
     assertSession();
     const page = await api.get('/vault', {
       query: { cursor, limit: PULL_PAGE_SIZE },
     });
     assertSession();
+    return page;
+  };
+
+  const outboxChanges = outbox.map(toItemChange);
+  let rejectedCount = await pushChanges(
+    outboxChanges,
+    replica.snapshots.filter(({ isUnsent }) => isUnsent),
+  );
+
+  let { cursor } = replica;
+  let hasMore = true;
+  while (hasMore) {
+    let page = await pullPage(cursor);
     if (page.isReset) {
-      // The server was restored, and this device may hold the only copy of what the backup lacks.
-      await commitChanges(
-        [...vault.getState().itemsById.values()].map(createInsertion),
+      // The replica may be the only copy of what the backup lacks, so it is sent before it is
+      // replaced. The outbox follows, since the first push rejected its updates of lost items.
+      const lostReplica = vault.getState().replica;
+      rejectedCount = await pushChanges(
+        [...createResends(lostReplica), ...outboxChanges],
+        lostReplica.snapshots,
       );
+      page = { ...(await pullPage(0)), isReset: true };
     }
     await storePage(accountId, page);
     ({ cursor, hasMore } = page);

@@ -12,13 +12,13 @@ export type LocalChange = { itemId: string } & (
   | {
       kind: 'create';
       fields: ItemFields;
-      /** Shown until the server returns its own copy; never sent. */
+      /** Shown until the server returns its own copy. Only its `card` is sent. */
       draft: LocalItem;
     }
   | {
       kind: 'update';
       fields: ItemFields;
-      /** The card of `fields.cardRefId`. Shown until the server returns the item; never sent. */
+      /** The card of `fields.cardRefId`. */
       card?: CardRef;
     }
   | { kind: 'delete'; fields?: undefined }
@@ -40,7 +40,10 @@ const applyUpdate = (
     : updated;
 };
 
-/** Replays `outbox` over the server's items by the server's own rules: a delete is final. */
+/**
+ * Replays `outbox` over the server's items. As on the server, a `create` of an existing item and an
+ * `update` of a missing one have no effect.
+ */
 export const applyOutbox = (
   serverItems: ReadonlyMap<string, LocalItem>,
   outbox: OutboxEntry[],

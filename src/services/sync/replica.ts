@@ -22,13 +22,8 @@ export const mergeSnapshots = (
   );
 };
 
-const resetReplica = ({ snapshots }: Replica): Replica => ({
-  ...EMPTY_REPLICA,
-  snapshots: snapshots.map(snapshot => ({ ...snapshot, isUnsent: true })),
-});
-
 export const applyPage = (previous: Replica, page: VaultPage): Replica => {
-  const replica = page.isReset ? resetReplica(previous) : previous;
+  const replica = page.isReset ? EMPTY_REPLICA : previous;
   return {
     cursor: page.cursor,
     isComplete: replica.isComplete || !page.hasMore,

@@ -129,3 +129,20 @@ export const removeOtherReplicas = async (
     ),
   );
 };
+
+/** Stores the replica and outbox of `fromAccountId` under `toAccountId` too. */
+export const copyStoredVault = async (
+  storage: KeyValueStorage,
+  fromAccountId: string,
+  toAccountId: string,
+) => {
+  const source = createVaultStorage(storage, fromAccountId);
+  const target = createVaultStorage(storage, toAccountId);
+  await target.writeReplica(await source.readReplica(), EMPTY_REPLICA);
+  await target.appendToOutbox(await source.readOutbox());
+};
+
+export const removeStoredVault = async (
+  storage: KeyValueStorage,
+  accountId: string,
+) => removeKeys(storage, await listKeys(storage, `${KEY_PREFIX}${accountId}/`));
