@@ -1,5 +1,15 @@
 import { expect, test } from './support/fixtures';
-import { openTab, signIn, startApp, tapButton } from './support/flows';
+import {
+  enterCode,
+  openTab,
+  signIn,
+  startApp,
+  tapButton,
+} from './support/flows';
+import {
+  createCredentials,
+  createHeadlessDevice,
+} from './support/headlessDevice';
 import { reinstallApp } from './support/phone';
 import { getHeadline, openVaultWith, TROUT } from './support/vault';
 
@@ -38,6 +48,18 @@ test('a deleted account starts again with an empty Vault', async ({ page }) => {
   await tapButton(page, 'Delete everything');
   await signIn(page, email);
   await openTab(page, 'Vault');
+  await expect(page.getByText('Your Vault is empty')).toBeVisible();
+});
+
+test('an account that another device deleted starts again with an empty Vault', async ({
+  page,
+}) => {
+  const email = await openVaultWith(page, [TROUT]);
+  const { api } = await createHeadlessDevice(await createCredentials(email));
+  await api.delete('/account');
+  await expect(page.getByText('Sign in again to back up')).toBeVisible();
+  await tapButton(page, /Sign in/);
+  await enterCode(page, email);
   await expect(page.getByText('Your Vault is empty')).toBeVisible();
 });
 

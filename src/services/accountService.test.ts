@@ -94,6 +94,34 @@ describe('after a restore has removed the account', () => {
   });
 });
 
+describe('after another device has deleted the account', () => {
+  const signInAgain = async () => {
+    const server = createFakeAccountServer();
+    server.getUser().vault.putItem(createItem());
+    const device = await createSignedInDevice(server);
+    const otherDevice = await createSignedInDevice(server);
+    await otherDevice.stores.accountService.deleteAccount();
+    await device.stores.vault
+      .getState()
+      .commitChanges([createAddition({ card: CARD })]);
+    await flushTasks();
+    await device.stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
+    await flushTasks();
+    return device;
+  };
+
+  it("sends nothing to the email address's new account", async () => {
+    const { server } = await signInAgain();
+    expect(server.getUser().vault.receivedChanges).toEqual([]);
+  });
+
+  it('keeps no item in storage', async () => {
+    const { platform } = await signInAgain();
+    const keys = await platform.storage.getAllKeys();
+    expect(keys.filter(key => /\/(items|outbox)\//.test(key))).toEqual([]);
+  });
+});
+
 describe('signOut', () => {
   it('revokes the token', async () => {
     const { server, stores, platform } = await createSignedInDevice();

@@ -3,7 +3,7 @@ import type { SettingsStore } from '../stores/settingsStore';
 import type { VaultStore } from '../stores/vaultStore';
 import { getErrorCode, ignoreApiError } from './api/apiError';
 import type { ApiClient } from './api/client';
-import type { Account } from './api/types';
+import type { Account, Schemas } from './api/types';
 import { createSerialQueue, type SerialQueue } from './createSerialQueue';
 
 interface Dependencies {
@@ -105,14 +105,18 @@ export const createAccountService = ({
       revocation = null;
     }));
 
-  const openAccount = async (token: string, account: Account) => {
+  const openAccount = async ({
+    token,
+    account,
+    isPreviousAccountDeleted,
+  }: Schemas['SignIn']) => {
     const { copyVault, openVault, removeVault } = vault.getState();
     const previous = session.getState().account;
-    // After a restore has removed an account, its email address gets a new one. The copied
-    // replica's cursor is unknown to that account, so the next sync resends the items.
+    // After a deletion or a restore has removed an account, its email address gets a new one.
     const isReplacement =
       previous?.email === account.email && previous.id !== account.id;
-    if (isReplacement) {
+    if (isReplacement && !isPreviousAccountDeleted) {
+      // The replica's cursor is unknown to the new account, so the next sync resends the items.
       await copyVault(previous.id, account.id);
     }
     await session.getState().startSession(token, account);
@@ -144,10 +148,12 @@ export const createAccountService = ({
       runWithOwnerLock(async () => {
         // Revoke before `startSession` overwrites the keychain entry.
         await revokeRetiredToken();
-        const { token, account } = await api.post('/auth/verify', {
-          body: { email, code, ...getPreferences() },
-        });
-        await openAccount(token, account);
+        const previousAccountId = session.getState().account?.id;
+        await openAccount(
+          await api.post('/auth/verify', {
+            body: { email, code, previousAccountId, ...getPreferences() },
+          }),
+        );
       }),
 
     /** Discards unsent changes. Offline, the token is revoked once the connection returns. */

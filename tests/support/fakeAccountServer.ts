@@ -64,6 +64,7 @@ export const createFakeAccountServer = () => {
   const visitorNetwork = createFakeApiNetwork();
   const usersByEmail = new Map<string, User>();
   const usersByToken = new Map<string, User>();
+  const deletedAccountIds = new Set<string>();
   /** Request lines, such as "PUT /vault", that get no response. */
   const droppedRoutes = new Set<string>();
 
@@ -71,6 +72,14 @@ export const createFakeAccountServer = () => {
     const user = usersByEmail.get(email) ?? createUser(email);
     usersByEmail.set(email, user);
     return user;
+  };
+
+  const deleteUser = (user: User) => {
+    usersByEmail.delete(user.account.email);
+    deletedAccountIds.add(user.account.id);
+    usersByToken.forEach(
+      (tokenUser, token) => tokenUser === user && usersByToken.delete(token),
+    );
   };
 
   const createRoutes = (
@@ -93,13 +102,18 @@ export const createFakeAccountServer = () => {
         }
         const newToken = uuid.v4();
         usersByToken.set(newToken, getUser(body.email));
-        return { token: newToken, account: getUser(body.email).account };
+        return {
+          token: newToken,
+          account: getUser(body.email).account,
+          isPreviousAccountDeleted: deletedAccountIds.has(
+            body.previousAccountId,
+          ),
+        };
       },
       'POST /auth/signout': () => usersByToken.delete(token),
       'GET /account': () => authenticate().account,
       'PATCH /account': () => Object.assign(authenticate().account, body),
-      'DELETE /account': () =>
-        usersByEmail.delete(authenticate().account.email),
+      'DELETE /account': () => deleteUser(authenticate()),
       'POST /billing/receipts': () =>
         Object.assign(authenticate().account, {
           isPro: true,

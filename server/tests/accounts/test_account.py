@@ -57,13 +57,13 @@ def test_update_leaves_another_account_unchanged(sign_in):
     assert other.get("/account").json()["language"] == "en"
 
 
-def test_deletion_removes_every_row_of_the_user(client_with_data, session):
+def test_deletion_keeps_only_the_id_of_the_user(client_with_data, session):
     user_id = str(client_with_data.user_id)
     assert len(find_tables_mentioning(session, user_id)) >= 10
 
     client_with_data.delete("/account").raise_for_status()
 
-    assert find_tables_mentioning(session, user_id) == []
+    assert find_tables_mentioning(session, user_id) == ["deleted_accounts"]
     assert find_tables_mentioning(session, "collector@example.com") == []
 
 

@@ -87,6 +87,21 @@ def test_copy_with_the_later_cursor_wins_in_either_order(phone, lost_cursors):
     assert get_only_item(phone)["notes"] == "At 2"
 
 
+def test_future_cursor_does_not_block_a_later_resend(phone, item_id):
+    resend_item(phone, item_id, 2**61, notes="With a future cursor")
+
+    resend_item(phone, item_id, get_page(phone)["cursor"] + 1, notes="After the next restore")
+
+    assert get_only_item(phone)["notes"] == "After the next restore"
+
+
+@pytest.mark.parametrize("cursor", [-1, 10**30])
+def test_cursor_out_of_range_does_not_block_the_request(phone, cursor):
+    resend_item(phone, str(uuid4()), cursor, cardRefId=create_card(phone), notes="The only copy")
+
+    assert get_only_item(phone)["notes"] == "The only copy"
+
+
 def test_resend_of_an_unknown_card_without_details_keeps_the_item(phone):
     resend_item(phone, str(uuid4()), lost_cursor=1, cardRefId="unknown", notes="The only copy")
 

@@ -23,6 +23,14 @@ class User(Base):
         return self.pro_expires_at is not None and self.pro_expires_at > datetime.now(UTC)
 
 
+class DeletedAccount(Base):
+    """Distinguishes an account that its user deleted from one that a restore removed."""
+
+    __tablename__ = "deleted_accounts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class SignInCode(Base):
     """The newest code that was mailed to an address."""
 

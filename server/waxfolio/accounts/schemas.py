@@ -29,6 +29,9 @@ class CodeVerification(ApiModel):
     code: str = Field(pattern=r"^[0-9]{6}$")
     language: Language
     currency: Currency
+    previous_account_id: UUID | None = Field(
+        default=None, description="The account whose Vault is still on the device."
+    )
 
 
 class Account(ApiModel):
@@ -49,3 +52,6 @@ class AccountUpdate(ApiModel):
 class SignIn(ApiModel):
     token: str
     account: Account
+    is_previous_account_deleted: bool = Field(
+        description="Its user deleted `previousAccountId`, so the device must discard that Vault."
+    )

@@ -6,9 +6,10 @@ from sqlalchemy.orm import Session
 
 from waxfolio.accounts.codes import create_code, delete_code
 from waxfolio.accounts.device_data import transfer_device_data
+from waxfolio.accounts.models import DeletedAccount
 from waxfolio.accounts.schemas import Account, AccountUpdate, CodeVerification, SignIn
 from waxfolio.accounts.tokens import issue_token
-from waxfolio.accounts.users import get_or_create_user, get_user
+from waxfolio.accounts.users import get_or_create_user, get_user, is_account_deleted
 from waxfolio.accounts.viewer import format_user_key
 from waxfolio.catalog.unlisted import delete_unlisted_cards
 from waxfolio.live.events import EventType, publish_event
@@ -60,7 +61,10 @@ def complete_sign_in(
         session, device_key=device_key, user_id=user.id, user_key=format_user_key(user.id)
     )
     token = issue_token(session, user_id=user.id, signing_secret=signing_secret)
-    return SignIn(token=token, account=Account.model_validate(user))
+    is_deleted = is_account_deleted(session, user_id=verification.previous_account_id)
+    return SignIn(
+        token=token, account=Account.model_validate(user), is_previous_account_deleted=is_deleted
+    )
 
 
 def update_account(session: Session, *, user_id: UUID, update: AccountUpdate) -> Account:
@@ -72,11 +76,12 @@ def update_account(session: Session, *, user_id: UUID, update: AccountUpdate) ->
 
 
 def delete_account(session: Session, *, user_id: UUID, media_store: MediaStore) -> None:
-    """Delete every row and image of the user. Tables with a `user_id` column cascade."""
+    """Delete the user's rows and images, and record its id. Tables with a `user_id` cascade."""
     user = get_user(session, user_id=user_id, lock=True)
     user_key = format_user_key(user_id)
     delete_code(session, email=user.email)
     session.delete(user)
+    session.add(DeletedAccount(id=user_id))
     delete_owner_scans(session, owner_key=user_key)
     delete_unlisted_cards(session, owner_key=user_key)
     delete_owner_images(session, media_store, owner_key=user_key)

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from waxfolio.accounts.models import User
+from waxfolio.accounts.models import DeletedAccount, User
 from waxfolio.errors import ApiError, ErrorCode
 from waxfolio.schemas import Currency, Language
 
@@ -33,6 +33,10 @@ def prevent_account_deletion(session: Session, *, user_id: UUID | None) -> None:
 
 def build_deleted_error(user_id: UUID) -> ApiError:
     return ApiError(ErrorCode.UNAUTHORIZED, f"The account {user_id} was deleted.")
+
+
+def is_account_deleted(session: Session, *, user_id: UUID | None) -> bool:
+    return user_id is not None and session.get(DeletedAccount, user_id) is not None
 
 
 def find_user(session: Session, *, email: str) -> User | None:

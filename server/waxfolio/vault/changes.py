@@ -189,7 +189,10 @@ class ChangeBatch:
         item.revision = next(self.revisions)
         # A create sets no field revision: any resend of its item is at least as new.
         if change.kind != ChangeKind.CREATE:
-            revision = change.lost_cursor if change.kind == ChangeKind.RESEND else item.revision
+            revision = item.revision
+            if change.kind == ChangeKind.RESEND:
+                # A `lost_cursor` in the future would make every later resend skip these fields.
+                revision = min(change.lost_cursor, revision)
             item.field_revisions = item.field_revisions | dict.fromkeys(values, revision)
         self.items[item.id] = self.changed_items[item.id] = item
         return None

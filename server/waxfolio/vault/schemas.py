@@ -89,7 +89,7 @@ class ItemChange(ApiModel):
         default=None, description="The card of `fields.cardRefId`, stored if the server lacks it."
     )
     lost_cursor: int = Field(
-        default=0, ge=0, lt=2**62, description="The cursor at which a resend's `fields` were read."
+        default=0, description="The cursor at which a resend's `fields` were read."
     )
 
 
