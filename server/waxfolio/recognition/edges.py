@@ -40,13 +40,15 @@ def find_edge_families(image: Image) -> tuple[EdgeFamily, EdgeFamily] | None:
     """Return the near-vertical and near-horizontal edges, or None without two of each."""
     smooth = cv2.GaussianBlur(image, (0, 0), 0.8)
     gradient_x, gradient_y = _compute_color_gradient(smooth)
-    rows, columns = np.nonzero(cv2.Canny(gradient_x, gradient_y, MIN_GRADIENT, 2 * MIN_GRADIENT))
+    indexes = np.flatnonzero(cv2.Canny(gradient_x, gradient_y, MIN_GRADIENT, 2 * MIN_GRADIENT) > 0)
+    rows, columns = np.divmod(indexes, image.shape[1])
     points = np.column_stack([columns, rows]).astype(np.float32)
-    angles = np.arctan2(gradient_y[rows, columns], gradient_x[rows, columns])
-    gradient = np.dstack([gradient_x, gradient_y]).astype(np.float32)
+    slopes_x, slopes_y = gradient_x.take(indexes), gradient_y.take(indexes)
+    angles = np.arctan2(slopes_y, slopes_x)
+    gradient = cv2.merge([gradient_x, gradient_y]).astype(np.float32)
 
     # Without weights, faint wood grain outvotes the card.
-    weights = np.minimum(np.hypot(*gradient[rows, columns].T) / FULL_GRADIENT, 1)
+    weights = np.minimum(np.hypot(slopes_x, slopes_y) / FULL_GRADIENT, 1)
 
     tilt = _estimate_tilt(angles, weights**2)
     families = []
@@ -87,16 +89,20 @@ def _vote_for_lines(
     centre = np.array([image.shape[1], image.shape[0]], np.float32) / 2
     radius = int(np.hypot(*centre)) + 2
     offsets = (angles - family_angle + np.pi / 2) % np.pi - np.pi / 2
-    in_family = abs(offsets) < ANGLE_OFFSETS[-1] + GRADIENT_ANGLE_TOLERANCE
-    points, offsets, weights = points[in_family] - centre, offsets[in_family], weights[in_family]
+    (in_family,) = np.nonzero(abs(offsets) < ANGLE_OFFSETS[-1] + GRADIENT_ANGLE_TOLERANCE)
+    # Sorted by offset, the points that vote for one angle are a slice.
+    order = in_family[np.argsort(offsets[in_family])]
+    offsets, weights = offsets[order], weights[order]
+    centred_points = points.take(order, axis=0) - centre
+    starts = np.searchsorted(offsets, ANGLE_OFFSETS - GRADIENT_ANGLE_TOLERANCE)
+    ends = np.searchsorted(offsets, ANGLE_OFFSETS + GRADIENT_ANGLE_TOLERANCE)
 
     line_angles = family_angle + ANGLE_OFFSETS
     normals = np.column_stack([np.cos(line_angles), np.sin(line_angles)]).astype(np.float32)
     votes = np.zeros((len(normals), 2 * radius), np.float32)
-    for index, (normal, offset) in enumerate(zip(normals, ANGLE_OFFSETS, strict=True)):
-        bins = (points @ normal + radius + 0.5).astype(int)
-        is_aligned = abs(offsets - offset) < GRADIENT_ANGLE_TOLERANCE
-        votes[index] = np.bincount(bins, weights * is_aligned, minlength=2 * radius)
+    for index, (normal, start, end) in enumerate(zip(normals, starts, ends, strict=True)):
+        bins = (centred_points[start:end] @ normal + radius + 0.5).astype(int)
+        votes[index] = np.bincount(bins, weights[start:end], minlength=2 * radius)
 
     cv2.sepFilter2D(votes, -1, np.array([0.5, 1, 0.5]), np.ones(1), dst=votes)
     is_peak = (votes == cv2.dilate(votes, np.ones((13, 5)))) & (votes > 0.05 * radius)
@@ -111,24 +117,23 @@ def _sample_lines(
     image: Image, gradient: FloatArray, normals: FloatArray, distances: FloatArray
 ) -> EdgeFamily:
     origin = int(np.hypot(*image.shape[:2]))
-    positions = np.arange(-origin, origin + 1, dtype=np.float32)[None, :, None]
-    line_normals = normals[:, None]
-    points = line_normals * distances[:, None, None] + _turn_perpendicular(line_normals) * positions
+    positions = np.arange(-origin, origin + 1, dtype=np.float32)
+    directions = _turn_perpendicular(normals)
+    shifts_x, shifts_y = (np.outer(directions[:, axis], positions) for axis in (0, 1))
 
-    def sample_image(source: Image, offset: float) -> FloatArray:
-        shifted = points + line_normals * offset
-        return cv2.remap(source, shifted, None, cv2.INTER_LINEAR).astype(np.float32)
+    def sample_image(source: Image, offset: float) -> Image:
+        base_x, base_y = (normals.T * (distances + offset))[..., None]
+        return cv2.remap(source, base_x + shifts_x, base_y + shifts_y, cv2.INTER_LINEAR)
 
-    has_edge = np.zeros(points.shape[:2], bool)
+    has_edge = np.zeros(shifts_x.shape, bool)
     for offset in (-1, 1):
         sampled = sample_image(gradient, offset)
-        across, along = (
-            abs(sampled @ axes[..., None])[..., 0]
-            for axes in (normals, _turn_perpendicular(normals))
-        )
+        across, along = (abs(sampled @ axes[..., None])[..., 0] for axes in (normals, directions))
         has_edge |= (across > MIN_GRADIENT) & (across > 2.5 * along)
     # A clear holder's edge is a thin ridge with the same colour on both sides; a card's is a step.
-    differences = abs(sample_image(image, STEP_DISTANCE) - sample_image(image, -STEP_DISTANCE))
+    differences = cv2.absdiff(
+        sample_image(image, STEP_DISTANCE), sample_image(image, -STEP_DISTANCE)
+    )
     step = np.minimum(np.max(cv2.split(differences), axis=0) / FULL_STEP, 1) * has_edge
     return EdgeFamily(
         normals,

@@ -21,7 +21,6 @@ WORKING_SIZE = 512
 MIN_AREA_SHARE = 0.05
 MIN_QUALITY = 0.55
 CERTAIN_QUALITY = 0.75
-MIN_EDGE_SHARE = 0.6
 CROPPED_ASPECT_TOLERANCE = 0.022
 
 
@@ -76,7 +75,6 @@ def _find_best_match(image: Image) -> _Match | None:
     (plausible,) = np.nonzero(
         (area_shares > MIN_AREA_SHARE)
         & (qualities > MIN_QUALITY * (1.2 - area_shares).clip(0.6, 1))
-        & (candidates.edge_shares.min(axis=1) > MIN_EDGE_SHARE)
     )
     if not len(plausible):
         return None

@@ -9,8 +9,11 @@ from waxfolio.recognition.edges import EdgeFamily, FloatArray
 CARD_ASPECT = 2.5 / 3.5
 MIN_ASPECT, MAX_ASPECT = 0.6, 0.84
 MIN_SIDE = 50
+MIN_EDGE_SHARE = 0.6
 MAX_PERSPECTIVE = 0.35
 CORNER_RANGE = (2, 8)
+# In the result of _measure_sides.
+EDGE_SHARE_INDEX = 0
 
 
 @dataclass(frozen=True)
@@ -29,34 +32,45 @@ class Candidates:
 
 
 def enumerate_candidates(vertical: EdgeFamily, horizontal: EdgeFamily) -> Candidates:
+    """Return the quadrilaterals that are shaped like a card and run along edges on all sides."""
     crossings = _intersect_families(vertical, horizontal)
     lefts, rights = _pair_edges(vertical)
     tops, bottoms = _pair_edges(horizontal)
-    # Each side's length, for every pair of vertical edges and every pair of horizontal ones.
-    spans_x = np.linalg.norm(crossings[rights] - crossings[lefts], axis=2)
-    spans_y = np.linalg.norm(crossings[:, bottoms] - crossings[:, tops], axis=2)
-    lengths = np.array([spans_x[:, tops], spans_y[rights], spans_x[:, bottoms], spans_y[lefts]])
-    is_card_shaped, areas, shape_scores = _score_shapes(lengths.clip(min=1))
+    # Many quadrilaterals share a side, so all sides are measured first.
+    across = _measure_sides(horizontal, crossings[lefts], crossings[rights])
+    crossings_by_row = crossings.swapaxes(0, 1)
+    down = _measure_sides(vertical, crossings_by_row[tops], crossings_by_row[bottoms])
+    has_edges_across = across[..., EDGE_SHARE_INDEX] > MIN_EDGE_SHARE
+    has_edges_down = down[..., EDGE_SHARE_INDEX] > MIN_EDGE_SHARE
+    vertical_pairs, horizontal_pairs = np.nonzero(
+        has_edges_across[:, tops]
+        & has_edges_across[:, bottoms]
+        & (has_edges_down[:, lefts] & has_edges_down[:, rights]).T
+    )
 
-    vertical_pairs, horizontal_pairs = np.nonzero(is_card_shaped)
     left, right = lefts[vertical_pairs], rights[vertical_pairs]
     top, bottom = tops[horizontal_pairs], bottoms[horizontal_pairs]
     corners = crossings[
         np.column_stack([left, right, right, left]), np.column_stack([top, top, bottom, bottom])
     ]
-    side_edges = [(horizontal, top), (vertical, right), (horizontal, bottom), (vertical, left)]
-    shares = np.array(
+    sides = np.stack(
         [
-            _measure_side(family, indexes, corners[:, side], corners[:, (side + 1) % 4])
-            for side, (family, indexes) in enumerate(side_edges)
-        ]
+            across[vertical_pairs, top],
+            down[horizontal_pairs, right],
+            across[vertical_pairs, bottom],
+            down[horizontal_pairs, left],
+        ],
+        axis=1,
     )
+    lengths = np.linalg.norm(np.roll(corners, -1, axis=1) - corners, axis=2)
+    is_card_shaped, areas, shape_scores = _score_shapes(lengths.T.clip(min=1))
+    edge_shares, step_shares, corner_scores = np.moveaxis(sides[is_card_shaped], 2, 0)
     return Candidates(
-        corners,
+        corners[is_card_shaped],
         areas[is_card_shaped],
-        shares[:, 0].T,
-        shares[:, 1].T,
-        shares[:, 2].T,
+        edge_shares,
+        step_shares,
+        corner_scores,
         shape_scores[is_card_shaped],
     )
 
@@ -94,21 +108,21 @@ def _intersect_families(vertical: EdgeFamily, horizontal: EdgeFamily) -> FloatAr
     return np.asarray(solved[..., 0], np.float32)
 
 
-def _measure_side(
-    family: EdgeFamily, indexes: np.ndarray, starts: FloatArray, ends: FloatArray
-) -> list[FloatArray]:
-    directions = family.directions[indexes]
+def _measure_sides(family: EdgeFamily, starts: FloatArray, ends: FloatArray) -> FloatArray:
+    """Return each side's edge share, step share and corner score, along the last axis.
+
+    `starts` and `ends` hold a point per pair of crossing edges and per edge of `family`.
+    """
+    indexes = np.arange(len(family.distances))
+    limit = 2 * family.origin
     first, last = (
-        np.clip(
-            np.einsum("nc,nc->n", points, directions) + family.origin, 0, 2 * family.origin
-        ).astype(int)
+        np.clip(np.vecdot(points, family.directions) + family.origin, 0, limit).astype(int)
         for points in (starts, ends)
     )
     length = np.maximum(abs(last - first), 1)
     first, last = np.minimum(first, last), np.maximum(first, last)
 
     def sum_between(sums: FloatArray, start: np.ndarray, end: np.ndarray) -> FloatArray:
-        limit = 2 * family.origin
         return np.asarray(sums[indexes, end.clip(0, limit)] - sums[indexes, start.clip(0, limit)])
 
     def measure_corner(corner: np.ndarray, outward: int) -> FloatArray:
@@ -117,8 +131,7 @@ def _measure_side(
         outside = abs(sum_between(family.step_sums, corner + near, corner + far))
         return np.asarray(np.clip((inside - outside) / abs(far - near), 0, 1))
 
-    return [
-        sum_between(family.gradient_sums, first, last) / length,
-        sum_between(family.step_sums, first, last) / length,
-        (measure_corner(first, -1) + measure_corner(last, 1)) / 2,
-    ]
+    edge_shares = sum_between(family.gradient_sums, first, last) / length
+    step_shares = sum_between(family.step_sums, first, last) / length
+    corner_scores = (measure_corner(first, -1) + measure_corner(last, 1)) / 2
+    return np.stack([edge_shares, step_shares, corner_scores], axis=-1)
