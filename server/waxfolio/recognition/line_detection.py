@@ -11,24 +11,38 @@ from waxfolio.recognition.outline import rectify_card
 from waxfolio.recognition.page import Page
 
 # Detector pixels per page unit. A higher scale finds more foil names, at a cost in CPU time.
-FIRST_PASS_SCALE = 0.73
+FIRST_PASS_SCALE = 0.69
 # The second pass looks for a name in thin lettering, or for a number in a soft photo.
 NAME_SCALE = 1.0
 NUMBER_SCALE = 0.55
 # A larger page, such as a slab's, is detected at a lower scale. A bare card has 714,000.
 MAX_PAGE_AREA = 800_000
+# Most names and numbers lie within this share of the card's height from its top or bottom.
+BAND_SHARE = 0.22
 MIN_LINE_THICKNESS = 10
 CONTRAST_LIMIT = 2.5
 
 
 def detect_lines(engine: OcrEngine, page: Page) -> list[Quad]:
     page_image = _brighten_shadows(_render_page(page, FIRST_PASS_SCALE))
-    return _detect_in_image(engine, page, page_image)
+    return _map_to_page(engine.detect_lines(page_image), page, page_image)
 
 
 def detect_missed_lines(engine: OcrEngine, page: Page, *, scale: float) -> list[Quad]:
-    """Detect without the added contrast of `detect_lines`, which amplifies noise and patterns."""
-    return _detect_in_image(engine, page, _render_page(page, scale))
+    """Detect along the card's top and bottom, without added contrast, which amplifies noise."""
+    page_image = _render_page(page, scale)
+    card_rows = page.card_quad[:, 1] * len(page_image) / page.size[1]
+    band_height = math.ceil(BAND_SHARE * np.ptp(card_rows) / DETECTOR_STRIDE) * DETECTOR_STRIDE
+
+    def detect_in_band(first_row: int) -> list[Quad]:
+        quads = engine.detect_lines(page_image[first_row : first_row + band_height])
+        return [quad + np.array([0, first_row]) for quad in quads]
+
+    first_rows = np.clip(
+        [card_rows.min(), card_rows.max() - band_height], 0, len(page_image) - band_height
+    )
+    top_quads, bottom_quads = engine.executor.map(detect_in_band, first_rows.astype(int))
+    return _map_to_page(top_quads + bottom_quads, page, page_image)
 
 
 def _render_page(page: Page, scale: float) -> Image:
@@ -39,9 +53,9 @@ def _render_page(page: Page, scale: float) -> Image:
     return resize_image(rectify_card(page.photo, page.region_corners), (width, height))
 
 
-def _detect_in_image(engine: OcrEngine, page: Page, page_image: Image) -> list[Quad]:
+def _map_to_page(image_quads: list[Quad], page: Page, page_image: Image) -> list[Quad]:
     to_page = np.divide(page.size, page_image.shape[1::-1])
-    quads = [np.asarray(quad * to_page, np.float32) for quad in engine.detect_lines(page_image)]
+    quads = [np.asarray(quad * to_page, np.float32) for quad in image_quads]
     return [quad for quad in quads if min(measure_quad(quad)) >= MIN_LINE_THICKNESS]
 
 

@@ -47,10 +47,17 @@ class Line:
         return self.confidence * character_count / (character_count + 0.5)
 
     @property
-    def is_worth_retrying(self) -> bool:
+    def is_reliable(self) -> bool:
+        """Identification tolerates a wrong letter in a word, but no wrong digit in a number."""
         has_digits = any(character.isdigit() for character in self.text)
+        min_confidence = RELIABLE_NUMBER_CONFIDENCE if has_digits else RELIABLE_CONFIDENCE
+        return self.confidence >= min_confidence
+
+    @property
+    def is_worth_retrying(self) -> bool:
         return (
-            self.confidence < (RELIABLE_NUMBER_CONFIDENCE if has_digits else RELIABLE_CONFIDENCE)
+            bool(self.text)
+            and not self.is_reliable
             and measure_quad(self.quad)[1] >= SMALL_PRINT_HEIGHT
             and get_natural_width(self.quad) <= MAX_RETRY_WIDTH
         )
@@ -89,7 +96,7 @@ class LineRecognizer:
             line_image = narrow_wide_type(line_image)
         line = self._recognize_image(quad, line_image)
         is_crowded = line_image.shape[1] < CROWDED_CHARACTER_WIDTH * len(line.text)
-        if not is_crowded or line.confidence > RELIABLE_NUMBER_CONFIDENCE:
+        if not is_crowded or line.is_reliable:
             return line
         stretch = 1.3 * line_image.shape[1] / get_natural_width(quad)
         widened = self._recognize_image(quad, crop_line(self.page, quad, stretch))
