@@ -74,10 +74,12 @@ def resize_long_side(image: Image, long_side: int) -> Image:
 
 
 def resize_image(image: Image, size: tuple[int, int]) -> Image:
-    if max(image.shape[:2]) <= max(size):
+    factor = max(image.shape[:2]) / max(size)
+    if factor <= 1:
         return cv2.resize(image, size, interpolation=cv2.INTER_CUBIC)
-    # Area averaging is fast only by a factor of exactly two. Below that factor, linear
-    # interpolation skips no pixel.
-    while image.shape[1] >= 2 * size[0] and image.shape[0] >= 2 * size[1]:
+    # Area averaging is several times as fast by a factor of exactly two.
+    halving_count = max(1, round(math.log2(factor)))
+    image = cv2.resize(image, (size[0] * 2**halving_count, size[1] * 2**halving_count))
+    for _ in range(halving_count):
         image = cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
-    return cv2.resize(image, size)
+    return image
