@@ -3,6 +3,7 @@ import {
   EMAIL,
   SIGN_IN_CODE,
 } from '../../tests/support/fakeAccountServer';
+import { createDeviceOfLostAccount } from '../../tests/support/lostAccount';
 import { createMemoryStorage } from '../../tests/support/memoryStorage';
 import {
   createSignedInDevice,
@@ -57,15 +58,7 @@ describe('after the token has expired', () => {
 
 describe('after a restore has removed the account', () => {
   const signInAgain = async () => {
-    const server = createFakeAccountServer();
-    server.getUser().vault.putItem(createItem({ notes: 'Synced' }));
-    const device = await createSignedInDevice(server);
-    server.usersByEmail.clear();
-    server.usersByToken.clear();
-    await device.stores.vault
-      .getState()
-      .commitChanges([createAddition({ card: CARD, folder: 'Unsent' })]);
-    await flushTasks();
+    const device = await createDeviceOfLostAccount();
     await device.stores.accountService.signIn(EMAIL, SIGN_IN_CODE);
     await flushTasks();
     return device;

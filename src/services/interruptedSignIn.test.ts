@@ -1,17 +1,11 @@
+import { EMAIL, SIGN_IN_CODE } from '../../tests/support/fakeAccountServer';
+import { createDeviceOfLostAccount } from '../../tests/support/lostAccount';
 import {
-  createFakeAccountServer,
-  EMAIL,
-  SIGN_IN_CODE,
-} from '../../tests/support/fakeAccountServer';
-import {
-  createSignedInDevice,
   flushTasks,
   launchStores,
   stopDevices,
 } from '../../tests/support/signedInDevice';
-import { CARD, createItem } from '../../tests/support/vaultFixtures';
 import type { PlatformServices } from './platform';
-import { createAddition } from './sync/changes';
 
 /** Covers every write of a sign-in and of the sync that follows it. */
 const WRITE_COUNTS = Array.from({ length: 25 }, (_, index) => index);
@@ -41,21 +35,6 @@ const limitWrites = (platform: PlatformServices) => {
   };
 };
 
-/** A device with one synced item and one unsent, whose account a restore has removed. */
-const createDeviceOfLostAccount = async () => {
-  const server = createFakeAccountServer();
-  server.getUser().vault.putItem(createItem({ folder: 'Synced' }));
-  const device = await createSignedInDevice(server);
-  server.usersByEmail.clear();
-  server.usersByToken.clear();
-  await device.stores.vault
-    .getState()
-    .commitChanges([createAddition({ card: CARD, folder: 'Unsent' })]);
-  await flushTasks();
-  stopDevices();
-  return device;
-};
-
 const signInUntilKilled = async (
   platform: PlatformServices,
   writeCount: number,
@@ -73,6 +52,7 @@ it.each(WRITE_COUNTS)(
   "a lost account's items each return once if a kill ends the sign-in after %i writes",
   async writeCount => {
     const { server, platform } = await createDeviceOfLostAccount();
+    stopDevices();
     await signInUntilKilled(platform, writeCount);
 
     const { session, accountService, sync } = await launchStores(platform);
