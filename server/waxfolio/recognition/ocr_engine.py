@@ -36,8 +36,8 @@ class RecognizedText(NamedTuple):
 
 class OcrEngine:
     def __init__(self, thread_count: int = 2) -> None:
-        # Separate model runs use a second core fully. The runtime's own threads would add a fifth
-        # to a half to the CPU time.
+        # Separate model runs use a second core fully. The runtime's own threads would add 15 to
+        # 50% to the CPU time.
         self.executor = ThreadPoolExecutor(thread_count, "ocr")
         self._detector = _create_session(load_detection_model())
         self._classifier = _create_session(load_classification_model())
